@@ -1,0 +1,71 @@
+import js from '@eslint/js';
+import lingui from 'eslint-plugin-lingui';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+import { importDirection } from './scripts/import-direction.mjs';
+
+const TESTS = ['**/*.test.{ts,tsx}'];
+
+export default tseslint.config(
+  { ignores: ['dist', '.cache', '.expo', 'ios', 'android', 'src/locale/compiled'] },
+  js.configs.recommended,
+  tseslint.configs.recommended,
+  { languageOptions: { globals: { ...globals.node, ...globals.browser, ...globals.jest } } },
+  {
+    files: ['**/*.js', 'test/**', ...TESTS],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}', 'modules/**/*.ts'],
+    ignores: TESTS,
+    plugins: { local: { rules: { 'import-direction': importDirection } } },
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      'local/import-direction': 'error',
+      'no-console': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    files: ['src/core/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        'setTimeout',
+        'setInterval',
+        'crypto',
+        'Buffer',
+        'process',
+      ],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: 'Take a Clock.' },
+        { object: 'Math', property: 'random', message: 'Take a Random.' },
+      ],
+    },
+  },
+  {
+    files: ['src/{features,ui,state,shell,locale}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    plugins: { 'react-hooks': reactHooks, lingui },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      'lingui/t-call-in-function': 'error',
+      'lingui/no-unlocalized-strings': [
+        'error',
+        {
+          // Sentences start with a capital; keys, routes in code and style values do not.
+          ignore: ['^(?![A-Z][a-z])'],
+          ignoreFunctions: ['Error', '*.navigate', '*.push', '*.replace', '*.popTo'],
+          ignoreNames: ['name', 'screen', 'fontFamily', 'key'],
+          useTsTypes: true,
+        },
+      ],
+    },
+  },
+);

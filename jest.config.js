@@ -1,0 +1,49 @@
+// Packages that ship only ES modules or untranspiled source, so Jest has to transform them.
+const UNTRANSPILED = [
+  '@noble',
+  '@exodus',
+  '@formatjs',
+  'mrz',
+  'otpauth',
+  'uqr',
+  'nanoid',
+  'tinybase',
+  'burnt',
+  'lucide-react-native',
+  'expo',
+  '@expo',
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify',
+  'standard-navigation',
+];
+const shared = {
+  transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED.join('|')}))`],
+  modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.cache'],
+};
+
+/** `*.test.tsx` and `*.phone.test.ts` run as a phone would run them, once for each system. */
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/{src,test}/**/*.{test.tsx,phone.test.ts}'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  setupFiles: ['<rootDir>/test/phone/setup.ts'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'node',
+      testMatch: ['<rootDir>/{src,test}/**/*.test.ts'],
+      testPathIgnorePatterns: ['\\.phone\\.test\\.ts$'],
+      transform: { '\\.(ts|m?js)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};
