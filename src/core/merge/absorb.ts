@@ -1,0 +1,31 @@
+/** Merging into a whole vault, where a purge must not swallow an edit that it never saw. */
+import { derivedId } from '../ids';
+import { covers, isLive, type Doc, type Stamps } from './doc';
+import { withoutHistory } from './erase';
+import { mergeDocs } from './merge';
+
+export type DocLookup = (id: string) => Doc | undefined;
+
+const successorId = (id: string, marker: Stamps): string =>
+  derivedId(id, ...Object.entries(marker).map(String).sort());
+
+/** Where a note with this id lives now, or would live again: a purged id is never reused. */
+export function livingId(id: string, find: DocLookup): string {
+  const marker = find(id)?.purged;
+  return marker ? livingId(successorId(id, marker), find) : id;
+}
+
+function rescued(gone: Doc, other: Doc): Doc | undefined {
+  const marker = gone.purged;
+  if (!marker || !isLive(other) || other.edits.every((edit) => covers(marker, edit))) return;
+  return { ...withoutHistory(other, marker), id: successorId(other.id, marker) };
+}
+
+/** Merges one doc into what `find` holds, and records in `changed` each doc that now differs. */
+export function absorb(incoming: Doc, find: DocLookup, changed: Map<string, Doc>): void {
+  const local = changed.get(incoming.id) ?? find(incoming.id);
+  const merged = local ? mergeDocs(local, incoming) : incoming;
+  if (merged !== local) changed.set(merged.id, merged);
+  const copy = local && (rescued(local, incoming) ?? rescued(incoming, local));
+  if (copy) absorb(copy, find, changed);
+}

@@ -1,0 +1,86 @@
+/** Turns an editor's content into the smallest edit, so that others' changes survive a save. */
+import { dequal } from 'dequal';
+import { emptyDoc, ROOT, type Change, type Doc, type DocKind, type Json } from '../merge/doc';
+import { withChanges, type Author } from '../merge/edit';
+import { EMPTY_CONTENT, type Field, type ImportantDate, type NoteContent } from './note';
+import { readNote } from './read';
+import { DATE, FIELD, REMINDER, tagRecord } from './records';
+
+type Values = Record<string, Json>;
+
+const idOf = (item: { id: string }): string => item.id;
+
+const rootValues = (content: NoteContent): Values => ({
+  title: content.title,
+  emoji: content.emoji,
+  templateId: content.templateId,
+  pinned: content.pinned,
+  notes: content.notes,
+  address: content.address,
+  fieldOrder: content.fields.map(idOf),
+  dateOrder: content.dates.map(idOf),
+});
+
+const fieldValues = ({ label, type, value }: Field): Values => ({ label, type, value });
+
+const dateValues = ({ label, date, hijri, kind, yearly, reminders }: ImportantDate): Values => ({
+  label,
+  day: { date, hijri },
+  kind,
+  yearly,
+  ...Object.fromEntries(reminders.map((days) => [REMINDER + days, true])),
+});
+
+function recordsOf(content: NoteContent): Map<string, Values> {
+  const records = new Map([[ROOT, rootValues(content)]]);
+  for (const field of content.fields) records.set(FIELD + field.id, fieldValues(field));
+  for (const date of content.dates) records.set(DATE + date.id, dateValues(date));
+  for (const name of content.tags) records.set(tagRecord(name), { name });
+  return records;
+}
+
+function difference(before: Values, after: Values): Values {
+  const changed: Values = {};
+  for (const [property, value] of Object.entries(after)) {
+    if (!dequal(before[property], value)) changed[property] = value;
+  }
+  // Only reminders come and go.
+  for (const property of Object.keys(before)) if (!(property in after)) changed[property] = false;
+  // History masks the values of a field that was ever secret, even after that version ages out.
+  if (before.type === 'secret' && 'type' in changed) changed.wasSecret = true;
+  return changed;
+}
+
+export function changesBetween(before: NoteContent, after: NoteContent): Change[] {
+  const old = recordsOf(before);
+  const changes: Change[] = [];
+  for (const [of, values] of recordsOf(after)) {
+    const oldValues = old.get(of);
+    old.delete(of);
+    const changed = oldValues ? difference(oldValues, values) : values;
+    if (Object.keys(changed).length > 0) changes.push({ of, ...changed });
+  }
+  for (const of of old.keys()) changes.push({ of, deleted: true });
+  return changes;
+}
+
+export function newDoc(
+  identity: { id: string; kind: DocKind; createdAt?: number },
+  content: NoteContent,
+  author: Author,
+): Doc {
+  const changes = changesBetween(EMPTY_CONTENT, content);
+  const root = changes.find((change) => change.of === ROOT);
+  return withChanges(
+    emptyDoc(identity.id, identity.kind),
+    [
+      { ...root, of: ROOT, createdAt: identity.createdAt ?? author.now },
+      ...changes.filter((change) => change !== root),
+    ],
+    author,
+  );
+}
+
+/** `opened` is the doc as the editor found it, and `latest` the doc as it stands now. */
+export const withContent = (opened: Doc, content: NoteContent, author: Author, latest?: Doc): Doc =>
+  withChanges(opened, changesBetween(readNote(opened), content), author, latest);

@@ -1,0 +1,78 @@
+/** What a user does to notes and templates. Each resolves after the commit, or throws. */
+import { newId } from '../ids';
+import { livingId } from '../merge/absorb';
+import { isLive, type Doc, type DocKind } from '../merge/doc';
+import { withDeletion, type Author } from '../merge/edit';
+import { purged, withoutHistory } from '../merge/erase';
+import type { Note, NoteContent } from '../notes/note';
+import { readNote } from '../notes/read';
+import { newDoc, withContent } from '../notes/write';
+import type { CommitOptions, Vault } from './vault';
+
+/** Resolves with the new id. */
+export async function create(
+  vault: Vault,
+  kind: DocKind,
+  content: NoteContent,
+  options?: CommitOptions,
+): Promise<string> {
+  const id = newId(vault.random);
+  await vault.commit([], (author) => [newDoc({ id, kind }, content, author)], options);
+  return id;
+}
+
+/**
+ * Saves what changed since the editor found `opened`. Resolves with the note's id, which is a new
+ * one if another device purged the note meanwhile.
+ */
+export async function save(
+  vault: Vault,
+  opened: Doc,
+  content: NoteContent,
+  options?: CommitOptions,
+): Promise<string> {
+  const { id } = opened;
+  await vault.commit(
+    [id],
+    (author) => [withContent(opened, content, author, vault.doc(id))],
+    options,
+  );
+  return livingId(id, vault.doc);
+}
+
+/** Changes several docs in one transaction. Purged and unknown ids are passed over. */
+export async function updateDocs(
+  vault: Vault,
+  ids: readonly string[],
+  change: (doc: Doc, author: Author) => Doc,
+): Promise<void> {
+  await vault.commit(ids, (author) =>
+    ids
+      .map(vault.doc)
+      .filter((doc): doc is Doc => doc !== undefined && doc.edits.length > 0)
+      .map((doc) => change(doc, author)),
+  );
+}
+
+/** Changes live notes without an editor, as pinning and tagging do. */
+export const update = (
+  vault: Vault,
+  ids: readonly string[],
+  change: (note: Note) => NoteContent,
+): Promise<void> =>
+  updateDocs(vault, ids, (doc, author) =>
+    isLive(doc) ? withContent(doc, change(readNote(doc)), author) : doc,
+  );
+
+export const moveToTrash = (vault: Vault, ids: readonly string[]): Promise<void> =>
+  updateDocs(vault, ids, (doc, author) => (isLive(doc) ? withDeletion(doc, true, author) : doc));
+
+export const restore = (vault: Vault, ids: readonly string[]): Promise<void> =>
+  updateDocs(vault, ids, (doc, author) => (isLive(doc) ? doc : withDeletion(doc, false, author)));
+
+/** Only what is still in the trash: a sync may have brought a note back since the user chose. */
+export const deleteForever = (vault: Vault, ids: readonly string[]): Promise<void> =>
+  updateDocs(vault, ids, (doc) => (isLive(doc) ? doc : purged(doc)));
+
+export const eraseHistory = (vault: Vault, ids: readonly string[]): Promise<void> =>
+  updateDocs(vault, ids, (doc) => withoutHistory(doc));

@@ -1,0 +1,86 @@
+/** The sealed row of each note and template, opened on demand and then kept in memory. */
+import type { Doc } from '../merge/doc';
+import type { Bytes, Clock, Database, Row, RowWrite } from '../ports';
+import { batches } from '../slices';
+import type { SealedRows } from './sealed-rows';
+
+const BATCH = 100;
+
+export interface StoredDoc {
+  readonly doc: Doc;
+  /** When this device first saw the doc deleted. The trash counts its days from here. */
+  readonly trashedAt: number | null;
+}
+
+export class Records {
+  readonly opened = new Map<string, StoredDoc>();
+  /** Rows that did not open, with their bytes when even those could be read. */
+  readonly damaged = new Map<string, Bytes | Error>();
+
+  constructor(
+    private readonly database: Database,
+    private readonly rows: SealedRows,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Opens the rows that are not open yet, reporting each batch. Unknown ids are passed over. */
+  async open(ids: Iterable<string>, onBatch: (ids: string[]) => void): Promise<void> {
+    const wanted = Array.from(ids).filter((id) => !this.opened.has(id));
+    for (const batch of batches(wanted, BATCH)) {
+      await Promise.all((await this.read(batch)).map((row) => this.openRow(row)));
+      onBatch(batch);
+      if (wanted.length > BATCH) await this.clock.pause();
+    }
+  }
+
+  /** Throws rather than replace a row that could not even be read: it may yet be whole. */
+  async writesFor(stored: readonly StoredDoc[]): Promise<RowWrite[]> {
+    const writes: RowWrite[] = [];
+    for (const { doc } of stored) {
+      const bytes = this.damaged.get(doc.id);
+      if (bytes instanceof Error) throw bytes;
+      if (bytes?.length) writes.push({ table: 'damaged', id: doc.id, bytes });
+    }
+    for (const batch of batches(stored, BATCH)) {
+      const sealed = batch.map((item) => this.rows.seal('records', item.doc.id, item));
+      writes.push(...(await Promise.all(sealed)));
+      if (stored.length > BATCH) await this.clock.pause();
+    }
+    return writes;
+  }
+
+  remember(stored: StoredDoc): void {
+    this.opened.set(stored.doc.id, stored);
+    this.damaged.delete(stored.doc.id);
+  }
+
+  /** Reports a row that should exist and cannot be found. */
+  lose(id: string): void {
+    this.damaged.set(id, new Uint8Array());
+  }
+
+  /** A failed read is tried again row by row, so that one bad page costs only its own rows. */
+  private async read(ids: readonly string[]): Promise<Row[]> {
+    try {
+      return await this.database.read('records', ids);
+    } catch {
+      const rows: Row[] = [];
+      for (const id of ids) {
+        try {
+          rows.push(...(await this.database.read('records', [id])));
+        } catch (error) {
+          if (!this.opened.has(id)) this.damaged.set(id, error as Error);
+        }
+      }
+      return rows;
+    }
+  }
+
+  private async openRow(row: Row): Promise<void> {
+    const stored = await this.rows.open<StoredDoc>('records', row);
+    // A save may have overtaken this read.
+    if (this.opened.has(row.id)) return;
+    if (stored) this.remember(stored);
+    else this.damaged.set(row.id, row.bytes);
+  }
+}

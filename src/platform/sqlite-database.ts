@@ -1,0 +1,117 @@
+/** The `Database` port over an expo-sqlite connection. */
+import type { SQLiteBindValue, SQLiteDatabase } from 'expo-sqlite';
+import type { Database, Row, RowWrite, Table } from '../core/ports';
+import { createQueue } from '../core/queue';
+import { batches } from '../core/slices';
+import { StorageError } from '../core/vault/errors';
+
+export type Connection = Pick<
+  SQLiteDatabase,
+  'execAsync' | 'runAsync' | 'getAllAsync' | 'closeAsync'
+>;
+
+const SCHEMA_VERSION = 1;
+const TABLES: readonly Table[] = ['records', 'device', 'changed', 'damaged'];
+
+/** Far below SQLite's limit on variables in one statement. */
+const ROWS_PER_STATEMENT = 200;
+
+// Small pages keep a save small. A rollback journal, unlike a write-ahead log, holds no old content
+// and no committed data once a write ends. secure_delete overwrites what is removed.
+const SETTINGS = `
+  PRAGMA page_size = 1024;
+  PRAGMA locking_mode = EXCLUSIVE;
+  PRAGMA journal_mode = TRUNCATE;
+  PRAGMA synchronous = FULL;
+  PRAGMA secure_delete = ON;`;
+
+const SCHEMA = `
+  BEGIN;
+  ${TABLES.map((table) => `CREATE TABLE ${table} (id TEXT PRIMARY KEY, bytes BLOB NOT NULL);`).join('')}
+  PRAGMA user_version = ${SCHEMA_VERSION};
+  COMMIT;`;
+
+/** expo-sqlite passes on SQLite's message, but not its code. */
+function storageError(cause: unknown): StorageError {
+  if (cause instanceof StorageError) return cause;
+  const message = String(cause);
+  if (/disk is full|quota/i.test(message)) return new StorageError('disk-full', { cause });
+  const malformed = /malformed|not a database|no such (table|column)|unsupported file format/i;
+  return new StorageError(malformed.test(message) ? 'damaged' : 'failed', { cause });
+}
+
+const repeated = (placeholder: string, count: number): string =>
+  Array<string>(count).fill(placeholder).join(',');
+
+async function apply(connection: Connection, writes: readonly RowWrite[]): Promise<void> {
+  for (const table of TABLES) {
+    const own = writes.filter((write) => write.table === table);
+    const removed = own.filter((write) => !write.bytes).map((write) => write.id);
+    for (const ids of batches(removed, ROWS_PER_STATEMENT)) {
+      await connection.runAsync(
+        `DELETE FROM ${table} WHERE id IN (${repeated('?', ids.length)})`,
+        ids,
+      );
+    }
+    for (const rows of batches(
+      own.filter((write) => write.bytes),
+      ROWS_PER_STATEMENT,
+    )) {
+      await connection.runAsync(
+        `INSERT INTO ${table} (id, bytes) VALUES ${repeated('(?,?)', rows.length)}
+         ON CONFLICT (id) DO UPDATE SET bytes = excluded.bytes`,
+        rows.flatMap(({ id, bytes }): SQLiteBindValue[] => [id, bytes]),
+      );
+    }
+  }
+}
+
+async function prepare(connection: Connection): Promise<void> {
+  const [found] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version');
+  const version = found?.user_version ?? 0;
+  if (version > SCHEMA_VERSION) throw new StorageError('newer-version');
+  await connection.execAsync(SETTINGS);
+  if (version === 0) await connection.execAsync(SCHEMA);
+}
+
+export async function sqliteDatabase(connection: Connection): Promise<Database> {
+  // One job at a time, so that a read never sees a transaction that may yet fail.
+  const queue = createQueue();
+  const run = <T>(job: () => Promise<T>): Promise<T> =>
+    queue(job).catch((error: unknown) => Promise.reject(storageError(error)));
+
+  await run(() => prepare(connection)).catch(async (error: unknown) => {
+    await connection.closeAsync();
+    throw error;
+  });
+
+  return {
+    ids: (table) =>
+      run(async () => {
+        const rows = await connection.getAllAsync<{ id: string }>(`SELECT id FROM ${table}`);
+        return rows.map((row) => row.id);
+      }),
+    read: (table, ids) =>
+      run(async () => {
+        const rows: Row[] = [];
+        for (const batch of batches(ids, ROWS_PER_STATEMENT)) {
+          const query = `SELECT id, bytes FROM ${table} WHERE id IN (${repeated('?', batch.length)})`;
+          rows.push(...(await connection.getAllAsync<Row>(query, batch)));
+        }
+        return rows;
+      }),
+    write: (writes) =>
+      run(async () => {
+        await connection.execAsync('BEGIN IMMEDIATE');
+        try {
+          await apply(connection, writes);
+          await connection.execAsync('COMMIT');
+        } catch (error) {
+          // On a full disk SQLite has rolled back by itself, and that error is the one to report.
+          await connection.execAsync('ROLLBACK').catch(() => undefined);
+          throw error;
+        }
+      }),
+    close: () => run(() => connection.closeAsync()),
+  };
+}
