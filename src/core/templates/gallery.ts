@@ -1,0 +1,217 @@
+import type { BundledTemplate } from './bundled';
+
+export const PASSPORT_TEMPLATE: BundledTemplate = {
+  id: 'passport',
+  emoji: '🛂',
+  name: { en: 'Passport', ar: 'جواز سفر' },
+  fields: [
+    { en: 'Passport number', ar: 'رقم الجواز', type: 'text' },
+    { en: 'Surname', ar: 'اسم العائلة', type: 'text' },
+    { en: 'Given names', ar: 'الاسم الأول', type: 'text' },
+    { en: 'Nationality', ar: 'الجنسية', type: 'text' },
+    { en: 'Issuing country', ar: 'بلد الإصدار', type: 'text' },
+    { en: 'Place of issue', ar: 'مكان الإصدار', type: 'text' },
+  ],
+  dates: [
+    // Many countries ask for six months of validity on arrival.
+    { en: 'Expiry date', ar: 'تاريخ الانتهاء', kind: 'expiry', reminders: [30, 180] },
+    { en: 'Issue date', ar: 'تاريخ الإصدار', kind: 'important' },
+    { en: 'Date of birth', ar: 'تاريخ الميلاد', kind: 'important' },
+  ],
+};
+
+export const GALLERY_TEMPLATES: readonly BundledTemplate[] = [
+  PASSPORT_TEMPLATE,
+  {
+    id: 'residence-permit',
+    emoji: '🛃',
+    name: { en: 'Residence permit', ar: 'إقامة' },
+    fields: [
+      { en: 'Residence number', ar: 'رقم الإقامة', type: 'number' },
+      { en: 'Full name', ar: 'الاسم الكامل', type: 'text' },
+      { en: 'Nationality', ar: 'الجنسية', type: 'text' },
+      { en: 'Occupation', ar: 'المهنة', type: 'text' },
+      { en: 'Employer or sponsor', ar: 'صاحب العمل أو الكفيل', type: 'text' },
+      { en: 'Place of issue', ar: 'مكان الإصدار', type: 'text' },
+    ],
+    dates: [
+      { en: 'Expiry date', ar: 'تاريخ الانتهاء', kind: 'expiry', reminders: [7, 30, 90] },
+      { en: 'Issue date', ar: 'تاريخ الإصدار', kind: 'important' },
+    ],
+  },
+  {
+    id: 'driving-licence',
+    emoji: '🚦',
+    name: { en: 'Driving licence', ar: 'رخصة قيادة' },
+    fields: [
+      { en: 'Licence number', ar: 'رقم الرخصة', type: 'text' },
+      { en: 'Full name', ar: 'الاسم الكامل', type: 'text' },
+      { en: 'Licence class', ar: 'نوع الرخصة', type: 'text' },
+      { en: 'Place of issue', ar: 'مكان الإصدار', type: 'text' },
+    ],
+    dates: [
+      { en: 'Expiry date', ar: 'تاريخ الانتهاء', kind: 'expiry', reminders: [7, 30] },
+      { en: 'Issue date', ar: 'تاريخ الإصدار', kind: 'important' },
+    ],
+  },
+  {
+    id: 'visa',
+    emoji: '✈️',
+    name: { en: 'Visa', ar: 'تأشيرة' },
+    fields: [
+      { en: 'Visa number', ar: 'رقم التأشيرة', type: 'text' },
+      { en: 'Destination', ar: 'بلد الوجهة', type: 'text' },
+      { en: 'Visa type', ar: 'نوع التأشيرة', type: 'text' },
+      { en: 'Entries', ar: 'عدد مرات الدخول', type: 'text' },
+      { en: 'Length of stay', ar: 'مدة الإقامة', type: 'text' },
+      { en: 'Passport number', ar: 'رقم الجواز', type: 'text' },
+    ],
+    dates: [
+      { en: 'Expiry date', ar: 'تاريخ الانتهاء', kind: 'expiry', reminders: [7, 30] },
+      { en: 'Valid from', ar: 'بداية الصلاحية', kind: 'important' },
+    ],
+  },
+  {
+    id: 'bank-account',
+    emoji: '🏦',
+    name: { en: 'Bank account', ar: 'حساب بنكي' },
+    fields: [
+      { en: 'IBAN', ar: 'رقم الآيبان', type: 'text' },
+      { en: 'Account number', ar: 'رقم الحساب', type: 'text' },
+      { en: 'Account holder', ar: 'اسم صاحب الحساب', type: 'text' },
+      { en: 'Bank', ar: 'البنك', type: 'text' },
+      { en: 'SWIFT code', ar: 'رمز السويفت', type: 'text' },
+      { en: 'Branch', ar: 'الفرع', type: 'text' },
+    ],
+  },
+  {
+    id: 'payment-card',
+    emoji: '💳',
+    name: { en: 'Payment card', ar: 'بطاقة بنكية' },
+    fields: [
+      { en: 'Card number', ar: 'رقم البطاقة', type: 'secret' },
+      { en: 'Name on card', ar: 'الاسم على البطاقة', type: 'text' },
+      { en: 'Security code (CVV)', ar: 'رمز الأمان (CVV)', type: 'secret' },
+      { en: 'PIN', ar: 'الرقم السري', type: 'secret' },
+      { en: 'Bank', ar: 'البنك', type: 'text' },
+      { en: 'Lost card phone', ar: 'هاتف الإبلاغ عن الفقدان', type: 'phone' },
+    ],
+    dates: [{ en: 'Expiry date', ar: 'تاريخ الانتهاء', kind: 'expiry', reminders: [30] }],
+  },
+  {
+    id: 'wifi',
+    emoji: '📶',
+    name: { en: 'Wi-Fi', ar: 'واي فاي' },
+    fields: [
+      { en: 'Network name', ar: 'اسم الشبكة', type: 'text' },
+      { en: 'Password', ar: 'كلمة المرور', type: 'secret' },
+      { en: 'Router address', ar: 'عنوان الراوتر', type: 'url' },
+      { en: 'Router password', ar: 'كلمة مرور الراوتر', type: 'secret' },
+    ],
+  },
+  {
+    id: 'insurance',
+    emoji: '🛡️',
+    name: { en: 'Insurance', ar: 'تأمين' },
+    fields: [
+      { en: 'Policy number', ar: 'رقم الوثيقة', type: 'text' },
+      { en: 'Insurer', ar: 'شركة التأمين', type: 'text' },
+      { en: 'Member number', ar: 'رقم العضوية', type: 'text' },
+      { en: 'Policy holder', ar: 'اسم المؤمَّن له', type: 'text' },
+      { en: 'Cover', ar: 'نوع التغطية', type: 'text' },
+      { en: 'Claims phone', ar: 'هاتف المطالبات', type: 'phone' },
+    ],
+    dates: [
+      { en: 'Expiry date', ar: 'تاريخ الانتهاء', kind: 'expiry', reminders: [7, 30] },
+      { en: 'Start date', ar: 'تاريخ البداية', kind: 'important' },
+    ],
+  },
+  {
+    id: 'medical',
+    emoji: '🩺',
+    name: { en: 'Medical', ar: 'ملف طبي' },
+    fields: [
+      { en: 'Medical file number', ar: 'رقم الملف الطبي', type: 'text' },
+      { en: 'Blood type', ar: 'فصيلة الدم', type: 'text' },
+      { en: 'Allergies', ar: 'الحساسية', type: 'multiline' },
+      { en: 'Medications', ar: 'الأدوية', type: 'multiline' },
+      { en: 'Conditions', ar: 'الأمراض المزمنة', type: 'multiline' },
+      { en: 'Doctor or hospital', ar: 'الطبيب أو المستشفى', type: 'text' },
+      { en: 'Emergency phone', ar: 'هاتف الطوارئ', type: 'phone' },
+    ],
+    dates: [{ en: 'Next appointment', ar: 'الموعد القادم', kind: 'important', reminders: [1, 7] }],
+  },
+  {
+    id: 'lease',
+    emoji: '🏠',
+    name: { en: 'Lease', ar: 'عقد إيجار' },
+    fields: [
+      { en: 'Contract number', ar: 'رقم العقد', type: 'text' },
+      { en: 'Rent', ar: 'قيمة الإيجار', type: 'text' },
+      { en: 'Deposit', ar: 'مبلغ التأمين', type: 'text' },
+      { en: 'Landlord', ar: 'المؤجر', type: 'text' },
+      { en: 'Landlord phone', ar: 'هاتف المؤجر', type: 'phone' },
+      { en: 'Landlord IBAN', ar: 'آيبان المؤجر', type: 'text' },
+    ],
+    dates: [
+      { en: 'Lease ends', ar: 'انتهاء العقد', kind: 'expiry', reminders: [30, 90] },
+      { en: 'Next payment', ar: 'الدفعة القادمة', kind: 'important', reminders: [7] },
+      { en: 'Start date', ar: 'تاريخ البداية', kind: 'important' },
+    ],
+    address: true,
+  },
+  {
+    id: 'utility-account',
+    emoji: '💡',
+    name: { en: 'Utility account', ar: 'حساب خدمات' },
+    fields: [
+      { en: 'Account number', ar: 'رقم الحساب', type: 'text' },
+      { en: 'Provider', ar: 'مقدم الخدمة', type: 'text' },
+      { en: 'Meter number', ar: 'رقم العداد', type: 'text' },
+      { en: 'Bill payment number', ar: 'رقم السداد', type: 'text' },
+      { en: 'Support phone', ar: 'هاتف خدمة العملاء', type: 'phone' },
+      { en: 'Website', ar: 'الموقع الإلكتروني', type: 'url' },
+    ],
+    dates: [{ en: 'Next bill', ar: 'الفاتورة القادمة', kind: 'important', reminders: [1] }],
+  },
+  {
+    id: 'subscription',
+    emoji: '🔁',
+    name: { en: 'Subscription', ar: 'اشتراك' },
+    fields: [
+      { en: 'Plan', ar: 'الباقة', type: 'text' },
+      { en: 'Price', ar: 'السعر', type: 'text' },
+      { en: 'Paid with', ar: 'وسيلة الدفع', type: 'text' },
+      { en: 'Email', ar: 'البريد الإلكتروني', type: 'email' },
+      { en: 'Password', ar: 'كلمة المرور', type: 'secret' },
+      { en: 'Website', ar: 'الموقع الإلكتروني', type: 'url' },
+    ],
+    dates: [{ en: 'Renewal date', ar: 'تاريخ التجديد', kind: 'expiry', reminders: [1, 7] }],
+  },
+  {
+    id: 'warranty',
+    emoji: '🧾',
+    name: { en: 'Warranty', ar: 'ضمان' },
+    fields: [
+      { en: 'Product', ar: 'المنتج', type: 'text' },
+      { en: 'Serial number', ar: 'الرقم التسلسلي', type: 'text' },
+      { en: 'Store', ar: 'المتجر', type: 'text' },
+      { en: 'Invoice number', ar: 'رقم الفاتورة', type: 'text' },
+      { en: 'Support phone', ar: 'هاتف خدمة العملاء', type: 'phone' },
+    ],
+    dates: [
+      { en: 'Warranty ends', ar: 'انتهاء الضمان', kind: 'expiry', reminders: [30] },
+      { en: 'Purchase date', ar: 'تاريخ الشراء', kind: 'important' },
+    ],
+  },
+  {
+    id: 'saudi-national-address',
+    emoji: '📍',
+    name: { en: 'Saudi national address', ar: 'العنوان الوطني' },
+    fields: [
+      { en: 'Short address', ar: 'العنوان المختصر', type: 'text' },
+      { en: 'Secondary number', ar: 'الرقم الفرعي', type: 'number' },
+    ],
+    address: true,
+  },
+];
