@@ -1,0 +1,18 @@
+import { once } from 'node:events';
+
+// Control characters start escape sequences, and direction overrides reorder what follows them.
+const ACTIVE_CHARACTERS = /[\p{Cc}\u2028\u2029\u202a-\u202e\u2066-\u2069]/gu;
+
+/** One line that a terminal shows and does not obey. */
+export const plainLine = (text: string): string =>
+  text.replace(/[\t\r\n]+/g, ' ').replace(ACTIVE_CHARACTERS, '\ufffd');
+
+/** Writes a line to standard error. */
+export function report(line: string): void {
+  process.stderr.write(`${plainLine(line)}\n`);
+}
+
+/** Writes to standard output, waiting for a slow reader. */
+export async function print(output: string | Uint8Array): Promise<void> {
+  if (!process.stdout.write(output)) await once(process.stdout, 'drain');
+}
