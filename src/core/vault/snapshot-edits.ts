@@ -1,0 +1,57 @@
+/** Turns what a script or a person wrote in a snapshot's records into an edit that merges. */
+import { derivedShortId } from '../ids';
+import { currentRecords, emptyDoc, isDeleted, ROOT, type Doc, type JsonObject } from '../merge/doc';
+import { withChanges, withDeletion } from '../merge/edit';
+import { mergeDocs } from '../merge/merge';
+import { isObject } from '../merge/shape';
+import { EMPTY_CONTENT } from '../notes/note';
+import { readNote } from '../notes/read';
+import { changesBetween } from '../notes/write';
+import { contentOf, timeOf, type SnapshotEntry } from './snapshot-entries';
+
+const WRITER = 'snapshot';
+
+function statedTime({ record, fields }: SnapshotEntry): number {
+  const times = [record.createdAt, record.updatedAt, record.deletedAt];
+  return [...times, ...fields.map((field) => field.updatedAt)].reduce<number>(
+    (latest, time) => Math.max(latest, timeOf(time) ?? 0),
+    0,
+  );
+}
+
+function editedTo(entry: SnapshotEntry, base: Doc, now: number, imported: JsonObject): Doc {
+  const isNew = base.edits.length === 0;
+  const before = isNew ? EMPTY_CONTENT : readNote(base);
+  const changes = changesBetween(before, contentOf(entry, before));
+  const deleted = Boolean(entry.record.deletedAt);
+  if (!isNew && changes.length === 0 && deleted === isDeleted(base)) return base;
+  const root = {
+    ...changes.find((change) => change.of === ROOT),
+    ...(isNew && { createdAt: timeOf(entry.record.createdAt) ?? now }),
+    of: ROOT,
+    imported,
+  };
+  const author = { writer: WRITER, now };
+  const edited = withChanges(base, [root, ...changes.filter(({ of }) => of !== ROOT)], author);
+  return deleted ? withDeletion(edited, true, author) : edited;
+}
+
+/**
+ * `exported` is the entry's own merge data, if it has any, and `local` the vault's copy. The edit
+ * holds what differs from the note as the file's author could have known it, so that it replaces
+ * an earlier import and leaves the user's later edits alone.
+ */
+export function docFromRecords(entry: SnapshotEntry, exported?: Doc, local?: Doc): Doc {
+  const at = statedTime(entry);
+  const empty = emptyDoc(entry.id, entry.kind);
+  const own = exported?.edits.length ? exported : undefined;
+  if (own && editedTo(entry, own, at, {}) === own) return own;
+
+  const digest = derivedShortId(JSON.stringify(entry));
+  const last = local && currentRecords(local).get(ROOT)?.imported;
+  if (local && isObject(last) && (last.digest === digest || Number(last.at) > at)) return local;
+
+  const known = local?.edits.filter(({ writer, stamp }) => writer === WRITER || stamp <= at) ?? [];
+  const base = mergeDocs(own ?? empty, { ...empty, edits: known });
+  return editedTo(entry, base, at, { at, digest });
+}

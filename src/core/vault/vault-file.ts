@@ -1,0 +1,62 @@
+/** vault.enc, which is also the encrypted backup. Failures reject with a `VaultFileError`. */
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
+import type { Doc } from '../merge/doc';
+import type { Bytes, Cryptography } from '../ports';
+import { decrypt, encrypt, readEnvelope } from './envelope';
+import { pack, unpack } from './packed-json';
+import { readSnapshot, recordLists, type ReadOptions } from './snapshot';
+import { deriveKey, newKey, type VaultKey } from './vault-key';
+
+export interface VaultFileParts extends Pick<ReadOptions, 'clock'> {
+  cryptography: Cryptography;
+}
+
+const GLANCE_BYTES = 1024;
+
+/** By a glance at both ends, so that a damaged vault file is still told from other JSON. */
+export function isVaultFile(bytes: Uint8Array): boolean {
+  const start = utf8toStringLoose(bytes.subarray(0, GLANCE_BYTES));
+  const ends = start + utf8toStringLoose(bytes.subarray(-GLANCE_BYTES));
+  // Only a flat object: other apps' encrypted exports nest keys of the same names.
+  return (
+    /^\s*\{[^{[]*$/.test(start) &&
+    ['keyCheck', 'ciphertext'].some((key) => new RegExp(`"${key}"\\s*:`).test(ends))
+  );
+}
+
+/** `merge` comes before the records, so that sync can stop reading there. */
+export async function sealWithKey(
+  docs: readonly Doc[],
+  key: VaultKey,
+  earlierKeys: readonly VaultKey[],
+  { clock, cryptography }: VaultFileParts,
+): Promise<Bytes> {
+  const lists = {
+    ...(earlierKeys.length > 0 && { earlierKeys }),
+    merge: docs,
+    ...recordLists(docs),
+  };
+  return encrypt(await pack(lists, clock), key, cryptography);
+}
+
+/** An export: under a key of its own, and with no earlier keys. */
+export async function sealVaultFile(
+  docs: readonly Doc[],
+  passphrase: string,
+  parts: VaultFileParts,
+): Promise<Bytes> {
+  return sealWithKey(docs, await newKey(passphrase, 1, parts.cryptography), [], parts);
+}
+
+/** The docs to merge. See `readSnapshot` for the options. */
+export async function openVaultFile(
+  bytes: Uint8Array,
+  passphrase: string,
+  options: VaultFileParts & ReadOptions,
+): Promise<Doc[]> {
+  const { clock, cryptography, trustMerge } = options;
+  const envelope = readEnvelope(bytes);
+  const key = await deriveKey(passphrase, envelope, cryptography);
+  const packed = await decrypt(envelope, key, cryptography);
+  return readSnapshot(await unpack(packed, clock, trustMerge ? 'merge' : undefined), options);
+}
