@@ -52,11 +52,11 @@ const config: ExpoConfig = {
     blockedPermissions: UNUSED_PERMISSIONS,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
-      monochromeImage: './assets/monochrome-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BLUE,
     },
   },
-  web: { bundler: 'metro', output: 'single' },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     './plugins/without-push',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BLUE }],

@@ -1,0 +1,16 @@
+/** `jest.mock('expo-document-picker', () => require('…/test/fakes/expo-document-picker'))` */
+import { Platform } from 'react-native';
+import { disk } from './expo-file-system';
+
+/** What the user picks next. Null cancels. */
+export const picker = { choice: null as { name: string; bytes: Uint8Array } | null };
+
+export async function getDocumentAsync({ copyToCacheDirectory = true } = {}) {
+  if (!picker.choice) return { canceled: true, assets: null };
+  const { name, bytes } = picker.choice;
+  // iOS always makes a temporary copy; Android gives the address of the original.
+  let uri = Platform.OS === 'ios' ? `file:///tmp/Inbox/${name}` : `content://documents/${name}`;
+  disk.files.set(uri, bytes);
+  if (copyToCacheDirectory) disk.files.set((uri = `file:///cache/DocumentPicker/${name}`), bytes);
+  return { canceled: false, assets: [{ name, uri, size: bytes.length }] };
+}

@@ -1,0 +1,59 @@
+/** `jest.mock('expo-file-system', () => require('…/test/fakes/expo-file-system'))` */
+
+export const disk = {
+  files: new Map<string, Uint8Array>(),
+  folders: new Set<string>(),
+  /** The address of each file that was read. */
+  reads: [] as string[],
+  full: false,
+  reset() {
+    Object.assign(this, { files: new Map(), folders: new Set(), reads: [], full: false });
+  },
+};
+
+class Entry {
+  uri: string;
+  constructor(...parts: (string | Entry)[]) {
+    this.uri = parts.map((part) => (typeof part === 'string' ? part : part.uri)).join('/');
+  }
+}
+
+export class Directory extends Entry {
+  private holds = (uri: string) => `${uri}/`.startsWith(`${this.uri}/`);
+  get exists() {
+    return [...disk.folders].some(this.holds);
+  }
+  create() {
+    if (this.exists) throw new Error('It already exists');
+    disk.folders.add(this.uri);
+  }
+  delete() {
+    if (!this.exists) throw new Error('It does not exist');
+    for (const uri of disk.files.keys()) if (this.holds(uri)) disk.files.delete(uri);
+    for (const uri of disk.folders) if (this.holds(uri)) disk.folders.delete(uri);
+  }
+}
+
+export class File extends Entry {
+  get exists() {
+    return disk.files.has(this.uri);
+  }
+  get size() {
+    return disk.files.get(this.uri)?.length ?? 0;
+  }
+  async bytes() {
+    if (!this.exists) throw new Error('It does not exist');
+    disk.reads.push(this.uri);
+    return disk.files.get(this.uri);
+  }
+  write(bytes: Uint8Array) {
+    if (!disk.folders.has(this.uri.replace(/\/[^/]*$/, ''))) throw new Error('No such folder');
+    disk.files.set(this.uri, disk.full ? bytes.slice(0, 1) : bytes);
+    if (disk.full) throw new Error('No space left on device');
+  }
+  delete() {
+    if (!disk.files.delete(this.uri)) throw new Error('It does not exist');
+  }
+}
+
+export const Paths = { cache: new Directory('file:///cache') };
