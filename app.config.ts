@@ -1,5 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
+import unusedPermissions from './plugins/unused-permissions.json';
 
 const NAME = { en: 'Secure Notes', ar: 'ملاحظات آمنة' };
 const FACE_ID = {
@@ -9,16 +10,8 @@ const FACE_ID = {
 const APP_ID = 'app.securenotes.organizer';
 const BLUE = '#0B63CE';
 
-/** Asked for by Expo's template or by a library, for features that the app does not use. */
-const UNUSED_PERMISSIONS = [
-  'android.permission.ACCESS_WIFI_STATE',
-  'android.permission.READ_EXTERNAL_STORAGE',
-  'android.permission.READ_MEDIA_IMAGES',
-  'android.permission.SYSTEM_ALERT_WINDOW',
-  'android.permission.VIBRATE',
-  'android.permission.WRITE_EXTERNAL_STORAGE',
-  'com.google.android.c2dm.permission.RECEIVE',
-];
+/** CocoaPods cannot link Google's sign-in statically unless these are built as modules. */
+const MODULAR_PODS = ['AppCheckCore', 'GoogleUtilities', 'RecaptchaInterop'];
 
 const iosClientId = process.env.GOOGLE_IOS_CLIENT_ID || undefined;
 const webClientId = process.env.GOOGLE_WEB_CLIENT_ID || undefined;
@@ -49,7 +42,7 @@ const config: ExpoConfig = {
     package: APP_ID,
     // The storage key cannot leave the phone's keystore, so a restored database would never open.
     allowBackup: false,
-    blockedPermissions: UNUSED_PERMISSIONS,
+    blockedPermissions: Object.values(unusedPermissions).flat(),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -72,6 +65,10 @@ const config: ExpoConfig = {
         backgroundColor: BLUE,
         dark: { image: './assets/splash-icon.png', backgroundColor: '#06264F' },
       },
+    ],
+    [
+      'expo-build-properties',
+      { ios: { extraPods: MODULAR_PODS.map((name) => ({ name, modular_headers: true })) } },
     ],
     ['expo-sqlite', { enableFTS: false }],
   ],
