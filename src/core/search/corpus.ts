@@ -1,0 +1,49 @@
+import type { Note } from '../notes/note';
+import { FUNCTION_WORDS } from './morphology';
+import { forEachPassage, type TierName } from './passages';
+import { SavedWords } from './saved-words';
+import { Tier } from './tier';
+
+const LONGEST_TITLE = 8;
+
+function include(set: number[], slot: number): void {
+  while (set.length <= slot >> 5) set.push(0);
+  (set[slot >> 5] as number) |= 1 << slot;
+}
+
+/** The indexed notes. Each version of a note takes a new slot, and its old one goes dark. */
+export class Corpus {
+  readonly words = new SavedWords();
+  readonly tiers: Readonly<Record<TierName, Tier>> = {
+    title: new Tier(3, this.words.add),
+    label: new Tier(2, this.words.add),
+    value: new Tier(1, this.words.add),
+    secret: new Tier(1),
+  };
+  readonly notes: (Note | null)[] = [];
+  readonly slots = new Map<string, number>();
+  // Growing sets of notes.
+  readonly live: number[] = [];
+  readonly pinned: number[] = [];
+  readonly byTitleLength: number[][] = Array.from({ length: LONGEST_TITLE }, () => []);
+
+  add(note: Note): void {
+    const slot = this.notes.push(note) - 1;
+    this.slots.set(note.id, slot);
+    forEachPassage(note, (text, tier) => this.tiers[tier].add(text, slot));
+    include(this.live, slot);
+    if (note.pinned) include(this.pinned, slot);
+    const title = this.tiers.title.normalized(note.title).trim().split(' ');
+    const length = title.filter((word) => !FUNCTION_WORDS.has(word)).length;
+    const sameLength = this.byTitleLength[Math.max(0, length - 1)];
+    if (sameLength) include(sameLength, slot);
+  }
+
+  remove(id: string): void {
+    const slot = this.slots.get(id);
+    if (slot === undefined) return;
+    this.slots.delete(id);
+    this.notes[slot] = null;
+    (this.live[slot >> 5] as number) &= ~(1 << slot);
+  }
+}

@@ -1,0 +1,169 @@
+/** All the ways in which one word of a query can match, from the best down. */
+import { once } from './collections';
+import type { Corpus } from './corpus';
+import { isArabic, withoutArticle } from './morphology';
+import { emptySet, type NoteSet } from './note-set';
+import { anyTerm, anyWord, literal, otherPhoneForm, spacedOut, type Pattern } from './patterns';
+import type { QueryWord } from './query';
+import type { Step } from './ranking';
+import { completionsOf, readingOf, relativesOf, synonymsOf, vocabularyWords } from './synonyms';
+import type { Tier } from './tier';
+import { corrections } from './typos';
+
+export type Reason = 'synonym' | 'typo' | 'layout' | 'name';
+
+/** Orders matches of one rank. All of it is less than the gap between two ranks. */
+const QUALITY = {
+  whole: 0.09,
+  form: 0.08,
+  start: 0.07,
+  inside: 0.06,
+  phrase: 0.05,
+  synonym: 0.04,
+  completion: 0.025,
+  relative: 0.02,
+  name: 0.01,
+  typo: 0,
+};
+
+const SHORTEST_COMPLETED = 3;
+
+interface Way {
+  readonly quality: number;
+  readonly patterns: (tier: Tier) => Pattern[];
+  readonly reason?: Reason;
+  readonly typed?: string;
+  /** Secrets match only as typed, so that no guess can hint at one. */
+  readonly inSecrets?: boolean;
+}
+
+/** One way of matching, in one tier. Nothing is looked up until it is asked for. */
+export class Match implements Step {
+  readonly score: number;
+  patterns: readonly Pattern[] = [];
+  private found: NoteSet | null | undefined;
+
+  constructor(
+    readonly tier: Tier,
+    readonly way: Way,
+    readonly typed: string,
+    private readonly slots: number,
+  ) {
+    this.score = tier.rank + way.quality;
+  }
+
+  notes(): NoteSet | null {
+    if (this.found !== undefined) return this.found;
+    this.patterns = this.way.patterns(this.tier);
+    if (this.patterns.length === 0) return (this.found = null);
+    const notes = emptySet(this.slots);
+    for (const pattern of this.patterns) pattern.mark(notes);
+    return (this.found = notes);
+  }
+
+  raisedBy(points: number): Match {
+    const { tier, way, typed, slots, patterns, found } = this;
+    const raised = new Match(tier, { ...way, quality: way.quality + points }, typed, slots);
+    return Object.assign(raised, { patterns, found });
+  }
+}
+
+/** `ways` are in order of quality. */
+function inEveryTier({ tiers, notes }: Corpus, ways: readonly Way[], typed: string): Match[] {
+  const matches: Match[] = [];
+  const add = (tier: Tier, way: Way): number =>
+    matches.push(new Match(tier, way, way.typed ?? typed, notes.length));
+  ways.forEach((way) => add(tiers.title, way));
+  ways.forEach((way) => add(tiers.label, way));
+  ways.forEach((way) => {
+    add(tiers.value, way);
+    if (way.inSecrets) add(tiers.secret, way);
+  });
+  return matches;
+}
+
+function terms(corpus: Corpus, keys: () => readonly string[], loosely = false): Way['patterns'] {
+  const resolved = once(() => anyTerm(corpus.words, keys(), loosely));
+  return (tier) => resolved()(tier);
+}
+
+function asTyped({ word, minor, accompanied }: QueryWord): [whole: Way, ...partly: Way[]] {
+  const way = (quality: number, patterns: Way['patterns']): Way => ({
+    quality,
+    patterns,
+    inSecrets: !minor,
+  });
+  const whole = way(QUALITY.whole, (tier) => anyWord(tier, tier.has(word) ? [word] : []));
+  const start = way(QUALITY.start, (tier) => {
+    const words = tier.wordsContaining(` ${word}`);
+    const afterArticle = isArabic(word) ? tier.wordsContaining(` ال${word}`) : [];
+    return anyWord(tier, words.concat(afterArticle), word);
+  });
+  // One letter beside other words is an initial, or the start of the next word.
+  if (minor || (accompanied && word.length === 1 && !/\d/.test(word))) return [whole, start];
+  const bare = withoutArticle(word);
+  const part = bare.length >= SHORTEST_COMPLETED ? bare : word;
+  const inside = way(QUALITY.inside, (tier) =>
+    anyWord(tier, tier.wordsContaining(part), part).concat(
+      word.length > 2 ? spacedOut(tier, word) : [],
+      /^\d+$/.test(word) ? otherPhoneForm(tier, word) : [],
+    ),
+  );
+  return [whole, start, inside];
+}
+
+/**
+ * Without `guessing`, only what the user surely meant. With it, also words of the same stem,
+ * longer words, and for a word that the vocabulary does not know, one-letter typos.
+ */
+export function matchesOf(corpus: Corpus, query: QueryWord, guessing: boolean): Match[] {
+  const { word, typed, unfinished, accompanied } = query;
+  const [whole, ...partly] = asTyped(query);
+  const ways = [whole, ...partly];
+  const translate = (quality: number, keys: () => readonly string[], from = typed): void => {
+    const loosely = quality === QUALITY.relative;
+    const patterns = terms(corpus, () => synonymsOf(keys()), loosely);
+    ways.push({ quality, patterns, reason: 'synonym', typed: from });
+  };
+
+  for (const from of new Set(query.phrases.map((phrase) => phrase.typed))) {
+    const phrases = query.phrases.filter((phrase) => phrase.typed === from);
+    translate(QUALITY.phrase, () => phrases.map(({ key }) => key), from);
+  }
+  if (query.minor || word.length < 2 || /^\d+$/.test(word)) return inEveryTier(corpus, ways, typed);
+
+  const { sure, possible, known, ordinary } = readingOf(word);
+  const bare = withoutArticle(word);
+  ways.splice(1, 0, { quality: QUALITY.form, patterns: terms(corpus, () => sure) });
+  translate(QUALITY.synonym, () => sure);
+  if (unfinished && bare.length >= SHORTEST_COMPLETED && (guessing || !known)) {
+    translate(QUALITY.completion, () => completionsOf(bare));
+  }
+  if (guessing || accompanied) {
+    const keys = (): string[] => synonymsOf(relativesOf(word)).concat(possible);
+    ways.push({
+      quality: QUALITY.relative,
+      patterns: terms(corpus, keys, true),
+      reason: 'synonym',
+    });
+  }
+  if (guessing || !ordinary) {
+    const patterns = terms(corpus, () => corpus.words.spellingsOf(word));
+    ways.push({ quality: QUALITY.name, patterns, reason: 'name' });
+  }
+  if (guessing && !known && !/\d/.test(word)) {
+    const keys = (): string[] =>
+      corrections(bare, corpus.words.list, unfinished).concat(
+        synonymsOf(corrections(bare, vocabularyWords(), false)),
+      );
+    ways.push({ quality: QUALITY.typo, patterns: terms(corpus, keys), reason: 'typo' });
+  }
+  return inEveryTier(corpus, ways, typed);
+}
+
+export const literalMatches = (corpus: Corpus, typed: string): Match[] =>
+  inEveryTier(
+    corpus,
+    [{ quality: QUALITY.whole, patterns: (tier) => [literal(tier, typed)], inSecrets: true }],
+    typed,
+  );

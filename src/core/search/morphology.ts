@@ -1,0 +1,63 @@
+/** Light stemming of normalised words. It proposes forms; the vocabulary says which are real. */
+import affixes from './affixes.json';
+
+/** "the", alone or after "and", "with", "like" or "for". */
+const ARTICLE = /^(?:[وف]?[بك]?ال|و?لل)(?:ال)?(?=..)/;
+const PREPOSITION = /^[وبلفك](?=...)/;
+const SHORTEST_STEM = 3;
+
+export const FUNCTION_WORDS: ReadonlySet<string> = new Set(affixes.functionWords);
+
+export const isArabic = (word: string): boolean => word >= '\u0621' && word < '\u064b';
+
+export const withoutArticle = (word: string): string =>
+  isArabic(word) ? word.replace(ARTICLE, '') : word;
+
+/** Turns a table of "ending → what replaces it" into a function that lists a word's stems. */
+function stemmer(endings: Readonly<Record<string, string[]>>): (word: string) => string[] {
+  const table = new Map(Object.entries(endings));
+  return (word) => {
+    const stems: string[] = [];
+    for (let cut = Math.max(2, word.length - 5); cut < word.length; cut++) {
+      const replacements = table.get(word.slice(cut));
+      if (!replacements) continue;
+      for (const ending of replacements) {
+        if (cut + ending.length >= SHORTEST_STEM) stems.push(word.slice(0, cut) + ending);
+      }
+    }
+    return stems;
+  };
+}
+
+const inflectedFrom = stemmer(affixes.inflections);
+const derivedFrom = stemmer(affixes.derivations);
+
+/** The same word without its article, plural or possessive. */
+export function closeForms(word: string): string[] {
+  const bare = withoutArticle(word);
+  const forms = bare === word ? [word] : [word, bare];
+  return affixes.notPlurals.includes(bare) || bare.endsWith('ss')
+    ? forms
+    : forms.concat(inflectedFrom(bare));
+}
+
+/** Forms that may be another word altogether: بطاقة (card) is not ب + طاقة (energy). */
+export function looseForms(word: string): string[] {
+  const bare = withoutArticle(word);
+  const forms = derivedFrom(bare);
+  if (bare === word && PREPOSITION.test(word)) {
+    const rest = word.slice(1);
+    forms.push(rest, ...inflectedFrom(rest), ...derivedFrom(rest));
+  }
+  // "shipp-ing", "cancell-ed"
+  for (const form of forms.slice()) {
+    if (form.length > SHORTEST_STEM && form.at(-1) === form.at(-2)) forms.push(form.slice(0, -1));
+  }
+  return forms;
+}
+
+/** Longer words that the vocabulary may list in place of this stem. */
+export const longerForms = (stem: string): string[] =>
+  (isArabic(stem) ? affixes.arabicEndings : affixes.englishEndings).map(
+    (ending) => (/^[اi]/.test(ending) ? stem.replace(/[هe]$/, '') : stem) + ending,
+  );

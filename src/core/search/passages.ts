@@ -1,0 +1,23 @@
+import { addressLines, type Note } from '../notes/note';
+
+export type Place = 'title' | 'label' | 'value' | 'address' | 'dateLabel' | 'tag' | 'notes';
+export type TierName = 'title' | 'label' | 'value' | 'secret';
+
+/** Visits each searchable text of a note. `id` is that of its field or date. */
+export function forEachPassage(
+  note: Note,
+  visit: (text: string, tier: TierName, place: Place, id?: string) => void,
+): void {
+  visit(note.title, 'title', 'title');
+  note.fields.forEach(({ id, label, type, value }) => {
+    visit(label, 'label', 'label', id);
+    if (value !== '') visit(value, type === 'secret' ? 'secret' : 'value', 'value', id);
+  });
+  note.dates.forEach(({ id, label }) => visit(label, 'label', 'dateLabel', id));
+  note.tags.forEach((tag) => visit(tag, 'label', 'tag'));
+  if (note.address) visit(addressText(note), 'value', 'address');
+  if (note.notes !== '') visit(note.notes, 'value', 'notes');
+}
+
+export const addressText = ({ address }: Note): string =>
+  address ? addressLines(address).join(', ') : '';

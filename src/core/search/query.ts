@@ -1,0 +1,73 @@
+import { onOtherLayout } from './layouts';
+import { FUNCTION_WORDS, withoutArticle } from './morphology';
+import { normalize } from './normalize';
+import { JOINER, phrasesStartingWith, readingOf } from './synonyms';
+
+/** Whatever follows cannot tell notes apart any further, so a long paste costs no more. */
+const LONGEST_QUERY = 200;
+const MOST_WORDS = 10;
+
+export interface QueryWord {
+  readonly word: string;
+  /** As the user wrote it, for explanations. */
+  readonly typed: string;
+  /** The user may still be typing it. */
+  readonly unfinished: boolean;
+  /** A function word beside other words: it may help a note up, and never keeps one out. */
+  readonly minor: boolean;
+  /** It has other words beside it to narrow it down. */
+  readonly accompanied: boolean;
+  /** The vocabulary's phrases that it is a part of. */
+  readonly phrases: { readonly key: string; readonly typed: string }[];
+}
+
+export const shortened = (query: string): string => query.trimStart().slice(0, LONGEST_QUERY);
+
+export const onOtherLayouts = (query: string): string[] =>
+  onOtherLayout(query).filter((other) => other !== query);
+
+/** With `groupsApart`, "2019 4412" is two numbers and not one. */
+export function parseQuery(query: string, groupsApart: boolean): QueryWord[] {
+  const chunks = query.split(groupsApart ? /\s+/ : /\s+(?![\d٠-٩۰-۹(-])|(?<![\d٠-٩۰-۹)\s-])\s+/);
+  const found = chunks
+    .flatMap((chunk) => {
+      const words = normalize(chunk).split(' ');
+      return words.map((word) => ({ word, typed: words.length > 1 ? word : chunk }));
+    })
+    .filter(({ word }) => word !== '')
+    .slice(0, MOST_WORDS);
+  // على (on) and علي (Ali) are normalised alike.
+  const small = found.map(({ word, typed }) => FUNCTION_WORDS.has(word) && typed !== 'علي');
+  const major = small.filter((isSmall) => !isSmall).length;
+  const words = found.map(({ word, typed }, at): QueryWord => ({
+    word,
+    typed,
+    unfinished: at === found.length - 1 && !/\s$/.test(query),
+    minor: major > 0 && small[at] === true,
+    accompanied: major > 1,
+    phrases: [],
+  }));
+  for (let first = 0; first < words.length - 1; first++) notePhrases(words.slice(first));
+  return words;
+}
+
+/** Tells the words about each phrase that starts with the first of them. */
+function notePhrases(words: readonly QueryWord[]): void {
+  for (const parts of phrasesStartingWith((words[0] as QueryWord).word)) {
+    let matched = 1;
+    let at = 1;
+    let open = false;
+    for (; at < words.length && matched < parts.length; at++) {
+      const { word, unfinished } = words[at] as QueryWord;
+      const part = parts[matched] as string;
+      const { possible, known } = readingOf(word);
+      open = unfinished && !known && word.length > 1 && part.startsWith(withoutArticle(word));
+      if (open || possible.includes(part)) matched++;
+      else if (!FUNCTION_WORDS.has(word)) break;
+    }
+    if (matched < parts.length && !(open && at === words.length)) continue;
+    const covered = words.slice(0, at);
+    const phrase = { key: parts.join(JOINER), typed: covered.map(({ typed }) => typed).join(' ') };
+    for (const { phrases } of covered) phrases.push(phrase);
+  }
+}

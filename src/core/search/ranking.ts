@@ -1,0 +1,95 @@
+import { divide, slotsOf, type Candidates } from './note-set';
+
+export interface Step {
+  readonly score: number;
+  /** Null when no note is on this step. Asked for only if the results reach down to it. */
+  notes(): ArrayLike<number> | null;
+}
+
+/** A note scores the first step that it is on. */
+export interface Ladder<S extends Step> {
+  /** Highest first. */
+  readonly steps: readonly S[];
+  readonly weight: number;
+  /** Whether a note on no step is left out, or only scores nothing. */
+  readonly required: boolean;
+}
+
+/** The steps that a note stands on, from the last ladder back. */
+export interface Path<S> {
+  readonly step: S;
+  readonly before: Path<S> | null;
+}
+
+interface Branch<S> {
+  readonly notes: Candidates;
+  readonly ladder: number;
+  readonly step: number;
+  readonly score: number;
+  /** The most that these notes can still reach. */
+  readonly bound: number;
+  readonly path: Path<S> | null;
+}
+
+/**
+ * The best `limit` notes by the sum of their scores. Notes are never scored one by one: whole sets
+ * are divided step by step, always the set that can still reach the most, until enough are through.
+ */
+export function best<S extends Step>(
+  candidates: Candidates,
+  ladders: readonly Ladder<S>[],
+  limit: number,
+): { slot: number; path: Path<S> | null }[] {
+  const mostFrom = [0];
+  for (let at = ladders.length - 1; at >= 0; at--) {
+    const { steps, weight } = ladders[at] as Ladder<S>;
+    mostFrom.unshift((mostFrom[0] as number) + weight * (steps[0]?.score ?? 0));
+  }
+
+  const queue: Branch<S>[] = [];
+  function enqueue(
+    notes: Candidates,
+    ladder: number,
+    step: number,
+    score: number,
+    path: Path<S> | null,
+  ): void {
+    if (notes.length === 0) return;
+    const current = ladders[ladder];
+    const next = current?.steps[step];
+    if (current && !next) {
+      if (!current.required) enqueue(notes, ladder + 1, 0, score, path);
+      return;
+    }
+    const bound =
+      current && next ? score + current.weight * next.score + (mostFrom[ladder + 1] ?? 0) : score;
+    let low = 0;
+    for (let high = queue.length; low < high;) {
+      const middle = (low + high) >> 1;
+      if ((queue[middle] as Branch<S>).bound <= bound + 1e-9) low = middle + 1;
+      else high = middle;
+    }
+    const branch = { notes, ladder, step, score, bound, path };
+    if (low === queue.length) queue.push(branch);
+    else queue.splice(low, 0, branch);
+  }
+
+  const found: { slot: number; path: Path<S> | null }[] = [];
+  enqueue(candidates, 0, 0, 0, null);
+  while (found.length < limit && queue.length > 0) {
+    const { notes, ladder, step, score, path } = queue.pop() as Branch<S>;
+    const current = ladders[ladder];
+    if (!current) {
+      for (const slot of slotsOf(notes, limit - found.length)) found.push({ slot, path });
+      continue;
+    }
+    const here = current.steps[step] as S;
+    const set = here.notes();
+    if (set) {
+      const [on, below] = divide(notes, set);
+      enqueue(below, ladder, step + 1, score, path);
+      enqueue(on, ladder + 1, 0, score + current.weight * here.score, { step: here, before: path });
+    } else enqueue(notes, ladder, step + 1, score, path);
+  }
+  return found;
+}

@@ -1,0 +1,35 @@
+import type { Note } from '../notes/note';
+import { Corpus } from './corpus';
+import { Searcher, type SearchResult } from './searcher';
+
+export type { SearchResult };
+
+const DEFAULT_LIMIT = 50;
+/** How many more old versions than notes may pile up before the index is packed. */
+const SPARE_SLOTS = 1000;
+
+/** Finds notes in Arabic and English. Among equal matches, the note set last comes first. */
+export class SearchIndex {
+  private corpus = new Corpus();
+  private searcher: Searcher | null = null;
+
+  /** Adds or replaces one note. A note in the trash is not searched. */
+  set(note: Note): void {
+    this.delete(note.id);
+    if (note.deletedAt === null) this.corpus.add(note);
+  }
+
+  delete(id: string): void {
+    this.searcher = null;
+    this.corpus.remove(id);
+    const { notes, slots } = this.corpus;
+    if (notes.length <= 2 * slots.size + SPARE_SLOTS) return;
+    this.corpus = new Corpus();
+    for (const note of notes) if (note) this.corpus.add(note);
+  }
+
+  search(query: string, { limit = DEFAULT_LIMIT }: { limit?: number } = {}): SearchResult {
+    this.searcher ??= new Searcher(this.corpus);
+    return this.searcher.search(query, limit);
+  }
+}

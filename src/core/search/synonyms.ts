@@ -1,0 +1,90 @@
+import { append, once, remembering } from './collections';
+import { closeForms, FUNCTION_WORDS, longerForms, looseForms, withoutArticle } from './morphology';
+import { foldLetters } from './normalize';
+import { NAME_GROUPS, WORD_GROUPS } from './vocabulary/groups';
+import { WordList } from './word-list';
+
+/** Joins the words of a phrase in its key. */
+export const JOINER = '_';
+
+/** A term's key: its normalised words without articles and function words. */
+function keyOf(term: string): string {
+  if (!term.includes(' ')) return withoutArticle(term);
+  const words = term.split(' ');
+  const content = words.filter((word) => !FUNCTION_WORDS.has(word));
+  // "check in" is not "check".
+  return (content.length > 1 ? content : words).map(withoutArticle).join(JOINER);
+}
+
+/** Read at the first search, in one pass over one string. */
+const vocabulary = once(() => {
+  const lines = foldLetters(WORD_GROUPS.concat(NAME_GROUPS).join('\n')).split('\n');
+  const groups = lines.map((line) => line.split(' | ').map(keyOf));
+  const groupsByKey = new Map<string, number[]>();
+  groups.forEach((keys, group) => keys.forEach((key) => append(groupsByKey, key, group)));
+  const words = new WordList();
+  const phrases = new Map<string, string[]>();
+  groupsByKey.forEach((_, key) => {
+    const firstEnd = key.indexOf(JOINER);
+    if (firstEnd < 0) words.add(key);
+    else append(phrases, key.slice(0, firstEnd), key);
+  });
+  return { groups, groupsByKey, words, phrases };
+});
+
+export const vocabularyWords = (): WordList => vocabulary().words;
+
+const isKnown = (key: string): boolean => vocabulary().groupsByKey.has(key);
+
+/** Every term that shares a group with one of the keys. Groups do not chain. */
+export function synonymsOf(keys: readonly string[]): string[] {
+  const { groups, groupsByKey } = vocabulary();
+  const synonyms = new Set<string>();
+  for (const key of keys) {
+    groupsByKey.get(key)?.forEach((id) => groups[id]?.forEach((term) => synonyms.add(term)));
+  }
+  return Array.from(synonyms);
+}
+
+export interface Reading {
+  /** What the word surely is. A word that the vocabulary lacks may be any of its forms. */
+  readonly sure: readonly string[];
+  readonly possible: readonly string[];
+  readonly known: boolean;
+  /** Known, and not as a person's name. */
+  readonly ordinary: boolean;
+}
+
+export const readingOf = remembering(5000, (word): Reading => {
+  const close = closeForms(word);
+  const possible = close.concat(looseForms(word));
+  const known = close.find(isKnown);
+  const groups = known === undefined ? [] : (vocabulary().groupsByKey.get(known) ?? []);
+  return {
+    sure: known === undefined ? possible : close,
+    possible,
+    known: known !== undefined,
+    ordinary: groups.length > 0 && groups.every((group) => group < WORD_GROUPS.length),
+  };
+});
+
+/** Known words with the same stem: "approved" gives "approve" and "approval". */
+export const relativesOf = (word: string): string[] =>
+  readingOf(word)
+    .possible.flatMap((form) => [form, ...longerForms(form)])
+    .filter(isKnown);
+
+const MOST_COMPLETIONS = 24;
+
+/** Known words that begin with this one, shortest first. */
+export const completionsOf = (start: string): string[] =>
+  vocabulary()
+    .words.containing(` ${start}`)
+    .sort((a, b) => a.length - b.length)
+    .slice(0, MOST_COMPLETIONS);
+
+export const phrasesStartingWith = remembering(200, (word): string[][] =>
+  Array.from(new Set(readingOf(word).possible))
+    .flatMap((form) => vocabulary().phrases.get(form) ?? [])
+    .map((key) => key.split(JOINER)),
+);
