@@ -41,19 +41,21 @@ export function closeForms(word: string): string[] {
     : forms.concat(inflectedFrom(bare));
 }
 
-/** Forms that may be another word altogether: بطاقة (card) is not ب + طاقة (energy). */
+/** Forms that may be another word altogether: مكتبة (library) is not مكتب (office). */
 export function looseForms(word: string): string[] {
-  const bare = withoutArticle(word);
-  const forms = derivedFrom(bare);
-  if (bare === word && PREPOSITION.test(word)) {
-    const rest = word.slice(1);
-    forms.push(rest, ...inflectedFrom(rest), ...derivedFrom(rest));
-  }
+  const forms = derivedFrom(withoutArticle(word));
   // "shipp-ing", "cancell-ed"
   for (const form of forms.slice()) {
     if (form.length > SHORTEST_STEM && form.at(-1) === form.at(-2)) forms.push(form.slice(0, -1));
   }
   return forms;
+}
+
+/** If the first letter is a preposition. In بطاقة (card) it is not: طاقة is energy. */
+export function formsAfterPreposition(word: string): string[] {
+  if (!PREPOSITION.test(word) || withoutArticle(word) !== word) return [];
+  const rest = word.slice(1);
+  return [rest, ...inflectedFrom(rest), ...derivedFrom(rest)];
 }
 
 /** Longer words that the vocabulary may list in place of this stem. */

@@ -60,8 +60,8 @@ function notePhrases(words: readonly QueryWord[]): void {
     for (; at < words.length && matched < parts.length; at++) {
       const { word, unfinished } = words[at] as QueryWord;
       const part = parts[matched] as string;
-      const { possible, known } = readingOf(word);
-      open = unfinished && !known && word.length > 1 && part.startsWith(withoutArticle(word));
+      const { possible } = readingOf(word);
+      open = unfinished && word.length > 1 && part.startsWith(withoutArticle(word));
       if (open || possible.includes(part)) matched++;
       else if (!FUNCTION_WORDS.has(word)) break;
     }

@@ -1,5 +1,5 @@
 import { append } from './collections';
-import { closeForms, looseForms, withoutArticle } from './morphology';
+import { closeForms, formsAfterPreposition, looseForms, withoutArticle } from './morphology';
 import { isSameName, skeletonOf } from './names';
 import { readingOf } from './synonyms';
 import { WordList } from './word-list';
@@ -19,7 +19,8 @@ export class SavedWords {
     if (word.length > LONGEST_WORD || this.seen.has(word)) return;
     this.seen.add(word);
     this.list.add(withoutArticle(word));
-    for (const form of closeForms(word).concat(looseForms(word))) append(this.byForm, form, word);
+    const forms = closeForms(word).concat(looseForms(word), formsAfterPreposition(word));
+    for (const form of forms) append(this.byForm, form, word);
     const skeleton = skeletonOf(word);
     if (skeleton !== '') append(this.bySkeleton, skeleton, word);
   };
@@ -28,7 +29,7 @@ export class SavedWords {
   formsOf(key: string, loosely: boolean): readonly string[] {
     const words = this.byForm.get(key);
     if (!words) return NONE;
-    return loosely ? words : words.filter((word) => readingOf(word).sure.includes(key));
+    return words.filter((word) => readingOf(word)[loosely ? 'possible' : 'sure'].includes(key));
   }
 
   spellingsOf(name: string): string[] {

@@ -1,5 +1,12 @@
 import { append, once, remembering } from './collections';
-import { closeForms, FUNCTION_WORDS, longerForms, looseForms, withoutArticle } from './morphology';
+import {
+  closeForms,
+  formsAfterPreposition,
+  FUNCTION_WORDS,
+  longerForms,
+  looseForms,
+  withoutArticle,
+} from './morphology';
 import { foldLetters } from './normalize';
 import { NAME_GROUPS, WORD_GROUPS } from './vocabulary/groups';
 import { WordList } from './word-list';
@@ -57,8 +64,8 @@ export interface Reading {
 
 export const readingOf = remembering(5000, (word): Reading => {
   const close = closeForms(word);
-  const possible = close.concat(looseForms(word));
   const known = close.find(isKnown);
+  const possible = close.concat(looseForms(word), known ? [] : formsAfterPreposition(word));
   const groups = known === undefined ? [] : (vocabulary().groupsByKey.get(known) ?? []);
   return {
     sure: known === undefined ? possible : close,
