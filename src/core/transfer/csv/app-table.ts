@@ -1,0 +1,48 @@
+import LAYOUTS from '../data/csv-layouts.json';
+import type { Format } from '../format';
+import { named, nameKey, type Meaning } from '../meanings';
+import { readTable, type Column, type TablePlan } from './columns';
+import { roleOf, type Role } from './roles';
+import { hasColumns, type Table } from './table';
+
+interface Layout {
+  /** The table is this app's when it has all the columns of one of these lists. */
+  readonly signatures: readonly (readonly string[])[];
+  /** And, for a signature that anyone's spreadsheet might have, no other columns but these. */
+  readonly only?: readonly string[];
+  readonly roles?: Readonly<Record<string, string>>;
+  /** Columns that mean something else than their name says. */
+  readonly renamed?: Readonly<Record<string, string>>;
+}
+
+const byKey = (entries: Readonly<Record<string, string>> = {}): Map<string, string> =>
+  new Map(Object.entries(entries).map(([name, value]) => [nameKey(name), value]));
+
+/** An app's CSV export, as data/csv-layouts.json describes it. */
+export function appTable(
+  format: keyof typeof LAYOUTS,
+  finish?: TablePlan['finish'],
+  meaningOf: (name: string) => Column = named,
+): Format<Table> {
+  const layout: Layout = LAYOUTS[format];
+  const [roles, renamed] = [byKey(layout.roles), byKey(layout.renamed)];
+  const allowed = layout.only && new Set([...layout.signatures.flat(), ...layout.only].map(nameKey));
+
+  const columnOf = (name: string): Role | Meaning => {
+    const otherName = renamed.get(nameKey(name));
+    if (otherName) return named(otherName);
+    const role = roleOf(name);
+    const given = roles.get(nameKey(name)) as Role | undefined;
+    return given ?? (role && role !== 'title' ? role : meaningOf(name));
+  };
+
+  return {
+    recognises: (table) =>
+      layout.signatures.some((names) => hasColumns(table, names)) &&
+      table.keys.every((key) => !key || (allowed?.has(key) ?? true)),
+    async read(table, options) {
+      const plan = { app: format, columns: table.header.cells.map(columnOf), finish };
+      return { format, ...(await readTable(table, plan, options)) };
+    },
+  };
+}

@@ -1,0 +1,74 @@
+/** Splits delimited text into rows, a window at a time so that the screen stays free. */
+import Papa from 'papaparse';
+import type { Pace } from '../progress';
+import { ImportError } from '../report';
+import { forEachInSlices } from '../../slices';
+
+export interface Row {
+  readonly cells: readonly string[];
+  /** Where the row starts, counted from 1. */
+  readonly line: number;
+}
+
+export interface Dialect {
+  readonly delimiter: string;
+  /** 1Password 7 and KeePass 1 write `\"` where others write `""`. */
+  readonly escapeChar: '"' | '\\';
+}
+
+const WINDOW = 64 * 1024;
+
+export const isFilled = (cell: string): boolean => cell.trim() !== '';
+
+function lineCount(cells: readonly string[]): number {
+  let lines = 1;
+  for (const cell of cells) {
+    for (let at = cell.indexOf('\n'); at >= 0; at = cell.indexOf('\n', at + 1)) lines += 1;
+  }
+  return lines;
+}
+
+/** The rows that hold anything. `text` has line feeds only. */
+export function* rowsOf(text: string, dialect: Dialect): Generator<Row> {
+  let line = 1;
+  let size = WINDOW;
+  for (let start = 0; start < text.length; ) {
+    const end = text.indexOf('\n', start + size) + 1 || text.length;
+    const more = end < text.length;
+    const parser = new Papa.Parser({ ...dialect, newline: '\n' });
+    const parsed: Papa.ParseResult<string[]> = parser.parse(text.slice(start, end), 0, more);
+    const broken = parsed.errors[0]?.row;
+    for (const [index, cells] of parsed.data.entries()) {
+      if (index === broken) break;
+      if (cells.some(isFilled)) yield { cells, line };
+      line += lineCount(cells);
+    }
+    if (broken !== undefined) throw new ImportError({ kind: 'damaged', syntax: 'csv', line });
+    if (!more) return;
+    // No row ended in this window.
+    if (parsed.meta.cursor === 0) size *= 2;
+    start += parsed.meta.cursor;
+  }
+}
+
+/** The first rows, as far as they can be read in this dialect. */
+export function firstRows(text: string, dialect: Dialect, count: number): Row[] {
+  const rows: Row[] = [];
+  try {
+    for (const row of rowsOf(text, dialect)) if (rows.push(row) === count) break;
+  } catch (error) {
+    if (!(error instanceof ImportError)) throw error;
+  }
+  return rows;
+}
+
+export async function allRows(
+  text: string,
+  dialect: Dialect,
+  pace: Pace,
+  check: (rows: number) => void,
+): Promise<Row[]> {
+  const rows: Row[] = [];
+  await forEachInSlices(pace.clock, rowsOf(text, dialect), (row) => check(rows.push(row)));
+  return rows;
+}

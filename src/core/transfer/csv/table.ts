@@ -1,0 +1,94 @@
+/** Finds the dialect and the header of a table, whatever stands above it. */
+import { toLatinDigits } from '../../characters';
+import { withLineFeeds } from '../item';
+import { checkCount } from '../limits';
+import { isTelling, nameKey } from '../meanings';
+import type { Pace } from '../progress';
+import { ImportError } from '../report';
+import { roleOf } from './roles';
+import { allRows, firstRows, isFilled, type Dialect, type Row } from './rows';
+
+export interface Table {
+  readonly text: string;
+  readonly dialect: Dialect;
+  readonly header: Row;
+  /** The header's cells as `nameKey` gives them. */
+  readonly keys: readonly string[];
+  /** The rows above the header, and the first few below it. */
+  readonly above: readonly Row[];
+  readonly sample: readonly Row[];
+  /** How many of the header's cells are familiar names. */
+  readonly familiar: number;
+}
+
+const DELIMITERS = [',', ';', '\t', '|', '،', '؛'];
+const SAMPLE_ROWS = 30;
+const LONGEST_NAME = 100;
+
+const filled = (row: Row): number => row.cells.filter(isFilled).length;
+
+/** A link, an email address, a date or a long number. */
+export const isValueLike = (cell: string): boolean =>
+  cell.length > LONGEST_NAME || /:\/\/|\w@\w|^\+?\d[\d ./-]{5,}$/.test(toLatinDigits(cell.trim()));
+
+const familiarIn = (row: Row): number =>
+  row.cells
+    .slice(0, LONGEST_NAME)
+    .filter((cell) => !isValueLike(cell) && (roleOf(cell) ?? isTelling(cell))).length;
+
+/** The first row that is about as wide as the table, unless a wider one reads more like a header. */
+function headerAmong(rows: readonly Row[]): Row | undefined {
+  const widest = Math.max(...rows.map(filled));
+  const first = rows.find((row) => filled(row) * 2 > widest || familiarIn(row) > 1);
+  if (!first) return undefined;
+  const better = (row: Row): boolean =>
+    filled(row) > filled(first) &&
+    familiarIn(row) > Math.max(1, familiarIn(first)) &&
+    !row.cells.some(isValueLike);
+  return rows.find(better) ?? first;
+}
+
+function tableIn(text: string, delimiter: string): Table | undefined {
+  const dialect: Dialect = { delimiter, escapeChar: '"' };
+  const rows = firstRows(text, dialect, SAMPLE_ROWS);
+  const header = headerAmong(rows);
+  if (!header) return undefined;
+  const at = rows.indexOf(header);
+  const [above, sample] = [rows.slice(0, at), rows.slice(at + 1)];
+  const keys = header.cells.map(nameKey);
+  return { text, dialect, header, keys, above, sample, familiar: familiarIn(header) };
+}
+
+/** The share of the sampled rows that are as wide as the header. */
+export const evenness = ({ header, sample }: Table): number =>
+  sample.filter((row) => row.cells.length === header.cells.length).length / (sample.length || 1);
+
+const merit = (table: Table): number =>
+  filled(table.header) < 2 ? 0 : 1 + table.familiar + 2 * evenness(table);
+
+export function findTable(raw: string): Table | undefined {
+  const text = withLineFeeds(raw);
+  return DELIMITERS.filter((delimiter) => delimiter === ',' || text.includes(delimiter))
+    .flatMap((delimiter) => tableIn(text, delimiter) ?? [])
+    .sort((a, b) => merit(b) - merit(a))[0];
+}
+
+export const hasColumns = ({ keys }: Table, names: readonly string[]): boolean =>
+  names.every((name) => keys.includes(nameKey(name)));
+
+/** The rows below the header. `check` hears their running count, to refuse a file early. */
+export async function bodyOf(table: Table, pace: Pace, check = checkCount): Promise<Row[]> {
+  const { text, dialect, above, header } = table;
+  const skipped = above.length + 1;
+  const read = (escapeChar: Dialect['escapeChar']): Promise<Row[]> =>
+    allRows(text, { ...dialect, escapeChar }, pace, (count) => check(count - skipped));
+  const rows = await read('"').catch((error: unknown) => {
+    const damaged = error instanceof ImportError && error.failure.kind === 'damaged';
+    if (!damaged || !text.includes('\\"')) throw error;
+    return read('\\');
+  });
+  // Joined exports and printed reports repeat the header.
+  const repeats = (row: Row): boolean =>
+    filled(header) > 1 && header.cells.every((cell, index) => cell === row.cells[index]);
+  return rows.slice(skipped).filter((row) => !repeats(row));
+}

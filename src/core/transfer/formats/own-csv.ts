@@ -1,0 +1,142 @@
+/** Our CSV, both ways: a row for each field, address part, date and note's additional text. */
+import Papa from 'papaparse';
+import { cellValue, guardedCell } from '../csv/cells';
+import { bodyOf, hasColumns, type Table } from '../csv/table';
+import type { Format } from '../format';
+import { Item } from '../item';
+import { isDay } from '../../dates/day';
+import type { Language } from '../../language';
+import { checkCount } from '../limits';
+import { isYes } from '../loose';
+import { isAddressPart, nameKey, term, type Meaning, type Term } from '../meanings';
+import {
+  ADDRESS_PARTS,
+  EMPTY_ADDRESS,
+  FIELD_TYPES,
+  type ImportantDate,
+  type Note,
+} from '../../notes/note';
+import { mapInSlices, stepOf } from '../progress';
+
+const COLUMNS = [
+  'Title',
+  'Label',
+  'Value',
+  'Type',
+  'Details',
+  'Tags',
+  'Emoji',
+  'Pinned',
+  'Updated',
+  'Note ID',
+  'Field ID',
+] as const;
+type CellOf = (column: (typeof COLUMNS)[number]) => string;
+type Part = [label: string, value: string, type: string, details?: string, id?: string];
+
+const ADDRESS = 'address:';
+
+const lines = (rows: readonly (readonly string[])[]): string =>
+  `${Papa.unparse(
+    rows.map((row) => row.map(guardedCell)),
+    // Quoted, a cell stays whole where Excel expects semicolons between cells.
+    { quotes: (cell: string) => /[;\t]/.test(cell) },
+  )}\r\n`;
+
+/** The byte-order mark makes Excel read the file as UTF-8. */
+export const CSV_HEADER = `\ufeff${lines([COLUMNS])}`;
+
+const detailsOf = ({ hijri, yearly, reminders }: ImportantDate): string =>
+  [hijri && `hijri:${hijri}`, yearly && 'yearly', ...reminders.map((days) => `remind:${days}`)]
+    .filter(Boolean)
+    .join(' ');
+
+export function csvLines(note: Note, language: Language): string {
+  const label = (key: Term): string => {
+    const { label } = term(key);
+    return typeof label === 'string' ? label : label[language];
+  };
+  const parts: Part[] = note.fields.map(({ label, value, type, id }) => [label, value, type, '', id]);
+  for (const part of ADDRESS_PARTS) {
+    if (note.address?.[part]) parts.push([label(part), note.address[part], ADDRESS + part]);
+  }
+  for (const date of note.dates) {
+    const type = date.kind === 'expiry' ? 'expiry' : 'date';
+    parts.push([date.label, date.date, type, detailsOf(date), date.id]);
+  }
+  if (note.notes || parts.length === 0) parts.push([label('notes'), note.notes, 'notes']);
+
+  const tags = Papa.unparse([[...note.tags]]);
+  const updated = new Date(note.updatedAt).toISOString();
+  const shared = [tags, note.emoji ?? '', note.pinned ? 'yes' : '', updated, note.id];
+  return lines(
+    parts.map(([label, value, type, details = '', id = '']) => [
+      ...[note.title, label, value, type, details],
+      ...shared,
+      id,
+    ]),
+  );
+}
+
+function startItem(cell: CellOf): Item {
+  const item = new Item();
+  item.noteId = cell('Note ID').trim() || undefined;
+  item.title = cell('Title');
+  item.emoji = cell('Emoji') || null;
+  item.pinned = isYes(cell('Pinned'));
+  item.updatedAt = Date.parse(cell('Updated'));
+  if (!cell('Tags')) return item;
+  const tags = Papa.parse<string[]>(cell('Tags'), { delimiter: ',', newline: '\r\n' }).data;
+  for (const tag of tags.flat()) if (tag) item.tags.add(tag);
+  return item;
+}
+
+function addDate(item: Item, meaning: Meaning, cell: CellOf): void {
+  const date = cell('Value');
+  // A spreadsheet may have saved the day in its own style.
+  if (!isDay(date)) return item.add(meaning, date);
+  const details = cell('Details');
+  item.dates.push({
+    meaning,
+    id: cell('Field ID'),
+    date,
+    hijri: /hijri:(\d{4}-\d\d-\d\d)/.exec(details)?.[1] ?? null,
+    kind: meaning.kind === 'expiry' ? 'expiry' : 'important',
+    yearly: details.includes('yearly'),
+    reminders: Array.from(details.matchAll(/remind:(\d+)/g), ([, days]) => Number(days)),
+  });
+}
+
+function addPart(item: Item, cell: CellOf): void {
+  const [label, value, type] = [cell('Label'), cell('Value'), cell('Type').trim()];
+  const part = type.slice(ADDRESS.length);
+  if (type === 'notes') item.notes += (item.notes && '\n\n') + value;
+  else if (type === 'expiry' || type === 'date') {
+    addDate(item, { key: label, label, kind: type }, cell);
+  } else if (type.startsWith(ADDRESS) && isAddressPart(part)) {
+    item.address = { ...(item.address ?? EMPTY_ADDRESS), [part]: value };
+  } else {
+    const kind = FIELD_TYPES.find((known) => known === (type.toLowerCase() || 'text')) ?? 'secret';
+    const meaning = { key: label, label, kind };
+    item.fields.push({ meaning, id: cell('Field ID'), value, type: kind });
+  }
+}
+
+export const ownCsv: Format<Table> = {
+  recognises: (table) => hasColumns(table, ['Title', 'Label', 'Value', 'Type']),
+
+  async read(table, options) {
+    const places = new Map(COLUMNS.map((name) => [name, table.keys.indexOf(nameKey(name))]));
+    const items = new Map<string, Item>();
+    // The limit counts notes, and a note has many rows.
+    const rows = await bodyOf(table, options, () => undefined);
+    await mapInSlices(stepOf(options, 0.3, 1), rows, ({ cells }) => {
+      const cell: CellOf = (column) => cellValue(cells[places.get(column) ?? -1] ?? '');
+      const key = cell('Note ID').trim() || `title ${cell('Title')}`;
+      const item = items.get(key) ?? startItem(cell);
+      checkCount(items.set(key, item).size);
+      addPart(item, cell);
+    });
+    return { format: 'secure-notes-csv', items: [...items.values()] };
+  },
+};

@@ -1,0 +1,47 @@
+/** Anyone's own table: a row is a note, and a column is a field under the name they gave it. */
+import { readTable, type Column } from '../csv/columns';
+import { roleOf, TITLE_KEYS } from '../csv/roles';
+import { isFilled } from '../csv/rows';
+import { evenness, isValueLike, type Table } from '../csv/table';
+import type { Format } from '../format';
+import { labelled, nameKey } from '../meanings';
+import { ImportError } from '../report';
+
+/** Arabic has one word for a title and an address. It is the title only in the first column. */
+const TITLE_OR_ADDRESS = nameKey('العنوان');
+
+const COUNTER = /^(?:#|no\.?|م|ت)?$/i;
+
+function titleColumn({ keys, header }: Table): number {
+  if (keys[0] === TITLE_OR_ADDRESS) return 0;
+  const best = TITLE_KEYS.find((key) => key !== TITLE_OR_ADDRESS && keys.includes(key));
+  if (best) return keys.indexOf(best);
+  // A user name or a number stays a field, so that it can be copied.
+  const first = header.cells.findIndex((name) => !COUNTER.test(name.trim()) && !roleOf(name));
+  const meaning = labelled(header.cells[first] ?? '');
+  return meaning.kind === 'text' && !/user|login|number|رقم|مستخدم/.test(meaning.key) ? first : -1;
+}
+
+export const spreadsheet: Format<Table> = {
+  recognises(table) {
+    if (table.header.cells.filter(isFilled).length < 2) {
+      return roleOf(table.header.cells[0] ?? '') === 'title' && evenness(table) === 1;
+    }
+    return table.familiar > 1 || evenness(table) > (table.familiar > 0 ? 0.4 : 0.9);
+  },
+
+  async read(table, options) {
+    // Taken for a header, a first row of values would show a password as a label.
+    if (table.familiar < 2 && table.header.cells.some(isValueLike)) {
+      throw new ImportError({ kind: 'no-header' });
+    }
+    const title = titleColumn(table);
+    const columns = table.header.cells.map((name, index): Column => {
+      const role = roleOf(name);
+      if (index === title) return 'title';
+      return role && role !== 'title' ? role : labelled(name);
+    });
+    const plan = { app: 'spreadsheet', columns, trims: true };
+    return { format: 'spreadsheet', ...(await readTable(table, plan, options)) };
+  },
+};

@@ -1,0 +1,119 @@
+/** One entry of another app's file, as a format collects it on its way to becoming a note. */
+import { dayFromNumber, isDay } from '../dates/day';
+import { parseDate, type DayOrder, type ParsedDate } from '../dates/parse';
+import {
+  addressLines,
+  EMPTY_ADDRESS,
+  type Address,
+  type Field,
+  type FieldType,
+  type ImportantDate,
+} from '../notes/note';
+import { text } from './loose';
+import { isAddressPart, isDateKind, term, type Meaning } from './meanings';
+import type { LeftOut } from './report';
+
+/** Without an `id`, it gets one from its meaning. */
+type Labelled<T> = Omit<T, 'id' | 'label'> & { readonly meaning: Meaning; readonly id?: string };
+
+type Remark = { kind: 'left-out'; what: LeftOut } | { kind: 'date-as-text' };
+
+const DAY_SECONDS = 86_400;
+
+export const withLineFeeds = (value: string): string => value.replace(/\r+\n?/g, '\n');
+
+/** The UTC day of a Unix time, or the value itself if it is not one. */
+export function dayOfSeconds(seconds: unknown): string {
+  const day = dayFromNumber(Math.floor(Number(seconds) / DAY_SECONDS));
+  return text(seconds) !== '' && isDay(day) ? day : text(seconds);
+}
+
+/** Also reads a date that has a time of day after it, and a card's `202904` or `042029`. */
+export const readDate = (value: string, order?: DayOrder): ParsedDate =>
+  parseDate(
+    value
+      .trim()
+      .replace(/[T ]\d\d?:\d\d[\d:. ]{0,12}(?:[AP]M|Z|[+-][\d:]{2,5})?$/i, '')
+      .replace(/^((?:19|20)\d\d)(\d\d)(\d\d)?$/, (_, ...parts) => parts.slice(0, 3).join(' '))
+      .replace(/^([01]\d)(20\d\d)$/, '$1/$2'),
+    { order },
+  );
+
+export class Item {
+  /** The app and the id it gave the entry, where the format has one. */
+  source: readonly [app: string, id: string] | undefined;
+  /** Only our own CSV knows the id of the note. */
+  noteId: string | undefined;
+  title = '';
+  notes = '';
+  emoji: string | null = null;
+  pinned = false;
+  trashed = false;
+  /** Milliseconds since 1970, or NaN where the file does not say. */
+  createdAt = NaN;
+  updatedAt = NaN;
+  address: Address | null = null;
+  readonly tags = new Set<string>();
+  readonly fields: Labelled<Field>[] = [];
+  readonly dates: Labelled<ImportantDate>[] = [];
+  readonly remarks: (Remark & { name: Meaning['label'] })[] = [];
+
+  constructor(app = '', id: unknown = '') {
+    if (text(id)) this.source = [app, text(id)];
+  }
+
+  /** Puts a value where its meaning belongs. An empty one is passed over. */
+  add(meaning: Meaning, raw: unknown, order?: DayOrder): void {
+    const value = withLineFeeds(text(raw));
+    const { kind } = meaning;
+    if (kind === 'secret' ? value === '' : value.trim() === '') return;
+    if (isAddressPart(kind)) {
+      const address = this.address ?? EMPTY_ADDRESS;
+      this.address = { ...address, [kind]: [address[kind], value].filter(Boolean).join(', ') };
+    } else if (isDateKind(kind)) this.addDate(meaning, value, order);
+    else this.addField(meaning, value, kind);
+  }
+
+  /** A note has one address, so each further one becomes a field. */
+  addAddress(parts: Partial<Address>, meaning = term('address')): void {
+    const address = { ...EMPTY_ADDRESS, ...parts };
+    const lines = addressLines(address);
+    if (lines.length === 0) return;
+    if (this.address) this.add({ ...meaning, kind: 'multiline' }, lines.join('\n'));
+    else this.address = address;
+  }
+
+  addNotes(raw: unknown): void {
+    const notes = withLineFeeds(text(raw));
+    if (notes.trim()) this.notes += (this.notes && '\n\n') + notes;
+  }
+
+  addTag(raw: unknown): void {
+    const tag = text(raw).trim();
+    if (tag) this.tags.add(tag);
+  }
+
+  leaveOut(what: LeftOut, name: unknown = ''): void {
+    this.remarks.push({ kind: 'left-out', what, name: text(name) });
+  }
+
+  private addField(meaning: Meaning, value: string, type: FieldType): void {
+    // The editor would refuse to save a note with such an email address or link.
+    const unfit = (type === 'email' && !value.includes('@')) || (type === 'url' && /\s/.test(value));
+    const shown = type !== 'secret' && value.includes('\n') ? 'multiline' : unfit ? 'text' : type;
+    this.fields.push({ meaning, value, type: shown });
+  }
+
+  private addDate(meaning: Meaning, value: string, order?: DayOrder): void {
+    const day = readDate(value, order);
+    const kind = meaning.kind === 'expiry' ? 'expiry' : 'important';
+    // A month stands for its last day only where something runs out.
+    if (day.kind === 'day' && (kind === 'expiry' || !day.monthOnly)) {
+      const yearly = meaning.kind === 'birthday';
+      this.dates.push({ meaning, date: day.date, hijri: day.hijri, kind, yearly, reminders: [] });
+      return;
+    }
+    this.addField(meaning, value, meaning.otherwise ?? 'text');
+    this.remarks.push({ kind: 'date-as-text', name: meaning.label });
+  }
+}

@@ -1,0 +1,101 @@
+/** What reading a file can tell the user. All of it is data, for a screen or the command to word. */
+
+export type ImportFormat =
+  | 'secure-notes-encrypted'
+  | 'secure-notes-json'
+  | 'secure-notes-csv'
+  | '1password-1pux'
+  | '1password-csv'
+  | 'apple-csv'
+  | 'bitwarden-csv'
+  | 'bitwarden-json'
+  | 'chrome-csv'
+  | 'dashlane-csv'
+  | 'dashlane-zip'
+  | 'enpass-json'
+  | 'firefox-csv'
+  | 'keepass-xml'
+  | 'keepassxc-csv'
+  | 'lastpass-csv'
+  | 'nordpass-csv'
+  | 'protonpass-csv'
+  | 'protonpass-json'
+  | 'protonpass-zip'
+  | 'spreadsheet'
+  | 'vcard-2.1'
+  | 'vcard-3.0'
+  | 'vcard-4.0';
+
+/** Files that are recognised, but have to be exported or saved in another way first. */
+export type UnreadableFile =
+  | 'keepass-database'
+  | 'bitwarden-encrypted'
+  | 'pgp-encrypted'
+  | 'zip-encrypted'
+  | 'dashlane-encrypted'
+  | '1password-1pif'
+  /** Excel, Numbers or OpenDocument. */
+  | 'workbook'
+  | 'pdf';
+
+export type Syntax = 'csv' | 'json' | 'xml' | 'zip' | 'vcard' | 'backup';
+
+export type ImportFailure =
+  | { readonly kind: 'empty' }
+  | { readonly kind: 'unknown' }
+  | { readonly kind: 'damaged'; readonly syntax: Syntax; readonly line?: number }
+  | { readonly kind: 'unreadable'; readonly file: UnreadableFile }
+  /** A table whose first row holds values, where the names of its columns should be. */
+  | { readonly kind: 'no-header' }
+  /** The bytes are not text in this encoding. The `encoding` option names another. */
+  | { readonly kind: 'wrong-encoding'; readonly encoding: string }
+  | { readonly kind: 'unknown-encoding'; readonly encoding: string }
+  | { readonly kind: 'passphrase-needed' }
+  | { readonly kind: 'wrong-passphrase' }
+  | { readonly kind: 'newer-version' }
+  /** In bytes, items and levels. */
+  | { readonly kind: 'too-large' | 'too-many-items' | 'too-deep'; readonly limit: number }
+  | { readonly kind: 'xml-entities' };
+
+/** Nothing was imported. Its message never holds a title or a value. */
+export class ImportError extends Error {
+  override readonly name = 'ImportError';
+
+  constructor(readonly failure: ImportFailure) {
+    super(`Import: ${failure.kind}`);
+  }
+}
+
+export type LeftOut =
+  | 'attachment'
+  | 'photo'
+  | 'passkey'
+  /** Earlier passwords or versions of the item. */
+  | 'history'
+  /** A field that only points to another field or item. */
+  | 'link'
+  /** A value that is encrypted or garbled in the file. */
+  | 'unreadable-value';
+
+export type ImportProblem =
+  /** `name` is the file's or field's name, or empty where the part has none. */
+  | {
+      readonly kind: 'left-out';
+      readonly what: LeftOut;
+      readonly title: string;
+      readonly name: string;
+    }
+  | { readonly kind: 'trashed'; readonly title: string }
+  /** A value under a date's label that is not one certain day. It arrived as a field. */
+  | { readonly kind: 'date-as-text'; readonly title: string; readonly name: string }
+  /** The column arrived as text. The `dayOrder` option settles it. */
+  | {
+      readonly kind: 'ambiguous-dates';
+      readonly column: string;
+      readonly line: number;
+      readonly example: string;
+    }
+  /** A line that belongs to no item, such as one with several cells above the header. */
+  | { readonly kind: 'skipped-line'; readonly line: number }
+  /** A file in an archive that belongs to no item. */
+  | { readonly kind: 'skipped-file'; readonly name: string };
