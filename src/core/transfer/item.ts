@@ -28,12 +28,11 @@ export function dayOfSeconds(seconds: unknown): string {
   return text(seconds) !== '' && isDay(day) ? day : text(seconds);
 }
 
-/** Also reads a date that has a time of day after it, and a card's `202904` or `042029`. */
+/** Also reads `20290430`, and a card's `202904` or `042029`. */
 export const readDate = (value: string, order?: DayOrder): ParsedDate =>
   parseDate(
     value
       .trim()
-      .replace(/[T ]\d\d?:\d\d[\d:. ]{0,12}(?:[AP]M|Z|[+-][\d:]{2,5})?$/i, '')
       .replace(/^((?:19|20)\d\d)(\d\d)(\d\d)?$/, (_, ...parts) => parts.slice(0, 3).join(' '))
       .replace(/^([01]\d)(20\d\d)$/, '$1/$2'),
     { order },
@@ -99,7 +98,8 @@ export class Item {
 
   private addField(meaning: Meaning, value: string, type: FieldType): void {
     // The editor would refuse to save a note with such an email address or link.
-    const unfit = (type === 'email' && !value.includes('@')) || (type === 'url' && /\s/.test(value));
+    const unfit =
+      (type === 'email' && !value.includes('@')) || (type === 'url' && /\s/.test(value));
     const shown = type !== 'secret' && value.includes('\n') ? 'multiline' : unfit ? 'text' : type;
     this.fields.push({ meaning, value, type: shown });
   }

@@ -26,7 +26,8 @@ export function appTable(
 ): Format<Table> {
   const layout: Layout = LAYOUTS[format];
   const [roles, renamed] = [byKey(layout.roles), byKey(layout.renamed)];
-  const allowed = layout.only && new Set([...layout.signatures.flat(), ...layout.only].map(nameKey));
+  const allowed =
+    layout.only && new Set([...layout.signatures.flat(), ...layout.only].map(nameKey));
 
   const columnOf = (name: string): Role | Meaning => {
     const otherName = renamed.get(nameKey(name));

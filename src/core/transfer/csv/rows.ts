@@ -32,7 +32,7 @@ function lineCount(cells: readonly string[]): number {
 export function* rowsOf(text: string, dialect: Dialect): Generator<Row> {
   let line = 1;
   let size = WINDOW;
-  for (let start = 0; start < text.length; ) {
+  for (let start = 0; start < text.length;) {
     const end = text.indexOf('\n', start + size) + 1 || text.length;
     const more = end < text.length;
     const parser = new Papa.Parser({ ...dialect, newline: '\n' });

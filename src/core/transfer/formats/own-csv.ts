@@ -56,7 +56,13 @@ export function csvLines(note: Note, language: Language): string {
     const { label } = term(key);
     return typeof label === 'string' ? label : label[language];
   };
-  const parts: Part[] = note.fields.map(({ label, value, type, id }) => [label, value, type, '', id]);
+  const parts: Part[] = note.fields.map(({ label, value, type, id }) => [
+    label,
+    value,
+    type,
+    '',
+    id,
+  ]);
   for (const part of ADDRESS_PARTS) {
     if (note.address?.[part]) parts.push([label(part), note.address[part], ADDRESS + part]);
   }

@@ -1,0 +1,90 @@
+/** Reads any file that can be imported. It changes nothing: see `preview.ts` and `apply.ts`. */
+import type { Language } from '../language';
+import type { DocLookup } from '../merge/absorb';
+import type { Doc } from '../merge/doc';
+import type { Cryptography } from '../ports';
+import { VaultFileError } from '../vault/file-error';
+import { readSnapshot } from '../vault/snapshot';
+import { isVaultFile, openVaultFile } from '../vault/vault-file';
+import { decode } from './decode';
+import type { Reading, ReadingOptions } from './format';
+import { docsOf, type ItemDocs } from './item-docs';
+import { parseJson } from './json';
+import { checkCount, checkSize } from './limits';
+import { list, object } from './loose';
+import { stepOf } from './progress';
+import { readArchive, readJson, readText } from './recognise';
+import { ImportError, type ImportFailure, type ImportFormat } from './report';
+import { checkIsText, checkSignature, isZip } from './signatures';
+
+export interface ReadFileOptions extends ReadingOptions {
+  /** For the labels that a format leaves to us, such as "Password". */
+  readonly language: Language;
+  readonly cryptography: Cryptography;
+  /** For an encrypted backup. Without it, one fails with `passphrase-needed`. */
+  readonly passphrase?: string;
+  /** `vault.doc` of the loaded vault, when the file is read for one. */
+  readonly find?: DocLookup;
+}
+
+export interface ImportedFile extends ItemDocs {
+  readonly format: ImportFormat;
+}
+
+const READ_SHARE = 0.6;
+
+function backup(format: ImportFormat, docs: readonly Doc[]): ImportedFile {
+  checkCount(docs.filter((doc) => doc.edits.length > 0).length);
+  return { format, docs, problems: [], likenesses: new Map() };
+}
+
+async function readAny(bytes: Uint8Array, options: ReadFileOptions): Promise<ImportedFile> {
+  const { passphrase, language, encoding } = options;
+  const firstStep = { ...options, ...stepOf(options, 0, READ_SHARE) };
+  const converted = async (reading: Reading): Promise<ImportedFile> => {
+    checkCount(reading.items.length);
+    const docs = await docsOf(reading, language, stepOf(options, READ_SHARE, 1));
+    return { format: reading.format, ...docs };
+  };
+
+  if (isZip(bytes)) return converted(await readArchive(bytes, firstStep));
+  if (isVaultFile(bytes)) {
+    if (passphrase === undefined) throw new ImportError({ kind: 'passphrase-needed' });
+    return backup('secure-notes-encrypted', await openVaultFile(bytes, passphrase, options));
+  }
+  checkSignature(bytes);
+  checkIsText(bytes, encoding);
+  const text = decode(bytes, encoding).replace(/^\s*[\r\n]/, '');
+  if (text.trim() === '') throw new ImportError({ kind: 'empty' });
+  if (!/^\s*(?:\{|\[\s*(?:[[{"\]]|$))/.test(text)) {
+    return converted(await readText(text, firstStep));
+  }
+
+  const json = object(await parseJson(text, options));
+  if (!Array.isArray(json.notes) || 'items' in json) {
+    return converted(await readJson(json, firstStep));
+  }
+  checkCount(list(json.notes).length);
+  return backup('secure-notes-json', await readSnapshot(json, options));
+}
+
+function failureOf({ problem }: VaultFileError): ImportFailure {
+  if (problem === 'wrong-passphrase' || problem === 'newer-version') return { kind: problem };
+  return { kind: 'damaged', syntax: 'backup' };
+}
+
+/**
+ * Recognises the format from the content, and rejects with an `ImportError` when it cannot be
+ * read. The same bytes always give the same docs. Those of our own JSON and encrypted files
+ * include templates, trashed notes and purge markers.
+ */
+export async function readFile(bytes: Uint8Array, options: ReadFileOptions): Promise<ImportedFile> {
+  checkSize(bytes.length);
+  try {
+    const file = await readAny(bytes, options);
+    options.onProgress?.(1);
+    return file;
+  } catch (error) {
+    throw error instanceof VaultFileError ? new ImportError(failureOf(error)) : error;
+  }
+}

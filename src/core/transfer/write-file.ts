@@ -1,0 +1,95 @@
+/** Writes notes in the three formats that `read-file.ts` reads back. */
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+import type { Language } from '../language';
+import { isLive, type Doc } from '../merge/doc';
+import { readNote } from '../notes/read';
+import type { Bytes, Cryptography } from '../ports';
+import { forEachInSlices } from '../slices';
+import { recordLists } from '../vault/snapshot';
+import { sealVaultFile } from '../vault/vault-file';
+import { CSV_HEADER, csvLines } from './formats/own-csv';
+import { mapInSlices, type Pace } from './progress';
+
+export type ExportFormat = 'encrypted' | 'json' | 'csv';
+
+export type WriteFileOptions = Pace & {
+  /** For the CSV's labels of address parts and additional notes. */
+  readonly language: Language;
+  readonly cryptography: Cryptography;
+  /** The notes to write. Without it: everything, templates and the trash included. */
+  readonly ids?: readonly string[];
+} & (
+    | { readonly format: 'json' | 'csv' }
+    | { readonly format: 'encrypted'; readonly passphrase: string }
+  );
+
+export const FILE_TYPES: Readonly<Record<ExportFormat, { extension: string; mimeType: string }>> = {
+  encrypted: { extension: 'enc', mimeType: 'application/octet-stream' },
+  json: { extension: 'json', mimeType: 'application/json' },
+  csv: { extension: 'csv', mimeType: 'text/csv' },
+};
+
+const CHUNK_CHARACTERS = 64 * 1024;
+
+/** Encodes text as it comes, so that no step handles the whole file as one string. */
+function textSink(): { write(text: string): void; bytes(): Bytes } {
+  const chunks: Uint8Array[] = [];
+  let pending = '';
+  const flush = (): void => {
+    chunks.push(utf8fromStringLoose(pending));
+    pending = '';
+  };
+  return {
+    write(text) {
+      pending += text;
+      if (pending.length >= CHUNK_CHARACTERS) flush();
+    },
+    bytes() {
+      flush();
+      const all = new Uint8Array(chunks.reduce((size, chunk) => size + chunk.length, 0));
+      let at = 0;
+      for (const chunk of chunks) {
+        all.set(chunk, at);
+        at += chunk.length;
+      }
+      return all;
+    },
+  };
+}
+
+async function csvOf(docs: readonly Doc[], options: WriteFileOptions): Promise<Bytes> {
+  const sink = textSink();
+  sink.write(CSV_HEADER);
+  const notes = docs.filter((doc) => doc.kind === 'note' && isLive(doc));
+  await mapInSlices(options, notes, (doc) => sink.write(csvLines(readNote(doc), options.language)));
+  return sink.bytes();
+}
+
+/** One record a line, which people can read and `grep`. */
+async function jsonOf(docs: readonly Doc[], { clock, onProgress }: Pace): Promise<Bytes> {
+  const sink = textSink();
+  const lists = Object.entries<Iterable<unknown>>({ ...recordLists(docs), merge: docs });
+  for (const [index, [name, records]] of lists.entries()) {
+    sink.write(`${index === 0 ? '{' : ','}\n"${name}": [`);
+    let separator = '\n';
+    await forEachInSlices(clock, records, (record) => {
+      sink.write(separator + JSON.stringify(record));
+      separator = ',\n';
+    });
+    sink.write('\n]');
+    onProgress?.((index + 1) / lists.length);
+  }
+  sink.write('\n}\n');
+  return sink.bytes();
+}
+
+/** `docs` are those of a loaded vault, or of a file that was read. */
+export async function writeFile(docs: readonly Doc[], options: WriteFileOptions): Promise<Bytes> {
+  const ids = options.ids && new Set(options.ids);
+  const chosen = ids ? docs.filter((doc) => ids.has(doc.id)) : docs;
+  const bytes = await (options.format === 'encrypted'
+    ? sealVaultFile(chosen, options.passphrase, options)
+    : (options.format === 'csv' ? csvOf : jsonOf)(chosen, options));
+  options.onProgress?.(1);
+  return bytes;
+}
