@@ -1,0 +1,234 @@
+/**
+ * The write-once protocol over one account's folder. Drive has no conditional write, so no file is
+ * ever updated: a device creates a new one, and only then deletes those that it wholly includes.
+ */
+import type { Cryptography } from '../ports';
+import { readEnvelope, type Envelope } from '../vault/envelope';
+import { VaultFileError } from '../vault/file-error';
+import type { Vault } from '../vault/vault';
+import { sealWithKey, type VaultFileParts } from '../vault/vault-file';
+import { deriveKey, newKey, type VaultKey } from '../vault/vault-key';
+import { keyFor, mergeBackup, openBackup } from './backup-file';
+import { SyncError } from './errors';
+import { fingerprintOf } from './fingerprint';
+import { ranked, type Keyring } from './keyring';
+import type { RemoteFile, RemoteStore } from './ports';
+
+const MIRROR_ENTRY = 'sync.mirror';
+const LISTINGS = 3;
+
+export interface BackupParts {
+  vault: Vault;
+  remote: RemoteStore;
+  cryptography: Cryptography;
+}
+
+/** `new-backup`: no key and no file. `existing-backup`: no key. `other-passphrase`: not our key. */
+export type Outcome = 'synced' | 'new-backup' | 'existing-backup' | 'other-passphrase';
+
+/** A file, and the fingerprint that the vault had when it was exactly that file's content. */
+interface Mirror {
+  readonly file: string;
+  readonly fingerprint: string;
+}
+
+interface Unopened {
+  readonly file: RemoteFile;
+  readonly envelope: Envelope;
+}
+
+const nameOf = ({ id, checksum }: RemoteFile): string => `${id} ${checksum}`;
+
+const isDamage = (error: unknown): boolean =>
+  error instanceof VaultFileError && !['newer-version', 'too-large'].includes(error.problem);
+
+export class Backup {
+  /**
+   * Never stored: the vault in memory only grows, but after a restart a row may be missing. Only
+   * the mirror carries over, and only while the fingerprint proves that nothing is.
+   */
+  private readonly merged = new Set<string>();
+  /** What this device deleted or set aside, which a lagging list may still show. */
+  private readonly dropped = new Set<string>();
+  private readonly unopened = new Map<string, Unopened>();
+  private readonly fileParts: VaultFileParts;
+  private mirror: Mirror | undefined;
+
+  constructor(
+    private readonly parts: BackupParts,
+    private readonly keyring: Keyring,
+    private readonly signal: AbortSignal,
+    private readonly onDamagedFile: () => Promise<void>,
+  ) {
+    this.fileParts = { clock: parts.vault.clock, cryptography: parts.cryptography };
+  }
+
+  async sync(): Promise<Outcome> {
+    await this.parts.vault.loadAll();
+    await this.keyring.load();
+    const included = await this.takeIn();
+    const key = this.keyring.current;
+    if (!key) return this.unopened.size > 0 ? 'existing-backup' : 'new-backup';
+    if (this.blocking().length > 0) return 'other-passphrase';
+    await this.sendOut(key, included);
+    // All that is left is of an earlier generation, under a key that no file carries.
+    for (const { file } of [...this.unopened.values()]) await this.setAside(file);
+    return 'synced';
+  }
+
+  /** Tries the passphrase on the files that stopped the last sync. False when it fits none. */
+  async unlock(passphrase: string): Promise<boolean> {
+    const derived = new Map<string, VaultKey>();
+    let fits = false;
+    for (const { file, envelope } of this.blocking()) {
+      const recipe = `${envelope.salt} ${envelope.iterations} ${envelope.generation}`;
+      const key =
+        derived.get(recipe) ?? (await deriveKey(passphrase, envelope, this.parts.cryptography));
+      derived.set(recipe, key);
+      try {
+        await this.open(file, envelope, key);
+      } catch (error) {
+        if (!isDamage(error)) throw error;
+        if ((error as VaultFileError).problem === 'wrong-passphrase') continue;
+        await this.setAsideDamaged(file);
+      }
+      fits = true;
+    }
+    return fits;
+  }
+
+  /** A key above every generation that the last sync saw. The next sync puts it to use. */
+  async startKey(passphrase: string): Promise<void> {
+    const generation = Math.max(this.keyring.current?.generation ?? 0, this.highestUnopened()) + 1;
+    await this.keyring.add([await newKey(passphrase, generation, this.parts.cryptography)]);
+  }
+
+  /** For when the user holds that the files which stopped the last sync are damaged. */
+  async setAsideBlocking(): Promise<void> {
+    for (const { file } of this.blocking()) await this.setAsideDamaged(file);
+  }
+
+  private highestUnopened(): number {
+    return Math.max(0, ...Array.from(this.unopened.values(), (item) => item.envelope.generation));
+  }
+
+  private blocking(): Unopened[] {
+    const least = this.keyring.current?.generation ?? this.highestUnopened();
+    return [...this.unopened.values()].filter(({ envelope }) => envelope.generation >= least);
+  }
+
+  /** Merges all that opens. Resolves with the listed files that the vault now wholly includes. */
+  private async takeIn(): Promise<RemoteFile[]> {
+    const gone = new Set<string>();
+    for (let listing = 1; ; listing++) {
+      const files = await this.list();
+      await this.recognizeMirror(files);
+      const goneBefore = gone.size;
+      for (const file of files) {
+        const name = nameOf(file);
+        if (this.merged.has(name) || this.unopened.has(name) || gone.has(name)) continue;
+        await this.fetch(file).catch((error: unknown) => {
+          if (!(error instanceof SyncError && error.problem === 'not-found')) throw error;
+          gone.add(name);
+        });
+      }
+      await this.openWithLearnedKeys();
+      if (gone.size > goneBefore && listing < LISTINGS) continue;
+      const included = files.filter((file) => this.merged.has(nameOf(file)));
+      // The list lags behind whatever replaced the file, so neither "synced" nor "empty" is true.
+      if (gone.size > 0 && included.length + this.unopened.size === 0) throw new SyncError('busy');
+      return included;
+    }
+  }
+
+  private async list(): Promise<RemoteFile[]> {
+    const listed = await this.parts.remote.list(this.signal);
+    const files = new Map(listed.map((file) => [nameOf(file), file]));
+    for (const name of this.unopened.keys()) if (!files.has(name)) this.unopened.delete(name);
+    return [...files.values()].filter((file) => !this.dropped.has(file.id));
+  }
+
+  private async recognizeMirror(files: readonly RemoteFile[]): Promise<void> {
+    this.mirror ??= await this.parts.vault.device.get<Mirror>(MIRROR_ENTRY);
+    const file = files.find((listed) => nameOf(listed) === this.mirror?.file);
+    if (!file || this.merged.has(nameOf(file))) return;
+    if ((await this.fingerprint()) === this.mirror?.fingerprint) this.merged.add(nameOf(file));
+  }
+
+  /** A file counts as damaged only after a second download, since a transfer can be at fault. */
+  private async fetch(file: RemoteFile, isSecondTry = false): Promise<void> {
+    const bytes = await this.parts.remote.download(file.id, this.signal);
+    try {
+      const envelope = readEnvelope(bytes);
+      const key = await keyFor(envelope, this.keyring.all, this.parts.cryptography);
+      if (key) await this.open(file, envelope, key);
+      else this.unopened.set(nameOf(file), { file, envelope });
+    } catch (error) {
+      if (!isDamage(error)) throw error;
+      await (isSecondTry ? this.setAsideDamaged(file) : this.fetch(file, true));
+    }
+  }
+
+  /** A file that opened may have carried the key of one that did not. */
+  private async openWithLearnedKeys(): Promise<void> {
+    for (const { file, envelope } of this.unopened.values()) {
+      const key = await keyFor(envelope, this.keyring.all, this.parts.cryptography);
+      if (!key) continue;
+      await this.open(file, envelope, key).catch((error: unknown) =>
+        isDamage(error) ? this.setAsideDamaged(file) : Promise.reject(error),
+      );
+      return this.openWithLearnedKeys();
+    }
+  }
+
+  private async open(file: RemoteFile, envelope: Envelope, key: VaultKey): Promise<void> {
+    const { vault, cryptography } = this.parts;
+    const { docs, keys } = await openBackup(envelope, key, vault, cryptography);
+    await this.keyring.add(keys);
+    const same = await mergeBackup(docs, vault);
+    this.merged.add(nameOf(file));
+    this.unopened.delete(nameOf(file));
+    if (same && key.salt === this.keyring.current?.salt) {
+      await this.setMirror(file, await fingerprintOf(same, ranked(keys), this.fileParts));
+    }
+  }
+
+  private async sendOut(key: VaultKey, included: readonly RemoteFile[]): Promise<void> {
+    const { vault, remote } = this.parts;
+    const docs = vault.docs();
+    const fingerprint = await fingerprintOf(docs, this.keyring.all, this.fileParts);
+    const [only, another] = included.map(nameOf);
+    if (!another && only === this.mirror?.file && fingerprint === this.mirror?.fingerprint) return;
+
+    // Keeping one of several files instead would let two devices each delete the other's choice.
+    const bytes = await sealWithKey(docs, key, this.keyring.all.slice(1), this.fileParts);
+    const created = await remote.upload(bytes, this.signal);
+    this.merged.add(nameOf(created));
+    await this.setMirror(created, fingerprint);
+    for (const { id } of included) {
+      await remote.remove(id, this.signal);
+      this.dropped.add(id);
+    }
+  }
+
+  private fingerprint(): Promise<string> {
+    return fingerprintOf(this.parts.vault.docs(), this.keyring.all, this.fileParts);
+  }
+
+  private setMirror(file: RemoteFile, fingerprint: string): Promise<void> {
+    this.mirror = { file: nameOf(file), fingerprint };
+    // It only saves a download, so a full disk need not keep edits from reaching Drive.
+    return this.parts.vault.device.set({ [MIRROR_ENTRY]: this.mirror }).catch(() => undefined);
+  }
+
+  private async setAside(file: RemoteFile): Promise<void> {
+    await this.parts.remote.setAside(file.id, this.signal);
+    this.dropped.add(file.id);
+    this.unopened.delete(nameOf(file));
+  }
+
+  private async setAsideDamaged(file: RemoteFile): Promise<void> {
+    await this.setAside(file);
+    await this.onDamagedFile();
+  }
+}

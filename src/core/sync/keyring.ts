@@ -1,0 +1,76 @@
+/** The keys that this device knows. It writes with the winner and only reads with the others. */
+import { fromBase64 } from '@exodus/bytes/base64.js';
+import { toHex } from '@exodus/bytes/hex.js';
+import { newShortId } from '../ids';
+import { compareText } from '../merge/versions';
+import type { Secrets } from '../ports';
+import type { VaultKey } from '../vault/vault-key';
+import type { Vault } from '../vault/vault';
+import { SyncError } from './errors';
+
+const SECRET = 'sync.key';
+const ENTRY = 'sync.keys';
+
+/** The keychain can outlive the app's data, so its key counts only beside the same `link`. */
+interface Linked {
+  readonly link: string;
+}
+
+const saltOf = (key: VaultKey): string => toHex(fromBase64(key.salt));
+
+/** Each key once: the highest generation first, then the lowest salt. */
+export const ranked = (keys: readonly VaultKey[]): VaultKey[] =>
+  [...new Map(keys.map((key) => [key.salt, key])).values()].sort(
+    (a, b) => b.generation - a.generation || compareText(saltOf(a), saltOf(b)),
+  );
+
+const failInStorage = (cause: unknown): never => {
+  throw new SyncError('storage', { cause });
+};
+
+export class Keyring {
+  private link: string | undefined;
+  private keys: readonly VaultKey[] = [];
+
+  constructor(
+    private readonly vault: Vault,
+    private readonly secrets: Secrets,
+  ) {}
+
+  get all(): readonly VaultKey[] {
+    return this.keys;
+  }
+
+  get current(): VaultKey | undefined {
+    return this.keys[0];
+  }
+
+  async load(): Promise<void> {
+    if (this.link) return;
+    const entry = await this.vault.device.get<Linked & { earlier: VaultKey[] }>(ENTRY);
+    const text = entry && (await this.secrets.get(SECRET).catch(failInStorage));
+    const secret = text ? (JSON.parse(text) as Linked & { key: VaultKey }) : undefined;
+    if (entry && secret?.link === entry.link) this.keys = ranked([secret.key, ...entry.earlier]);
+    this.link = this.current ? entry?.link : newShortId(this.vault.random);
+  }
+
+  /** Earlier keys go to the database, since some keychains refuse more than about 2 KB. */
+  async add(more: readonly VaultKey[]): Promise<void> {
+    const keys = ranked([...more, ...this.keys]);
+    if (keys.length === this.keys.length) return;
+    const [key, ...earlier] = keys;
+    // In this order, a crash in between leaves the old key in force and loses none.
+    await this.vault.device.set({ [ENTRY]: { link: this.link, earlier } });
+    if (key !== this.current) {
+      await this.secrets.set(SECRET, JSON.stringify({ link: this.link, key })).catch(failInStorage);
+    }
+    this.keys = keys;
+  }
+
+  async clear(): Promise<void> {
+    await this.vault.device.set({ [ENTRY]: undefined });
+    this.keys = [];
+    this.link = undefined;
+    await this.secrets.remove(SECRET).catch(failInStorage);
+  }
+}
