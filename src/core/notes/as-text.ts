@@ -1,6 +1,15 @@
 /** A note as "Label: value" lines, for the share sheet. Paste to fill reads the same form back. */
+import names from '../dates/names.json';
 import type { Bilingual, Language } from '../language';
-import { ADDRESS_PARTS, type AddressPart, type NoteContent } from './note';
+import { guessEntry, roleOf } from '../paste/entry';
+import { NOTES_HEADING, quoted, writeLine } from '../paste/line';
+import {
+  ADDRESS_PARTS,
+  type AddressPart,
+  type Field,
+  type ImportantDate,
+  type NoteContent,
+} from './note';
 
 export const ADDRESS_LABELS: Readonly<Record<AddressPart, Bilingual>> = {
   buildingNumber: { en: 'Building number', ar: 'رقم المبنى' },
@@ -13,24 +22,39 @@ export const ADDRESS_LABELS: Readonly<Record<AddressPart, Bilingual>> = {
   country: { en: 'Country', ar: 'الدولة' },
 };
 
-/** Further lines of a value start with this. */
-export const CONTINUATION = '  ';
+/** Plain text may come back as a link or a secret, but never as an address or a date. */
+function fieldLine({ label, type, value }: Field): string {
+  const role = roleOf({ is: 'field', label, type, value });
+  const guess = guessEntry(label, value);
+  const isClear = guess.is === 'field' && (role === 'text' || guess.type === type);
+  return writeLine({ role: isClear ? null : role, label, value });
+}
 
-const line = (label: string, value: string): string[] =>
-  value === '' ? [] : [`${label}: ${value.replaceAll('\n', `\n${CONTINUATION}`)}`];
+function dateLine(date: ImportantDate, language: Language): string {
+  const value = date.hijri ? `${date.date} (${date.hijri} ${names.hijriEra[language]})` : date.date;
+  const role = roleOf({ is: 'date', ...date });
+  const guess = guessEntry(date.label, value);
+  const isClear = guess.is === 'date' && guess.date === date.date && roleOf(guess) === role;
+  return writeLine({ role: isClear ? null : role, label: date.label, value });
+}
 
 export function noteAsText(
   note: NoteContent,
   { language, withSecrets }: { language: Language; withSecrets: boolean },
 ): string {
-  const fields = note.fields.filter((field) => withSecrets || field.type !== 'secret');
+  const fields = note.fields.filter(
+    ({ type, value }) => value && (withSecrets || type !== 'secret'),
+  );
+  const address = ADDRESS_PARTS.map((part) => ({
+    role: null,
+    label: ADDRESS_LABELS[part][language],
+    value: note.address?.[part] ?? '',
+  }));
   return [
-    note.title,
-    ...fields.flatMap((field) => line(field.label, field.value)),
-    ...ADDRESS_PARTS.flatMap((part) =>
-      line(ADDRESS_LABELS[part][language], note.address?.[part] ?? ''),
-    ),
-    ...note.dates.flatMap((date) => line(date.label, date.date)),
-    ...(note.notes === '' ? [] : ['', note.notes]),
+    quoted('title', note.title),
+    ...fields.map(fieldLine),
+    ...address.filter(({ value }) => value !== '').map(writeLine),
+    ...note.dates.filter(({ date }) => date !== '').map((date) => dateLine(date, language)),
+    ...(note.notes === '' ? [] : ['', NOTES_HEADING[language], note.notes]),
   ].join('\n');
 }

@@ -1,0 +1,70 @@
+/** The syntax of shared text. What would break it is written in quotes, as a JSON string. */
+import type { Bilingual } from '../language';
+import { MARKS, type Role } from './entry';
+
+/** Further lines of a value start with this. */
+export const CONTINUATION = '  ';
+
+/** After an empty line. All that follows it is the additional notes. */
+export const NOTES_HEADING: Bilingual = { en: 'Notes:', ar: 'ملاحظات:' };
+
+const ANY_MARK = Object.values(MARKS).join('|');
+const ROLES = Object.keys(MARKS) as Role[];
+const LINE = new RegExp(
+  String.raw`^(?:(${ANY_MARK}) )?("(?:[^"\\]|\\.){0,500}"|[^:：]{1,500})[:：] ?([^]*)$`,
+);
+
+const BREAKS = {
+  title: /[:：\n\r]|^\s|\s$/,
+  label: new RegExp(String.raw`[:：\n\r]|^[\s"]|\s$|^$|^(?:${ANY_MARK})`),
+  value: /\r|^\s/,
+};
+type Part = keyof typeof BREAKS;
+
+function insideQuotes(text: string): string | null {
+  try {
+    return text.startsWith('"') && text.endsWith('"') ? (JSON.parse(text) as string) : null;
+  } catch {
+    return null;
+  }
+}
+
+/** Quotes that were not needed belong to the text, as in a password `"abc"`. */
+function needsQuotes(part: Part, text: string | null): boolean {
+  return text !== null && (BREAKS[part].test(text) || needsQuotes(part, insideQuotes(text)));
+}
+
+export const quoted = (part: Part, text: string): string =>
+  needsQuotes(part, text) ? JSON.stringify(text) : text;
+
+export function unquoted(part: Part, text: string): string {
+  const inside = insideQuotes(text);
+  return inside !== null && needsQuotes(part, inside) ? inside : text;
+}
+
+export interface Line {
+  readonly role: Role | null;
+  readonly label: string;
+  readonly value: string;
+}
+
+export function writeLine({ role, label, value }: Line): string {
+  const lines = quoted('value', value).replaceAll('\n', `\n${CONTINUATION}`);
+  return `${role ? `${MARKS[role]} ` : ''}${quoted('label', label)}: ${lines}`;
+}
+
+/** The label and the value are still as written, quotes included. */
+export function splitLine(text: string): Line | null {
+  const [, mark, label, value = ''] = LINE.exec(text) ?? [];
+  if (label === undefined) return null;
+  return { role: ROLES.find((role) => MARKS[role] === mark) ?? null, label, value };
+}
+
+/** The lines before the notes heading, and the notes exactly as they were. */
+export function splitNotes(text: string): { lines: string[]; notes: string } {
+  const heading = new RegExp(`\n\n(?:${Object.values(NOTES_HEADING).join('|')})\n`).exec(text);
+  return {
+    lines: text.slice(0, heading?.index).split('\n'),
+    notes: heading ? text.slice(heading.index + heading[0].length) : '',
+  };
+}

@@ -1,0 +1,149 @@
+/** The machine-readable lines of a passport, visa or ID card (ICAO 9303). */
+import { parse, type FieldName, type ParseResult } from 'mrz';
+import { withoutDirectionMarks } from '../characters';
+import { isDay, partsOf } from '../dates/day';
+import type { Bilingual, Language } from '../language';
+import type { Day } from '../notes/note';
+import type { Entry } from './entry';
+
+export interface TravelDocument {
+  readonly templateId: keyof typeof NUMBER_LABELS;
+  readonly holder: string;
+  readonly entries: readonly Entry[];
+  /** A check digit is wrong, so a character was misread. */
+  readonly doubtful: boolean;
+  /** The text around the lines, and the lines too when they are doubtful. */
+  readonly rest: string;
+}
+
+const NUMBER_LABELS = {
+  passport: { en: 'Passport number', ar: 'رقم الجواز' },
+  visa: { en: 'Visa number', ar: 'رقم التأشيرة' },
+  'personal-id': { en: 'Document number', ar: 'رقم الوثيقة' },
+};
+const LABELS = {
+  fullName: { en: 'Full name', ar: 'الاسم الكامل' },
+  lastName: { en: 'Surname', ar: 'اسم العائلة' },
+  firstName: { en: 'Given names', ar: 'الاسم الأول' },
+  nationality: { en: 'Nationality', ar: 'الجنسية' },
+  issuingState: { en: 'Issuing country', ar: 'بلد الإصدار' },
+  sex: { en: 'Sex', ar: 'الجنس' },
+  personalNumber: { en: 'Personal number', ar: 'الرقم الشخصي' },
+  expirationDate: { en: 'Expiry date', ar: 'تاريخ الانتهاء' },
+  birthDate: { en: 'Date of birth', ar: 'تاريخ الميلاد' },
+};
+const CHECKS = ['documentNumberCheckDigit', 'birthDateCheckDigit', 'expirationDateCheckDigit'];
+/** TD3, TD2 and TD1. */
+const SHAPES = [
+  { width: 44, height: 2 },
+  { width: 36, height: 2 },
+  { width: 30, height: 3 },
+];
+const LONGEST_VALIDITY_YEARS = 50;
+
+/** Text recognition adds spaces, and reads two fillers as one guillemet. */
+const cleaned = (line: string): string =>
+  withoutDirectionMarks(line)
+    .replace(/\s/g, '')
+    .replaceAll('«', '<<')
+    .replaceAll('‹', '<')
+    .toUpperCase();
+
+/** It also miscounts the run of fillers that ends a name. */
+const fitted = (line: string, width: number): string =>
+  line.endsWith('<<') && !/[^<]/.test(line.slice(width))
+    ? line.padEnd(width, '<').slice(0, width)
+    : line;
+
+function zoneAt(lines: readonly string[], at: number): { rows: string[]; taken: number } | null {
+  const first = lines[at] ?? '';
+  if (!/^[PVIAC][A-Z<]{4}[A-Z\d<]*$/.test(first) || !first.includes('<')) return null;
+  for (const { width, height } of SHAPES) {
+    const taken = first.length === width * height ? 1 : height;
+    const rows = Array.from({ length: height }, (_, row) =>
+      taken === 1
+        ? first.slice(row * width, (row + 1) * width)
+        : fitted(lines[at + row] ?? '', width),
+    );
+    const hasDates = /\d{4}.{0,3}[MFX<].{0,2}\d{4}/.test(rows[1] ?? '');
+    const fits = rows.every((row) => row.length === width && /^[A-Z\d<]+$/.test(row));
+    // A TD1's first line may end in fillers too, but its dates come first on the second.
+    if (fits && hasDates && (height === 3) === /^.{7}[MFX<]\d{5}.\d[A-Z<]{3}/.test(rows[1] ?? '')) {
+      return { rows, taken };
+    }
+  }
+  return null;
+}
+
+/** The library gives null for what it does not know, such as a new country's code. */
+function valueOf({ details }: ParseResult, rows: readonly string[], name: FieldName): string {
+  const detail = details.find(({ field }) => field === name);
+  if (!detail) return '';
+  const printed = rows[detail.line]?.slice(detail.start, detail.end) ?? '';
+  return ((name === 'sex' ? null : detail.value) ?? printed).replaceAll('<', ' ').trim();
+}
+
+function dayOf(digits: string, latest: Day): Day | null {
+  const days = ['20', '19'].map((century) => century + digits.replace(/^(..)(..)/, '$1-$2-'));
+  return days.find((day) => isDay(day) && day <= latest) ?? null;
+}
+
+function describe(rows: string[], today: Day, language: Language): Omit<TravelDocument, 'rest'> {
+  const result = parse(rows, { autocorrect: true });
+  const value = (name: FieldName): string => valueOf(result, rows, name);
+  const code = rows[0]?.charAt(0);
+  const templateId = code === 'P' ? 'passport' : code === 'V' ? 'visa' : 'personal-id';
+  const holder = `${value('firstName')} ${value('lastName')}`.trim();
+
+  const field = (label: Bilingual, text: string): Entry[] =>
+    text ? [{ is: 'field', label: label[language], type: 'text', value: text }] : [];
+  const date = (name: 'expirationDate' | 'birthDate', latest: Day): Entry[] => {
+    const day = dayOf(value(name), latest);
+    if (!day) return field(LABELS[name], value(name));
+    const kind = name === 'birthDate' ? 'important' : 'expiry';
+    return [
+      { is: 'date', label: LABELS[name][language], date: day, hijri: null, kind, yearly: false },
+    ];
+  };
+  const optional = (['personalNumber', 'optional', 'optional1', 'optional2'] as const).map(value);
+  // Visas have no composite check digit.
+  const checks = code === 'V' ? CHECKS : [...CHECKS, 'compositeCheckDigit'];
+  return {
+    templateId,
+    holder,
+    doubtful: result.details.some(({ field, valid }) => !valid && checks.includes(field ?? '')),
+    entries: [
+      ...field(NUMBER_LABELS[templateId], value('documentNumber')),
+      ...(templateId === 'passport'
+        ? [
+            ...field(LABELS.lastName, value('lastName')),
+            ...field(LABELS.firstName, value('firstName')),
+          ]
+        : field(LABELS.fullName, holder)),
+      ...(['nationality', 'issuingState', 'sex'] as const).flatMap((it) =>
+        field(LABELS[it], value(it)),
+      ),
+      ...field(LABELS.personalNumber, optional.filter(Boolean).join(' ')),
+      ...date('expirationDate', `${partsOf(today).year + LONGEST_VALIDITY_YEARS}-12-31`),
+      ...date('birthDate', today),
+    ],
+  };
+}
+
+export function readTravelDocument(
+  text: string,
+  today: Day,
+  language: Language,
+): TravelDocument | null {
+  const written = text.split(/\r?\n/);
+  const filled = written.flatMap((line, index) => (line.trim() === '' ? [] : [index]));
+  const lines = filled.map((index) => cleaned(written[index] ?? ''));
+  for (let at = 0; at < lines.length; at++) {
+    const zone = zoneAt(lines, at);
+    if (!zone) continue;
+    const document = describe(zone.rows, today, language);
+    const dropped = document.doubtful ? [] : filled.slice(at, at + zone.taken);
+    return { ...document, rest: written.filter((_, index) => !dropped.includes(index)).join('\n') };
+  }
+  return null;
+}

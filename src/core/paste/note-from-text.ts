@@ -1,0 +1,105 @@
+/** Paste to fill. Its libraries are heavy: load it on first use. */
+import type { DayOrder } from '../dates/parse';
+import type { Language } from '../language';
+import { EMPTY_CONTENT, type Day, type NoteContent } from '../notes/note';
+import type { Random } from '../ports';
+import { BUILT_IN_TEMPLATES } from '../templates/built-in';
+import { bundledContent } from '../templates/bundled';
+import { GALLERY_TEMPLATES } from '../templates/gallery';
+import { meaningOf, type Meaning } from '../values/labels';
+import { guessEntry } from './entry';
+import { fill, type Pasted } from './fill';
+import { readTravelDocument, type TravelDocument } from './machine-readable';
+import { readMessage } from './message';
+import { holdsSecret } from './sentence';
+import { readSharedNote } from './shared-note';
+
+/** In characters. The fullest note that the editor allows fits. */
+export const LONGEST_PASTE = 300_000;
+
+/** A note with no title of its own is named after the first of these that it holds. */
+const TELLING: readonly (readonly [Meaning, string])[] = [
+  ['passportNumber', 'passport'],
+  ['iban', 'bank-account'],
+  ['card', 'payment-card'],
+  ['networkName', 'wifi'],
+];
+
+export interface PasteOptions {
+  readonly language: Language;
+  readonly today: Day;
+  readonly random: Random;
+  /** How the user's region reads `03/04/2029`. Without it, such a date stays a text field. */
+  readonly order?: DayOrder;
+  /** A draft, such as a chosen template, whose empty fields are filled first. */
+  readonly into?: NoteContent;
+}
+
+export type PasteResult =
+  | {
+      readonly kind: 'note';
+      readonly content: NoteContent;
+      /** How many fields, address parts and dates were recognised. */
+      readonly found: number;
+      /** Machine-readable lines failed a check digit: ask the user to compare with the document. */
+      readonly doubtful: boolean;
+    }
+  | { readonly kind: 'empty' }
+  | { readonly kind: 'too-long' };
+
+function templateNote(id: string | undefined, language: Language): NoteContent {
+  const template = [...GALLERY_TEMPLATES, ...BUILT_IN_TEMPLATES].find((it) => it.id === id);
+  return template
+    ? { ...bundledContent(template, language), templateId: template.id }
+    : EMPTY_CONTENT;
+}
+
+/** Other text can have the same form. It gives itself away by a secret or a date in the open. */
+function asSharedNote(text: string, order?: DayOrder): Pasted | null {
+  const shared = readSharedNote(text);
+  if (!shared) return null;
+  const open = shared.entries
+    .filter((it) => it.is === 'field')
+    .filter((it) => it.type !== 'secret');
+  const isMessage = open.some(
+    ({ label, value }) =>
+      (holdsSecret(value) && /[,،;|\n] ?[^:]{1,40}:/.test(value)) ||
+      guessEntry(label, value, order).is !== guessEntry(label, value).is,
+  );
+  return isMessage || holdsSecret(shared.title) ? null : shared;
+}
+
+function withDocument(document: TravelDocument, options: PasteOptions): [NoteContent, Pasted] {
+  const template = templateNote(document.templateId, options.language);
+  const draft = options.into ?? template;
+  const isUntitled = draft.title === '' || draft.title === template.title;
+  const title = [template.title, document.holder].filter(Boolean).join(' – ');
+  const rest = readMessage(document.rest, options);
+  return [
+    isUntitled ? { ...draft, title } : draft,
+    { ...rest, entries: [...document.entries, ...rest.entries] },
+  ];
+}
+
+function withLines(pasted: Pasted, { into, language }: PasteOptions): [NoteContent, Pasted] {
+  if (into || pasted.title) return [into ?? EMPTY_CONTENT, pasted];
+  const meanings = new Set(pasted.entries.map(({ label }) => meaningOf(label)));
+  const { title, emoji } = templateNote(TELLING.find(([it]) => meanings.has(it))?.[1], language);
+  return [{ ...EMPTY_CONTENT, title, emoji }, pasted];
+}
+
+export function noteFromText(text: string, options: PasteOptions): PasteResult {
+  if (text.length > LONGEST_PASTE) return { kind: 'too-long' };
+  if (text.trim() === '') return { kind: 'empty' };
+  const shared = asSharedNote(text, options.order);
+  const document = shared ? null : readTravelDocument(text, options.today, options.language);
+  const [draft, pasted] = document
+    ? withDocument(document, options)
+    : withLines(shared ?? readMessage(text, options), options);
+  return {
+    kind: 'note',
+    content: fill(draft, pasted, options.random),
+    found: pasted.entries.length,
+    doubtful: document?.doubtful ?? false,
+  };
+}

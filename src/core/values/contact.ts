@@ -1,0 +1,62 @@
+import { toLatinDigits, withoutDirectionMarks } from '../characters';
+import type { Address, FieldType, NoteContent } from '../notes/note';
+import { meaningOf, namesSecret, type Meaning } from './labels';
+import { linkFor } from './links';
+
+export interface Contact {
+  readonly name: string;
+  readonly company: string;
+  readonly phones: readonly string[];
+  readonly emails: readonly string[];
+  readonly websites: readonly string[];
+  readonly address: Address | null;
+}
+
+/** Null unless the note has someone to reach. Secrets and the additional notes stay out. */
+export function contactOf(note: NoteContent): Contact | null {
+  const open = note.fields.filter(({ type, label }) => type !== 'secret' && !namesSecret(label));
+  const meant = (meaning: Meaning): string =>
+    open.find(({ label, value }) => value && meaningOf(label) === meaning)?.value ?? '';
+  const typed = (type: FieldType): string[] =>
+    open
+      .filter((field) => field.type === type && linkFor(field))
+      .map(({ value }) => withoutDirectionMarks(value).trim());
+  const person = meant('fullName') || `${meant('givenName')} ${meant('surname')}`.trim();
+  const phones = typed('phone').map(toLatinDigits);
+  const emails = typed('email');
+  // An email beside a password is a login, not a person.
+  const isLogin = person === '' && open.length < note.fields.length;
+  if (phones.length === 0 && (emails.length === 0 || isLogin)) return null;
+  const company = meant('company');
+  // A link's user part or query can hold a password or a token.
+  const websites = typed('url').filter((url) => !/^[^/]*\/\/[^/]*@|[?#]/.test(url));
+  const name = person || (note.templateId === 'business' && company) || note.title;
+  return { name, company, phones, emails, websites, address: note.address };
+}
+
+const escaped = (text: string): string =>
+  text.replace(/[\\;,]/g, '\\$&').replace(/\r\n?|\n/g, '\\n');
+
+const property = (name: string, ...parts: string[]): string[] =>
+  parts.some(Boolean) ? [`${name}:${parts.map(escaped).join(';')}`] : [];
+
+function addressProperty(address: Address): string[] {
+  const { buildingNumber, line1, line2, district, city, region, postalCode, country } = address;
+  const street = [`${buildingNumber} ${line1}`.trim(), district].filter(Boolean).join(', ');
+  return property('ADR', '', line2, street, city, region, postalCode, country);
+}
+
+/** A vCard 3.0 (RFC 2426). The name is not split, since no rule does that right in Arabic. */
+export const contactPayload = (contact: Contact): string =>
+  [
+    'BEGIN:VCARD',
+    'VERSION:3.0',
+    ...property('N', '', contact.name, '', '', ''),
+    ...property('FN', contact.name),
+    ...property('ORG', contact.company),
+    ...contact.phones.flatMap((phone) => property('TEL', phone)),
+    ...contact.emails.flatMap((email) => property('EMAIL', email)),
+    ...contact.websites.flatMap((website) => property('URL', website)),
+    ...(contact.address ? addressProperty(contact.address) : []),
+    'END:VCARD',
+  ].join('\r\n');

@@ -1,0 +1,19 @@
+import type { DayOrder } from '../dates/parse';
+
+export type FormId =
+  | 'without-spaces'
+  | 'grouped'
+  | 'latin-digits'
+  | 'one-line'
+  | 'phone-local'
+  | 'phone-international'
+  /** `550001111`, for a form that has the country code in a box of its own. */
+  | 'phone-without-prefix'
+  | `gregorian-${DayOrder | 'words'}`
+  | `hijri-${'dmy' | 'ymd' | 'words'}`;
+
+/** Another way to write a value, with the exact text that is copied. */
+export interface Form {
+  readonly id: FormId;
+  readonly text: string;
+}

@@ -1,0 +1,34 @@
+/** Time-based codes (RFC 6238) from an `otpauth://` link. Load it on first use. */
+import { TOTP, URI } from 'otpauth/slim';
+
+export type OneTimeCode =
+  | {
+      readonly kind: 'code';
+      readonly code: string;
+      /** From `period` down to 1. */
+      readonly secondsLeft: number;
+      readonly period: number;
+    }
+  /** HOTP, whose counter would have to be saved at each use, or Steam's own alphabet. */
+  | { readonly kind: 'unsupported' }
+  | { readonly kind: 'invalid' };
+
+/** `now` is in milliseconds since 1970. */
+export function oneTimeCode(link: string, now: number): OneTimeCode {
+  if (/^\s*otpauth:\/\/(hotp|steam)\b|[?&]encoder=steam/i.test(link))
+    return { kind: 'unsupported' };
+  try {
+    // The label has no part in the code, and the library refuses an empty or ill-encoded one.
+    const otp = URI.parse(link.trim().replace(/^otpauth:\/\/totp[^?]*/i, 'otpauth://totp/-'));
+    if (!(otp instanceof TOTP)) return { kind: 'invalid' };
+    const secondsLeft = Math.ceil(otp.remaining({ timestamp: now }) / 1000);
+    return {
+      kind: 'code',
+      code: otp.generate({ timestamp: now }),
+      secondsLeft,
+      period: otp.period,
+    };
+  } catch {
+    return { kind: 'invalid' };
+  }
+}

@@ -1,0 +1,31 @@
+import type { Field, NoteContent } from '../notes/note';
+import { meaningOf, type Meaning } from './labels';
+
+export interface WifiNetwork {
+  readonly name: string;
+  /** Empty for an open network. */
+  readonly password: string;
+  /** WPA also stands for WPA2 and WPA3. */
+  readonly security: 'WPA' | 'WEP' | 'nopass';
+}
+
+/** Null unless the note names a Wi-Fi network. The router's own password is never taken. */
+export function wifiOf({ fields }: Pick<NoteContent, 'fields'>): WifiNetwork | null {
+  const meant = (meaning: Meaning): Field | undefined =>
+    fields.find(({ label }) => meaningOf(label) === meaning);
+  const isAfterName = (field: Field, name: Field): boolean =>
+    fields.indexOf(field) > fields.indexOf(name) && meaningOf(field.label) === 'password';
+  // An insurer or a card has a "Network" too.
+  const name = meant('networkName') ?? (meant('password') && meant('network'));
+  if (!name?.value) return null;
+  const key = fields.find((it) => isAfterName(it, name)) ?? meant('password') ?? meant('pin');
+  const password = key?.value ?? '';
+  const security = /wep/i.test(meant('networkSecurity')?.value ?? '') ? 'WEP' : 'WPA';
+  return { name: name.value, password, security: password === '' ? 'nopass' : security };
+}
+
+const escaped = (text: string): string => text.replace(/[\\;,:"]/g, '\\$&');
+
+/** The form that ZXing introduced, and that the cameras of both phone systems read. */
+export const wifiPayload = ({ name, password, security }: WifiNetwork): string =>
+  `WIFI:T:${security};S:${escaped(name)};${password && `P:${escaped(password)};`};`;
