@@ -1,12 +1,17 @@
 /** The `secure-notes` command. Each subcommand is imported only when it runs. */
-import { InvalidArgumentError, Option, program } from 'commander';
+import { type Command, InvalidArgumentError, Option, program } from 'commander';
 import { description, version } from '../../package.json';
+import type { ConvertOptions } from './convert';
 import { codeOf } from './failure';
+import type { SearchOptions } from './search';
 import type { ServeOptions } from './serve';
 import { report } from './terminal';
 
 /** A browser keeps notes per origin, so another port would show an empty app. */
 const DEFAULT_PORT = 7326;
+
+const DEFAULT_HITS = 20;
+const MOST_HITS = 1_000_000;
 
 const wholeNumber =
   (least: number, most: number) =>
@@ -44,5 +49,46 @@ program
     ),
   )
   .action(async (options: ServeOptions) => (await import('./serve')).serve(options));
+
+const fileCommand = (name: string): Command =>
+  program
+    .command(name)
+    .argument('<file>', 'a backup, an export from another app, a spreadsheet as CSV, or a vCard')
+    .option('--encoding <name>', 'of a text file that is not UTF-8, such as windows-1256')
+    .addOption(
+      new Option('--day-order <order>', 'for dates such as 03/04/2030').choices(['dmy', 'mdy']),
+    )
+    .addOption(
+      new Option('--language <code>', 'for labels that the file lacks')
+        .choices(['en', 'ar'])
+        .default('en'),
+    );
+
+fileCommand('convert')
+  .description('write the notes of a file to standard output, in another format')
+  .addOption(
+    new Option('--to <format>', 'what to write')
+      .choices(['json', 'csv', 'encrypted'])
+      .default('json'),
+  )
+  .action(async (file: string, options: ConvertOptions) =>
+    (await import('./convert')).convert(file, options),
+  );
+
+fileCommand('search')
+  .description('search the notes of a file in Arabic or English, with secrets masked')
+  .argument('<query>', 'what to find, or - to take each line of standard input as a query')
+  .option('--json', 'print one line per query: an array of hits, best first')
+  .option('--limit <number>', 'most hits per query', wholeNumber(1, MOST_HITS), DEFAULT_HITS)
+  .action(async (file: string, query: string, options: SearchOptions) =>
+    (await import('./search')).search(file, query, options),
+  );
+
+program.addHelpText(
+  'after',
+  `
+Without a command it serves, and takes --port, --no-open and --google-client-id.
+A passphrase comes from a hidden prompt, or from SECURE_NOTES_PASSPHRASE.`,
+);
 
 program.parseAsync().catch(fail);

@@ -7,6 +7,16 @@ const ACTIVE_CHARACTERS = /[\p{Cc}\u2028\u2029\u202a-\u202e\u2066-\u2069]/gu;
 export const plainLine = (text: string): string =>
   text.replace(/[\t\r\n]+/g, ' ').replace(ACTIVE_CHARACTERS, '\ufffd');
 
+const escaped = (character: string): string =>
+  `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
+
+/** Like `plainLine`, but keeps the lines, and leaves JSON meaning what it meant. */
+export const escapeControls = (text: string): string =>
+  text
+    .split(/\r?\n/)
+    .map((line) => line.replace(ACTIVE_CHARACTERS, escaped))
+    .join('\n');
+
 /** Writes a line to standard error. */
 export function report(line: string): void {
   process.stderr.write(`${plainLine(line)}\n`);

@@ -1,0 +1,94 @@
+/** What reading a file found, as sentences. */
+import type {
+  ImportFailure,
+  ImportProblem,
+  LeftOut,
+  Syntax,
+  UnreadableFile,
+} from '../core/transfer/report';
+
+const SYNTAXES: Record<Syntax, string> = {
+  csv: 'CSV file',
+  json: 'JSON file',
+  xml: 'XML file',
+  zip: 'ZIP archive',
+  vcard: 'vCard file',
+  backup: 'backup',
+};
+
+const UNREADABLE: Record<UnreadableFile, string> = {
+  'keepass-database': 'This is an encrypted KeePass database. Export it as XML or CSV.',
+  'bitwarden-encrypted': 'This is an encrypted Bitwarden export. Export it again as plain JSON.',
+  'pgp-encrypted': 'This export is encrypted with PGP. Export it again without encryption.',
+  'zip-encrypted': 'This ZIP archive is password-protected. Unpack it first.',
+  'dashlane-encrypted': 'This is an encrypted Dashlane export. Export it again as CSV.',
+  '1password-1pif': 'This is a 1PIF file. Export from 1Password as 1PUX or CSV.',
+  workbook: 'This is a spreadsheet workbook. Save it as CSV UTF-8.',
+  pdf: 'This is a PDF. Export the data as CSV or JSON.',
+};
+
+const LEFT_OUT: Record<LeftOut, string> = {
+  attachment: 'attachment',
+  photo: 'photo',
+  passkey: 'passkey',
+  history: 'earlier versions',
+  link: 'linked field',
+  'unreadable-value': 'unreadable value',
+};
+
+export function failureSentence(failure: ImportFailure): string {
+  switch (failure.kind) {
+    case 'empty':
+      return 'The file is empty.';
+    case 'unknown':
+      return 'This is not a format that Secure Notes reads. Export the data as CSV or JSON.';
+    case 'damaged': {
+      const where = failure.line ? ` at line ${failure.line}` : '';
+      return `This ${SYNTAXES[failure.syntax]} is damaged or incomplete${where}. Export it again.`;
+    }
+    case 'unreadable':
+      return UNREADABLE[failure.file];
+    case 'no-header':
+      return 'The first row holds values. Add a row above it that names the columns.';
+    case 'wrong-encoding':
+      return `The file is not ${failure.encoding.toUpperCase()} text. Name its encoding, as in --encoding windows-1256.`;
+    case 'unknown-encoding':
+      return `There is no encoding "${failure.encoding}". Try utf-8, windows-1256 or windows-1252.`;
+    case 'passphrase-needed':
+      return 'This backup is encrypted, and needs its passphrase.';
+    case 'wrong-passphrase':
+      return 'Passphrase does not match this backup.';
+    case 'newer-version':
+      return 'A newer version of Secure Notes wrote this file. Update to read it.';
+    case 'too-large':
+      return `The file is larger than ${failure.limit / 2 ** 20} MB, packed or unpacked.`;
+    case 'too-many-items':
+      return `The file holds more than ${failure.limit.toLocaleString('en')} items.`;
+    case 'too-deep':
+      return `The file is nested more than ${failure.limit} levels deep.`;
+    case 'xml-entities':
+      return 'The file declares XML entities, which are never expanded. Export it again.';
+  }
+}
+
+export function problemSentence(problem: ImportProblem): string {
+  switch (problem.kind) {
+    case 'left-out': {
+      const name = problem.name && ` "${problem.name}"`;
+      return `Left out of "${problem.title}": ${LEFT_OUT[problem.what]}${name}.`;
+    }
+    case 'trashed':
+      return `Left out "${problem.title}", which is in the trash.`;
+    case 'date-as-text':
+      return `Kept "${problem.name}" of "${problem.title}" as text: it is not one certain day.`;
+    case 'ambiguous-dates':
+      return (
+        `Kept column "${problem.column}" as text: its dates are ambiguous, and could be day first ` +
+        `or month first (line ${problem.line}). Choose with --day-order dmy or mdy.`
+      );
+    case 'skipped-line':
+      return `Skipped line ${problem.line}, which belongs to no item.`;
+    case 'skipped-file':
+      return `Skipped "${problem.name}" in the archive, which belongs to no item.`;
+  }
+}

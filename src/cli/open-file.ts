@@ -1,0 +1,56 @@
+import { createReadStream } from 'node:fs';
+import { readFile as readBytes, stat } from 'node:fs/promises';
+import { buffer } from 'node:stream/consumers';
+import type { Language } from '../core/language';
+import type { ColumnOrder } from '../core/transfer/format';
+import { checkSize, MAX_BYTES } from '../core/transfer/limits';
+import { readFile, type ImportedFile } from '../core/transfer/read-file';
+import { ImportError } from '../core/transfer/report';
+import { isVaultFile } from '../core/vault/vault-file';
+import { codeOf, Failure } from './failure';
+import { failureSentence, problemSentence } from './import-wording';
+import { machine } from './machine';
+import { askPassphrase } from './passphrase';
+import { report } from './terminal';
+
+export interface FileOptions {
+  encoding?: string;
+  dayOrder?: ColumnOrder;
+  language: Language;
+}
+
+const DISK_ERRORS: Record<string, string> = {
+  ENOENT: 'There is no such file.',
+  ENOTDIR: 'There is no such file.',
+  EISDIR: 'This is a folder, not a file.',
+  EACCES: 'You may not read this file.',
+};
+
+async function bytesOf(file: string): Promise<Uint8Array> {
+  const stats = await stat(file);
+  checkSize(stats.size);
+  // A pipe has no size to check, so it is read to one byte past the limit.
+  const read = await (stats.isFile()
+    ? readBytes(file)
+    : buffer(createReadStream(file, { end: MAX_BYTES })));
+  // Not a Buffer, whose `slice` does not copy.
+  return new Uint8Array(read.buffer, read.byteOffset, read.length);
+}
+
+/** Reads any file that the app imports, and reports what could not be carried over. */
+export async function openFile(file: string, options: FileOptions): Promise<ImportedFile> {
+  try {
+    const bytes = await bytesOf(file);
+    const passphrase = isVaultFile(bytes) ? await askPassphrase() : undefined;
+    const { encoding, dayOrder, language } = options;
+    const read = await readFile(bytes, { ...machine, encoding, dayOrder, language, passphrase });
+    for (const problem of read.problems) report(problemSentence(problem));
+    return read;
+  } catch (error) {
+    const sentence =
+      error instanceof ImportError
+        ? failureSentence(error.failure)
+        : DISK_ERRORS[codeOf(error) ?? ''];
+    throw sentence ? new Failure(`${file}: ${sentence}`) : error;
+  }
+}
