@@ -25,9 +25,14 @@ const SETTINGS = `
   PRAGMA synchronous = FULL;
   PRAGMA secure_delete = ON;`;
 
+// The rows of `changed` are tiny. Keeping them in their own index spares each save a page.
+const definition = (table: Table): string =>
+  `CREATE TABLE ${table} (id TEXT PRIMARY KEY, bytes BLOB NOT NULL)
+   ${table === 'changed' ? 'WITHOUT ROWID' : ''};`;
+
 const SCHEMA = `
   BEGIN;
-  ${TABLES.map((table) => `CREATE TABLE ${table} (id TEXT PRIMARY KEY, bytes BLOB NOT NULL);`).join('')}
+  ${TABLES.map(definition).join('')}
   PRAGMA user_version = ${SCHEMA_VERSION};
   COMMIT;`;
 
@@ -45,7 +50,10 @@ const repeated = (placeholder: string, count: number): string =>
 
 async function apply(connection: Connection, writes: readonly RowWrite[]): Promise<void> {
   for (const table of TABLES) {
-    const own = writes.filter((write) => write.table === table);
+    // Removals go first, so only the last write to each row may count.
+    const latest = new Map<string, RowWrite>();
+    for (const write of writes) if (write.table === table) latest.set(write.id, write);
+    const own = [...latest.values()];
     const removed = own.filter((write) => !write.bytes).map((write) => write.id);
     for (const ids of batches(removed, ROWS_PER_STATEMENT)) {
       await connection.runAsync(
