@@ -1,0 +1,21 @@
+import type { Clock, Secrets } from '../../core/ports';
+import type { RemoteStore, SignIn } from '../../core/sync/ports';
+import { loadGoogleConfig } from '../google-config';
+import { createProvider } from '../sign-in/provider';
+import { googleSignIn } from '../sign-in/sign-in';
+import { driveRemote } from './remote';
+
+/**
+ * Sign-in and Drive for this platform. It sends nothing to Google. Await it before showing the
+ * sign-in button, so that the tap has nothing to wait for and a browser allows the popup.
+ */
+export async function googleDrive(device: {
+  secrets: Secrets;
+  clock: Clock;
+}): Promise<{ signIn: SignIn; remote: RemoteStore }> {
+  const { clientId, endpoints } = await loadGoogleConfig();
+  const provider = clientId ? createProvider(clientId, endpoints) : undefined;
+  const { api } = endpoints;
+  const signIn = googleSignIn({ ...device, api, provider });
+  return { signIn, remote: driveRemote({ api, clock: device.clock, signIn }) };
+}

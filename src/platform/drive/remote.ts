@@ -1,0 +1,62 @@
+/** The `RemoteStore` port over Google Drive's HTTP API, version 3. */
+import { SyncError } from '../../core/sync/errors';
+import type { RemoteStore } from '../../core/sync/ports';
+import { fieldsOf, successful } from './answers';
+import { DriveCall, jsonBody, type DriveParts } from './call';
+import { checksumOf } from './checksum';
+import { listFiles, readFile } from './list';
+import type { HttpRequest } from './transport';
+import { createFile } from './upload';
+
+const filePath = (id: string): string => `/drive/v3/files/${encodeURIComponent(id)}`;
+
+async function changeUnlessGone(
+  call: DriveCall,
+  id: string,
+  request: Omit<HttpRequest, 'url'>,
+): Promise<void> {
+  const response = await call.send({ ...request, url: call.url(filePath(id)) });
+  if (response.status !== 404) successful(response);
+}
+
+export function driveRemote(parts: DriveParts): RemoteStore {
+  // From the last list, so that a garbled download is not mistaken for a damaged backup.
+  let checksums = new Map<string, string>();
+
+  const remove: RemoteStore['remove'] = (id, signal) =>
+    changeUnlessGone(new DriveCall(parts, signal), id, { method: 'DELETE' });
+
+  return {
+    async list(signal) {
+      const files = await listFiles(new DriveCall(parts, signal));
+      checksums = new Map(files.map(({ id, checksum }) => [id, checksum]));
+      return files;
+    },
+    async download(id, signal) {
+      const call = new DriveCall(parts, signal);
+      const url = call.url(filePath(id), { alt: 'media' });
+      const { body } = successful(await call.send({ method: 'GET', url }));
+      const expected = checksums.get(id);
+      if (expected && expected !== (await checksumOf(body, parts.clock))) {
+        throw new SyncError('corrupted-transfer');
+      }
+      return body;
+    },
+    // A retried upload can leave two copies. They are merged and deleted like any others.
+    async upload(bytes, signal) {
+      const checksum = await checksumOf(bytes, parts.clock);
+      const response = await createFile(new DriveCall(parts, signal), bytes, checksum);
+      const file = readFile(fieldsOf(response));
+      if (file.checksum === checksum) return file;
+      // Known to be garbled. If it stays, the next sync sets it aside as damaged.
+      if (file.checksum) await remove(file.id, signal).catch(() => undefined);
+      throw new SyncError('corrupted-transfer');
+    },
+    remove,
+    setAside: (id, signal) =>
+      changeUnlessGone(new DriveCall(parts, signal), id, {
+        method: 'PATCH',
+        ...jsonBody({ name: `set-aside-${id}.enc` }),
+      }),
+  };
+}

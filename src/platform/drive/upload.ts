@@ -1,0 +1,106 @@
+/** Drive's two ways to create a file. Both end with the answer that describes the new file. */
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+import { concatBytes } from '@noble/hashes/utils.js';
+import type { Bytes } from '../../core/ports';
+import { SyncError } from '../../core/sync/errors';
+import { VAULT_FILE_NAME } from '../../core/sync/ports';
+import { problemOf, successful, unreadable } from './answers';
+import { jsonBody, type DriveCall } from './call';
+import { TRIES } from './patience';
+import type { HttpRequest, HttpResponse } from './transport';
+
+const MULTIPART_LIMIT = 5_000_000;
+/** Drive wants a multiple of 256 KiB. */
+const CHUNK_BYTES = 4 * 256 * 1024;
+const RESUME_INCOMPLETE = 308;
+const CONTENT_TYPE = 'application/octet-stream';
+const METADATA = jsonBody({ name: VAULT_FILE_NAME, parents: ['appDataFolder'] });
+
+const uploadUrl = (call: DriveCall, uploadType: string): string =>
+  call.url('/upload/drive/v3/files', { uploadType, fields: 'id,md5Checksum' });
+
+/** The checksum is the boundary, since content does not hold its own digest. */
+function multipart(call: DriveCall, bytes: Bytes, boundary: string): Promise<HttpResponse> {
+  const part = (type: string): Bytes =>
+    utf8fromStringLoose(`--${boundary}\r\nContent-Type: ${type}\r\n\r\n`);
+  return call.send({
+    method: 'POST',
+    url: uploadUrl(call, 'multipart'),
+    headers: { 'Content-Type': `multipart/related; boundary=${boundary}` },
+    body: concatBytes(
+      part('application/json; charset=UTF-8'),
+      METADATA.body,
+      utf8fromStringLoose('\r\n'),
+      part(CONTENT_TYPE),
+      bytes,
+      utf8fromStringLoose(`\r\n--${boundary}--`),
+    ) as Bytes,
+  });
+}
+
+async function startSession(call: DriveCall, size: number): Promise<string> {
+  const response = await call.send({
+    method: 'POST',
+    url: uploadUrl(call, 'resumable'),
+    headers: {
+      ...METADATA.headers,
+      'X-Upload-Content-Type': CONTENT_TYPE,
+      'X-Upload-Content-Length': String(size),
+    },
+    body: METADATA.body,
+  });
+  const session = successful(response).header('Location');
+  // The token goes with every chunk, so the address has to be Drive's own.
+  if (!session?.startsWith(call.url('/'))) throw unreadable();
+  return session;
+}
+
+function chunkRequest(url: string, bytes: Bytes, start: number): HttpRequest {
+  const body = bytes.slice(start, start + CHUNK_BYTES);
+  const range = `bytes ${start}-${start + body.length - 1}/${bytes.length}`;
+  const headers = { 'Content-Type': CONTENT_TYPE, 'Content-Range': range };
+  return { method: 'PUT', url, headers, body };
+}
+
+const statusRequest = (url: string, size: number): HttpRequest => ({
+  method: 'PUT',
+  url,
+  headers: { 'Content-Range': `bytes */${size}` },
+});
+
+/** Drive may keep less than it was sent. No `Range` means nothing yet. */
+const keptBytes = (response: HttpResponse): number =>
+  Number(/-(\d+)$/.exec(response.header('Range') ?? '')?.[1] ?? -1) + 1;
+
+function unlessBroken(error: unknown): undefined {
+  if (error instanceof SyncError && error.problem === 'offline') return undefined;
+  throw error;
+}
+
+async function resumable(call: DriveCall, bytes: Bytes): Promise<HttpResponse> {
+  const session = await startSession(call, bytes.length);
+  let kept = 0;
+  let failures = 0;
+  while (failures < TRIES && kept < bytes.length) {
+    let response = await call.sendOnce(chunkRequest(session, bytes, kept)).catch(unlessBroken);
+    if (!response || problemOf(response) === 'busy') {
+      await call.backOff(failures + 1, response);
+      response = await call.send(statusRequest(session, bytes.length));
+    }
+    if (response.status !== RESUME_INCOMPLETE) return response;
+    failures = keptBytes(response) > kept ? 0 : failures + 1;
+    kept = keptBytes(response);
+  }
+  throw new SyncError('busy');
+}
+
+export async function createFile(
+  call: DriveCall,
+  bytes: Bytes,
+  checksum: string,
+): Promise<HttpResponse> {
+  if (bytes.length <= MULTIPART_LIMIT) return multipart(call, bytes, checksum);
+  const response = await resumable(call, bytes);
+  // A session that Drive has forgotten can only be started again.
+  return response.status === 404 ? resumable(call, bytes) : response;
+}
