@@ -1,0 +1,30 @@
+/** `unsupported`: a browser without notifications, such as Safari on iPhone outside an installed app. */
+export type Permission = 'granted' | 'undetermined' | 'denied' | 'unsupported';
+
+export interface LocalNotification {
+  readonly id: string;
+  /** Milliseconds since 1970. */
+  readonly at: number;
+  readonly title: string;
+  readonly body: string;
+  /** Null when a tap should only open the app. */
+  readonly noteId: string | null;
+}
+
+export interface Notifications {
+  /** False in a browser, where what is scheduled is forgotten when the page closes. */
+  readonly worksWhileClosed: boolean;
+  /** Names the group that Android lists these under. Call it before asking or scheduling. */
+  nameChannel(name: string): Promise<void>;
+  /** Android answers alike before the first request and after one refusal; `hasAsked` tells which. */
+  permission(hasAsked: boolean): Promise<Permission>;
+  /** Shows the system's question, where the system still allows that. */
+  requestPermission(): Promise<void>;
+  /** Opens the app's page in the system's settings. Null in a browser. */
+  readonly openSettings: (() => Promise<void>) | null;
+  pending(): Promise<LocalNotification[]>;
+  schedule(notification: LocalNotification): Promise<void>;
+  cancel(id: string): Promise<void>;
+  /** Reports the tap that started the app too. The system may report one tap twice. */
+  onTap(listener: (tapped: LocalNotification) => void): () => void;
+}

@@ -1,0 +1,27 @@
+import { compareText } from '../merge/versions';
+import { forEachInSlices } from '../slices';
+import type { Vault } from '../vault/vault';
+import { dueFinder } from './due';
+import { Planner, type Plan } from './plan';
+import type { Moment, Reminder } from './times';
+
+export interface Survey extends Plan {
+  /** Dismissed ones included, in the order of the days that they are about. */
+  readonly due: readonly Reminder[];
+}
+
+/** Goes through a loaded vault's live notes, in slices that leave the screen free. */
+export async function surveyReminders(vault: Vault, moment: Moment): Promise<Survey> {
+  const planner = new Planner(moment);
+  const findDue = dueFinder(moment);
+  const due: Reminder[] = [];
+  await forEachInSlices(vault.clock, vault.summaries.keys(), (id) => {
+    const note = vault.note(id);
+    const doc = note?.deletedAt === null && note.dates.length > 0 && vault.doc(id);
+    if (!doc) return;
+    planner.add(note);
+    due.push(...findDue(note, doc));
+  });
+  due.sort((a, b) => compareText(a.day.date, b.day.date) || compareText(a.id, b.id));
+  return { ...planner.plan(), due };
+}
