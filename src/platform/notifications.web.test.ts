@@ -1,0 +1,54 @@
+const DAY = 86_400_000;
+let notifications;
+let shown;
+
+const reminder = (id, delay) => ({ id, at: Date.now() + delay, title: id, body: '', noteId: id });
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.resetModules();
+  shown = [];
+  globalThis.window = { focus: jest.fn() };
+  globalThis.Notification = class {
+    static permission = 'default';
+    static requestPermission = async () => (this.permission = 'denied');
+    close = jest.fn();
+    constructor(title) {
+      shown.push(Object.assign(this, { title }));
+    }
+  };
+  ({ notifications } = require('./notifications.web'));
+});
+
+afterEach(() => jest.useRealTimers());
+
+test('one that is further off than a timer can wait shows at its time, once', async () => {
+  await notifications.schedule(reminder('passport', 26 * DAY));
+  await notifications.schedule(reminder('cancelled', DAY));
+  await notifications.cancel('cancelled');
+  jest.advanceTimersByTime(26 * DAY - 1);
+  expect(shown).toEqual([]);
+  jest.advanceTimersByTime(1);
+  expect(shown.map(({ title }) => title)).toEqual(['passport']);
+  expect([await notifications.pending(), jest.getTimerCount()]).toEqual([[], 0]);
+});
+
+test('one that fell due during sleep shows soon after waking, and a click reports it', async () => {
+  const tapped = jest.fn();
+  notifications.onTap(tapped);
+  await notifications.schedule(reminder('car', DAY));
+  jest.setSystemTime(Date.now() + 2 * DAY);
+  jest.advanceTimersByTime(30_000);
+  shown[0].onclick();
+  expect(tapped.mock.calls).toEqual([[expect.objectContaining({ noteId: 'car' })]]);
+  expect(window.focus).toHaveBeenCalled();
+});
+
+test('the permission is the browser’s, where it has notifications', async () => {
+  expect(await notifications.permission(false)).toBe('undetermined');
+  await notifications.requestPermission();
+  expect(await notifications.permission(true)).toBe('denied');
+  delete globalThis.Notification;
+  await notifications.requestPermission();
+  expect(await notifications.permission(true)).toBe('unsupported');
+});
