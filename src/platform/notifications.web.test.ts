@@ -44,6 +44,27 @@ test('one that fell due during sleep shows soon after waking, and a click report
   expect(window.focus).toHaveBeenCalled();
 });
 
+test('a click that nobody heard goes to the next listener only', async () => {
+  const tapped = jest.fn();
+  await notifications.schedule(reminder('car', 0));
+  shown[0].onclick();
+  notifications.onTap(tapped)();
+  notifications.onTap(tapped);
+  expect(tapped).toHaveBeenCalledTimes(1);
+});
+
+test('a browser that refuses the constructor shows it through its service worker', async () => {
+  const showNotification = jest.fn();
+  const getRegistration = async () => ({ showNotification });
+  Object.defineProperty(globalThis, 'navigator', { value: { serviceWorker: { getRegistration } } });
+  globalThis.Notification = function () {
+    throw new TypeError('Illegal constructor');
+  };
+  await notifications.schedule(reminder('car', 0));
+  await jest.advanceTimersByTimeAsync(0);
+  expect(showNotification).toHaveBeenCalledWith('car', expect.objectContaining({ tag: 'car' }));
+});
+
 test('the permission is the browser’s, where it has notifications', async () => {
   expect(await notifications.permission(false)).toBe('undetermined');
   await notifications.requestPermission();

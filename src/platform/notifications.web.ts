@@ -6,6 +6,8 @@ const LONGEST_WAIT_MILLISECONDS = 30_000;
 
 const pending = new Map<string, LocalNotification>();
 const tapListeners = new Set<(tapped: LocalNotification) => void>();
+/** A click that came while nobody listened, as when the vault is locked. */
+let unheardTap: LocalNotification | undefined;
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 const isSupported = (): boolean => typeof Notification !== 'undefined';
@@ -18,6 +20,7 @@ function show(notification: LocalNotification): void {
     shown.onclick = () => {
       window.focus();
       shown.close();
+      if (tapListeners.size === 0) unheardTap = notification;
       for (const listener of tapListeners) listener(notification);
     };
   } catch {
@@ -70,6 +73,8 @@ export const notifications: Notifications = {
 
   onTap(listener) {
     tapListeners.add(listener);
+    if (unheardTap) listener(unheardTap);
+    unheardTap = undefined;
     return () => tapListeners.delete(listener);
   },
 };

@@ -24,7 +24,7 @@ const SEPARATORS = /[\s,،.٫/\\\u2010-\u2015-]+/;
 const plain = (text: string): string =>
   toLatinDigits(withoutDirectionMarks(text))
     .toLowerCase()
-    .replace(/[\u0640\u064b-\u0655'’ʻʿ]/g, '')
+    .replace(/[\u064b-\u0655\u0640'’ʻʿ]/g, '')
     .replace(/[أإآ]/g, 'ا')
     .replace(/ة/g, 'ه')
     .replace(/ى/g, 'ي')
