@@ -1,25 +1,29 @@
 import type { Note } from '../notes/note';
+import { CodeTier } from './code-tier';
 import { FUNCTION_WORDS } from './morphology';
-import { forEachPassage, type TierName } from './passages';
+import { addSlot } from './note-set';
+import { forEachPassage } from './passages';
 import { SavedWords } from './saved-words';
 import { Tier } from './tier';
 
 const LONGEST_TITLE = 8;
 
+const isContent = (word: string): boolean => word !== '' && !FUNCTION_WORDS.has(word);
+
 function include(set: number[], slot: number): void {
   while (set.length <= slot >> 5) set.push(0);
-  (set[slot >> 5] as number) |= 1 << slot;
+  addSlot(set, slot);
 }
 
 /** The indexed notes. Each version of a note takes a new slot, and its old one goes dark. */
 export class Corpus {
   readonly words = new SavedWords();
-  readonly tiers: Readonly<Record<TierName, Tier>> = {
+  readonly tiers = {
     title: new Tier(3, this.words.add),
     label: new Tier(2, this.words.add),
     value: new Tier(1, this.words.add),
-    secret: new Tier(1),
-  };
+    code: new CodeTier(),
+  } as const;
   readonly notes: (Note | null)[] = [];
   readonly slots = new Map<string, number>();
   // Growing sets of notes.
@@ -33,8 +37,7 @@ export class Corpus {
     forEachPassage(note, (text, tier) => this.tiers[tier].add(text, slot));
     include(this.live, slot);
     if (note.pinned) include(this.pinned, slot);
-    const title = this.tiers.title.normalized(note.title).trim().split(' ');
-    const length = title.filter((word) => !FUNCTION_WORDS.has(word)).length;
+    const length = this.tiers.title.normalized(note.title).split(' ').filter(isContent).length;
     const sameLength = this.byTitleLength[Math.max(0, length - 1)];
     if (sameLength) include(sameLength, slot);
   }

@@ -72,10 +72,11 @@ function describe(corpus: Corpus, note: Note, matches: Match[], meant?: Explanat
   forEachPassage(note, (text, tierName, place, id) => {
     const tier = corpus.tiers[tierName];
     const ranges: Range[] = [];
+    let normalized: string | undefined;
     for (const { tier: matchedTier, patterns, way, typed } of matches) {
       if (matchedTier !== tier) continue;
       for (const pattern of patterns) {
-        const range = pattern.find(text, tier.normalized(text));
+        const range = pattern.find(text, (normalized ??= tier.normalized(text)));
         if (!range) continue;
         ranges.push(range);
         if (way.reason && !why.some((each) => each.typed === typed)) {

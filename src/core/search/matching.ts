@@ -1,9 +1,18 @@
 /** All the ways in which one word of a query can match, from the best down. */
+import { CodeTier } from './code-tier';
 import { once } from './collections';
 import type { Corpus } from './corpus';
 import { isArabic, withoutArticle } from './morphology';
 import { emptySet, type NoteSet } from './note-set';
-import { anyTerm, anyWord, literal, otherPhoneForm, spacedOut, type Pattern } from './patterns';
+import {
+  anyTerm,
+  anyWord,
+  containing,
+  literal,
+  otherPhoneForm,
+  spacedOut,
+  type Pattern,
+} from './patterns';
 import type { QueryWord } from './query';
 import type { Step } from './ranking';
 import { completionsOf, readingOf, relativesOf, synonymsOf, vocabularyWords } from './synonyms';
@@ -33,8 +42,7 @@ interface Way {
   readonly patterns: (tier: Tier) => Pattern[];
   readonly reason?: Reason;
   readonly typed?: string;
-  /** Secrets match only as typed, so that no guess can hint at one. */
-  readonly inSecrets?: boolean;
+  readonly inCodes?: (tier: CodeTier) => Pattern[];
 }
 
 /** One way of matching, in one tier. Nothing is looked up until it is asked for. */
@@ -44,7 +52,7 @@ export class Match implements Step {
   private found: NoteSet | null | undefined;
 
   constructor(
-    readonly tier: Tier,
+    readonly tier: Tier | CodeTier,
     readonly way: Way,
     readonly typed: string,
     private readonly slots: number,
@@ -54,7 +62,8 @@ export class Match implements Step {
 
   notes(): NoteSet | null {
     if (this.found !== undefined) return this.found;
-    this.patterns = this.way.patterns(this.tier);
+    const { tier, way } = this;
+    this.patterns = tier instanceof CodeTier ? (way.inCodes?.(tier) ?? []) : way.patterns(tier);
     if (this.patterns.length === 0) return (this.found = null);
     const notes = emptySet(this.slots);
     for (const pattern of this.patterns) pattern.mark(notes);
@@ -71,13 +80,13 @@ export class Match implements Step {
 /** `ways` are in order of quality. */
 function inEveryTier({ tiers, notes }: Corpus, ways: readonly Way[], typed: string): Match[] {
   const matches: Match[] = [];
-  const add = (tier: Tier, way: Way): number =>
+  const add = (tier: Tier | CodeTier, way: Way): number =>
     matches.push(new Match(tier, way, way.typed ?? typed, notes.length));
   ways.forEach((way) => add(tiers.title, way));
   ways.forEach((way) => add(tiers.label, way));
   ways.forEach((way) => {
     add(tiers.value, way);
-    if (way.inSecrets) add(tiers.secret, way);
+    if (way.inCodes) add(tiers.code, way);
   });
   return matches;
 }
@@ -88,28 +97,35 @@ function terms(corpus: Corpus, keys: () => readonly string[], loosely = false): 
 }
 
 function asTyped({ word, minor, accompanied }: QueryWord): [whole: Way, ...partly: Way[]] {
-  const way = (quality: number, patterns: Way['patterns']): Way => ({
-    quality,
-    patterns,
-    inSecrets: !minor,
-  });
-  const whole = way(QUALITY.whole, (tier) => anyWord(tier, tier.has(word) ? [word] : []));
-  const start = way(QUALITY.start, (tier) => {
-    const words = tier.wordsContaining(` ${word}`);
-    const afterArticle = isArabic(word) ? tier.wordsContaining(` ال${word}`) : [];
-    return anyWord(tier, words.concat(afterArticle), word);
-  });
+  const whole: Way = {
+    quality: QUALITY.whole,
+    patterns: (tier) => anyWord(tier, tier.idsOf([word])),
+  };
+  const start: Way = {
+    quality: QUALITY.start,
+    patterns(tier) {
+      const ids = tier.words.idsContaining(` ${word}`);
+      const afterArticle = isArabic(word) ? tier.words.idsContaining(` ال${word}`) : [];
+      return anyWord(tier, ids.concat(afterArticle), word);
+    },
+  };
+  const isNumber = /^\d+$/.test(word);
   // One letter beside other words is an initial, or the start of the next word.
-  if (minor || (accompanied && word.length === 1 && !/\d/.test(word))) return [whole, start];
+  if (minor || (accompanied && word.length === 1 && !isNumber)) return [whole, start];
   const bare = withoutArticle(word);
-  const part = bare.length >= SHORTEST_COMPLETED ? bare : word;
-  const inside = way(QUALITY.inside, (tier) =>
-    anyWord(tier, tier.wordsContaining(part), part).concat(
-      word.length > 2 ? spacedOut(tier, word) : [],
-      /^\d+$/.test(word) ? otherPhoneForm(tier, word) : [],
-    ),
-  );
-  return [whole, start, inside];
+  const anywhere = (tier: Tier | CodeTier): Pattern[] =>
+    containing(tier, bare.length >= SHORTEST_COMPLETED ? bare : word).concat(
+      isNumber ? otherPhoneForm(tier, word) : [],
+    );
+  return [
+    { ...whole, inCodes: (tier) => containing(tier, word, (code) => code === word) },
+    start,
+    {
+      quality: QUALITY.inside,
+      patterns: (tier) => anywhere(tier).concat(spacedOut(tier, word)),
+      inCodes: anywhere,
+    },
+  ];
 }
 
 /**
@@ -153,17 +169,15 @@ export function matchesOf(corpus: Corpus, query: QueryWord, guessing: boolean): 
   }
   if (guessing && !known && !/\d/.test(word)) {
     const keys = (): string[] =>
-      corrections(bare, corpus.words.list, unfinished).concat(
-        synonymsOf(corrections(bare, vocabularyWords(), false)),
-      );
+      corpus.words
+        .correctionsOf(bare, unfinished)
+        .concat(synonymsOf(corrections(bare, vocabularyWords(), false)));
     ways.push({ quality: QUALITY.typo, patterns: terms(corpus, keys), reason: 'typo' });
   }
   return inEveryTier(corpus, ways, typed);
 }
 
-export const literalMatches = (corpus: Corpus, typed: string): Match[] =>
-  inEveryTier(
-    corpus,
-    [{ quality: QUALITY.whole, patterns: (tier) => [literal(tier, typed)], inSecrets: true }],
-    typed,
-  );
+export function literalMatches(corpus: Corpus, typed: string): Match[] {
+  const patterns = (tier: Tier | CodeTier): Pattern[] => [literal(tier, typed)];
+  return inEveryTier(corpus, [{ quality: QUALITY.whole, patterns, inCodes: patterns }], typed);
+}

@@ -13,6 +13,8 @@ export const isArabic = (word: string): boolean => word >= '\u0621' && word < '\
 export const withoutArticle = (word: string): string =>
   isArabic(word) ? word.replace(ARTICLE, '') : word;
 
+export const withoutPreposition = (word: string): string => word.replace(PREPOSITION, '');
+
 /** Turns a table of "ending → what replaces it" into a function that lists a word's stems. */
 function stemmer(endings: Readonly<Record<string, string[]>>): (word: string) => string[] {
   const table = new Map(Object.entries(endings));
@@ -53,8 +55,8 @@ export function looseForms(word: string): string[] {
 
 /** If the first letter is a preposition. In بطاقة (card) it is not: طاقة is energy. */
 export function formsAfterPreposition(word: string): string[] {
-  if (!PREPOSITION.test(word) || withoutArticle(word) !== word) return [];
-  const rest = word.slice(1);
+  const rest = withoutPreposition(word);
+  if (rest === word || withoutArticle(word) !== word) return [];
   return [rest, ...inflectedFrom(rest), ...derivedFrom(rest)];
 }
 

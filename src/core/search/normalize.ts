@@ -3,6 +3,8 @@ import { toLatinDigits } from '../characters';
 /** Everything but ASCII and the Arabic letters that need no folding. */
 const FOLDED = /ئو|[\ud800-\udbff][\udc00-\udfff]|[^\0-&(-\x7fءابت-غف-وي]/g;
 const GAPS = /[\0-/:-`{-\x7f]{2,}|[\0-\x1f!-/:-`{-\x7f]/g; // eslint-disable-line no-control-regex
+const ALL_GAPS = /[\0-/:-`{-\x7f]+/g;
+const ONLY_DIGITS = /^\d*$/;
 const GAP_IN_NUMBER = /(\d) (?=\d)/g;
 
 /** Accents, Arabic vowel marks, tatweel, apostrophes, invisible marks and emoji modifiers. */
@@ -62,6 +64,10 @@ export const foldLetters = (text: string): string => text.toLowerCase().replace(
 export const normalize = (text: string): string =>
   foldLetters(text).replace(GAPS, ' ').replace(GAP_IN_NUMBER, '$1').trim();
 
+/** The normalised text without its spaces. */
+export const compact = (text: string): string =>
+  ONLY_DIGITS.test(text) ? text : foldLetters(text).replace(ALL_GAPS, '');
+
 /** Offsets in UTF-16 code units; `end` is exclusive. */
 export interface Range {
   readonly start: number;
@@ -74,7 +80,7 @@ const widths = new Map<string, number>();
 function widthOf(character: string): number {
   let width = widths.get(character);
   if (width === undefined) {
-    width = normalize(character).replaceAll(' ', '').length;
+    width = compact(character).length;
     widths.set(character, width);
   }
   return width;

@@ -6,6 +6,10 @@ export type Candidates = number[];
 
 export const emptySet = (slots: number): NoteSet => new Int32Array((slots + 31) >> 5);
 
+export function addSlot(set: NoteSet | number[], slot: number): void {
+  (set[slot >> 5] as number) |= 1 << slot;
+}
+
 export function addAll(target: NoteSet, source: NoteSet): void {
   for (let block = source.length - 1; block >= 0; block--) {
     (target[block] as number) |= source[block] as number;

@@ -1,7 +1,17 @@
-import { addressLines, type Note } from '../notes/note';
+import { addressLines, type FieldType, type Note } from '../notes/note';
 
 export type Place = 'title' | 'label' | 'value' | 'address' | 'dateLabel' | 'tag' | 'notes';
-export type TierName = 'title' | 'label' | 'value' | 'secret';
+export type TierName = 'title' | 'label' | 'value' | 'code';
+
+const TIER_OF: Readonly<Record<FieldType, TierName>> = {
+  text: 'value',
+  multiline: 'value',
+  url: 'value',
+  email: 'value',
+  number: 'code',
+  phone: 'code',
+  secret: 'code',
+};
 
 /** Visits each searchable text of a note. `id` is that of its field or date. */
 export function forEachPassage(
@@ -11,7 +21,7 @@ export function forEachPassage(
   visit(note.title, 'title', 'title');
   note.fields.forEach(({ id, label, type, value }) => {
     visit(label, 'label', 'label', id);
-    if (value !== '') visit(value, type === 'secret' ? 'secret' : 'value', 'value', id);
+    if (value !== '') visit(value, TIER_OF[type], 'value', id);
   });
   note.dates.forEach(({ id, label }) => visit(label, 'label', 'dateLabel', id));
   note.tags.forEach((tag) => visit(tag, 'label', 'tag'));

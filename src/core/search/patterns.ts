@@ -1,4 +1,5 @@
 /** The shapes that a match can take. Each finds its notes in a tier, and its place in a text. */
+import { CodeTier } from './code-tier';
 import { FUNCTION_WORDS } from './morphology';
 import { originalRange, type Range } from './normalize';
 import type { NoteSet } from './note-set';
@@ -17,15 +18,17 @@ function locate(needle: string, text: string, normalized: string): Range | null 
   return start < 0 ? null : originalRange(text, normalized, { start, end: start + needle.length });
 }
 
-/** Any of these whole words. With `part`, only that much of the word is highlighted. */
-export function anyWord(tier: Tier, words: readonly string[], part?: string): Pattern[] {
-  if (words.length === 0) return [];
+/** Any of these words of the tier. With `part`, only that much of the word is highlighted. */
+export function anyWord(tier: Tier, ids: readonly number[], part?: string): Pattern[] {
+  if (ids.length === 0) return [];
   return [
     {
-      mark: (notes) => words.forEach((word) => tier.markWord(word, notes)),
+      mark: (notes) => tier.mark(ids, notes),
       find(text, normalized) {
-        const word = normalized.split(' ').find((each) => words.includes(each));
-        if (word === undefined) return null;
+        if (part !== undefined && !normalized.includes(part)) return null;
+        const id = tier.idsOf(normalized.split(' ')).find((each) => ids.includes(each));
+        if (id === undefined) return null;
+        const word = tier.words.words[id] as string;
         const start = normalized.indexOf(` ${word} `) + 1 + word.indexOf(part ?? word);
         return originalRange(text, normalized, { start, end: start + (part ?? word).length });
       },
@@ -33,11 +36,26 @@ export function anyWord(tier: Tier, words: readonly string[], part?: string): Pa
   ];
 }
 
+/** The words or codes that contain `part` and are accepted. */
+export function containing(
+  tier: Tier | CodeTier,
+  part: string,
+  accepts?: (word: string) => boolean,
+): Pattern[] {
+  const { words } = tier.words;
+  const all = tier.words.idsContaining(part);
+  const ids = accepts ? all.filter((id) => accepts(words[id] as string)) : all;
+  if (!(tier instanceof CodeTier)) return anyWord(tier, ids, part);
+  const find: Pattern['find'] = (text, code) =>
+    (accepts?.(code) ?? true) ? locate(part, text, code) : null;
+  return ids.length === 0 ? [] : [{ mark: (notes) => tier.mark(ids, notes), find }];
+}
+
 /** Neighbouring words, each one of its choices. Function words may stand between them. */
 function phrase(tier: Tier, choices: readonly (readonly string[])[]): Pattern {
   const wordsIn = (normalized: string): string | undefined => {
     const words = normalized.split(' ');
-    for (let first = 1; first < words.length; first++) {
+    for (let first = 0; first < words.length; first++) {
       for (let at = first, matched = 0; at < words.length; at++) {
         const word = words[at] as string;
         if (choices[matched]?.includes(word)) matched++;
@@ -52,7 +70,7 @@ function phrase(tier: Tier, choices: readonly (readonly string[])[]): Pattern {
   const accepts = (normalized: string): boolean =>
     opening.some((word) => normalized.includes(word)) && wordsIn(normalized) !== undefined;
   return {
-    mark: (notes) => following.forEach((word) => tier.markTextsWith(word, notes, accepts)),
+    mark: (notes) => tier.idsOf(following).forEach((id) => tier.markTextsWith(id, notes, accepts)),
     find(text, normalized) {
       const words = wordsIn(normalized);
       return words === undefined ? null : locate(words, text, normalized);
@@ -78,7 +96,7 @@ export function anyTerm(
   }
   return (tier) => {
     const inTier = (word: string): boolean => tier.has(word);
-    const patterns = anyWord(tier, words.filter(inTier));
+    const patterns = anyWord(tier, tier.idsOf(words));
     for (const choices of phrases) {
       if (choices.every((forms) => forms.some(inTier))) patterns.push(phrase(tier, choices));
     }
@@ -86,54 +104,58 @@ export function anyTerm(
   };
 }
 
-const MOST_SPLITS = 16;
+const LONGEST_SPACED = 40;
 
 /** `typed` saved with gaps in it, from the start of a word: "wifi" in "Wi-Fi". */
 export function spacedOut(tier: Tier, typed: string): Pattern[] {
-  const needles: string[] = [];
-  const split = (head: string, rest: string): void => {
-    for (let cut = rest.length - 1; cut > 0 && needles.length < MOST_SPLITS; cut--) {
-      if (!tier.has(rest.slice(0, cut))) continue;
-      const spaced = `${head}${rest.slice(0, cut)} `;
-      needles.push(spaced + rest.slice(cut));
-      split(spaced, rest.slice(cut));
-    }
-  };
-  split(' ', typed);
-  return needles.map((needle) => ({
-    mark: (notes) =>
-      void tier.markTextsWith(needle.slice(1, needle.indexOf(' ', 1)), notes, (normalized) =>
-        normalized.includes(needle),
-      ),
-    find: (text, normalized) => locate(needle, text, normalized),
-  }));
+  if (typed.length < 3 || typed.length > LONGEST_SPACED) return [];
+  const firstWords: string[] = [];
+  for (let cut = 1; cut < typed.length; cut++) {
+    const first = typed.slice(0, cut);
+    if (tier.has(first) && canFollow(tier, typed.slice(cut))) firstWords.push(first);
+  }
+  if (firstWords.length === 0) return [];
+  const spaced = new RegExp(`(?:^| )${typed.replace(/[\s\S](?!$)/g, '$& ?')}`);
+  const accepts = (normalized: string): boolean => spaced.test(normalized);
+  return [
+    {
+      mark: (notes) =>
+        tier.idsOf(firstWords).forEach((id) => tier.markTextsWith(id, notes, accepts)),
+      find(text, normalized) {
+        const found = spaced.exec(normalized);
+        return found && locate(found[0], text, normalized);
+      },
+    },
+  ];
+}
+
+/** Whether `rest` starts a word, or starts with one. */
+function canFollow(tier: Tier, rest: string): boolean {
+  for (let cut = 1; cut <= rest.length; cut++) if (tier.has(rest.slice(0, cut))) return true;
+  return rest.length < 3 || tier.words.idsContaining(` ${rest}`).length > 0;
 }
 
 const INTERNATIONAL = /^(?:00)?[1-9]\d{9,13}$/;
 const COUNTRY_CODE_LENGTHS = [1, 2, 3];
 
 /** A local phone number in its international form, and the other way round. */
-export function otherPhoneForm(tier: Tier, digits: string): Pattern[] {
+export function otherPhoneForm(tier: Tier | CodeTier, digits: string): Pattern[] {
   const bare = digits.replace(/^0+/, '');
   const patterns: Pattern[] = [];
   if (bare !== digits && bare.length >= 2) {
     const isInternational = (word: string): boolean =>
       INTERNATIONAL.test(word) && word.replace(/^00/, '').indexOf(bare) <= 3;
-    patterns.push(...anyWord(tier, tier.wordsContaining(bare).filter(isInternational), bare));
+    patterns.push(...containing(tier, bare, isInternational));
   }
   if (INTERNATIONAL.test(digits)) {
-    const local = COUNTRY_CODE_LENGTHS.flatMap((cut) => [bare.slice(cut), `0${bare.slice(cut)}`]);
-    patterns.push(
-      ...anyWord(
-        tier,
-        local.filter((word) => tier.has(word)),
-      ),
-    );
+    const local = COUNTRY_CODE_LENGTHS.map((cut) => bare.slice(cut));
+    const isLocal = (word: string): boolean => local.includes(word.replace(/^0/, ''));
+    patterns.push(...containing(tier, bare.slice(3), isLocal));
   }
   return patterns;
 }
 
-export const literal = (tier: Tier, typed: string): Pattern => ({
+export const literal = (tier: Tier | CodeTier, typed: string): Pattern => ({
   mark: (notes) => tier.markLiteral(typed, notes),
   find(text) {
     const start = text.indexOf(typed);

@@ -1,40 +1,86 @@
 import { append } from './collections';
-import { closeForms, formsAfterPreposition, looseForms, withoutArticle } from './morphology';
-import { isSameName, skeletonOf } from './names';
+import { isArabic, withoutArticle, withoutPreposition } from './morphology';
+import { isRomanized, romanizedHeads, skeletonOf } from './names';
 import { readingOf } from './synonyms';
+import { corrections } from './typos';
 import { WordList } from './word-list';
 
-const LONGEST_WORD = 24;
+const LETTERS_ONLY = /^\D{2,24}$/;
+/** No ending reaches into a word's first two letters, and hardly one into its third. */
+const HEAD = 3;
+const SHORTEST_NAME = 4;
+/** "Alqahtani", "Elmasry" */
+const JOINED_ARTICLE = /^[ae]l(?=....)/;
 const NONE: readonly string[] = [];
 
-/** The words of all notes, filed by what they may stand for. Secrets never come here. */
+const latinForms = (word: string): string[] =>
+  JOINED_ARTICLE.test(word) ? [word, word.slice(2)] : [word];
+
+/**
+ * The words of all notes, filed by their first letters. What a word may stand for is worked out
+ * only when a query comes near it. Secrets never come here.
+ */
 export class SavedWords {
-  /** Without their articles. */
-  readonly list = new WordList();
-  private readonly seen = new Set<string>();
-  private readonly byForm = new Map<string, string[]>();
-  private readonly bySkeleton = new Map<string, string[]>();
+  private readonly bare = new WordList();
+  private readonly byHead = new Map<string, string[]>();
+  private readonly arabicBySkeleton = new Map<string, string[]>();
 
   readonly add = (word: string): void => {
-    if (word.length > LONGEST_WORD || this.seen.has(word)) return;
-    this.seen.add(word);
-    this.list.add(withoutArticle(word));
-    const forms = closeForms(word).concat(looseForms(word), formsAfterPreposition(word));
-    for (const form of forms) append(this.byForm, form, word);
-    const skeleton = skeletonOf(word);
-    if (skeleton !== '') append(this.bySkeleton, skeleton, word);
+    if (!LETTERS_ONLY.test(word)) return;
+    const bare = withoutArticle(word);
+    this.bare.add(bare);
+    append(this.byHead, bare.slice(0, HEAD), word);
+    if (!isArabic(word)) {
+      if (JOINED_ARTICLE.test(word)) append(this.byHead, word.slice(2, 2 + HEAD), word);
+      return;
+    }
+    if (word.length >= SHORTEST_NAME) append(this.arabicBySkeleton, skeletonOf(bare), bare);
+    const rest = bare === word ? withoutPreposition(word) : word;
+    if (rest !== word) append(this.byHead, rest.slice(0, HEAD), word);
   };
 
   /** The saved words that are forms of `key`; with `loosely`, also those that only may be. */
   formsOf(key: string, loosely: boolean): readonly string[] {
-    const words = this.byForm.get(key);
+    let words = this.byHead.get(key.slice(0, HEAD));
+    // فئة becomes فئات and فئتي.
+    if (key.length === HEAD && key.endsWith('ه')) {
+      words = ['ه', 'ا', 'ت'].flatMap((last) => this.byHead.get(key.slice(0, 2) + last) ?? NONE);
+    }
     if (!words) return NONE;
-    return words.filter((word) => readingOf(word)[loosely ? 'possible' : 'sure'].includes(key));
+    const stem = key.slice(0, Math.max(2, key.length - 2));
+    return words.filter(
+      (word) =>
+        word === key ||
+        (word.includes(stem) && readingOf(word)[loosely ? 'possible' : 'sure'].includes(key)),
+    );
   }
 
+  /** The same name in the other script, without its article. */
   spellingsOf(name: string): string[] {
-    return (this.bySkeleton.get(skeletonOf(name)) ?? NONE).filter(
-      (word) => isSameName(name, word) && !readingOf(word).ordinary,
-    );
+    if (name.length < SHORTEST_NAME || !LETTERS_ONLY.test(name)) return [];
+    const spellings: string[] = [];
+    if (isArabic(name)) {
+      const bare = withoutArticle(name);
+      const skeleton = skeletonOf(bare);
+      const isSame = (latin: string): boolean =>
+        skeletonOf(latin) === skeleton && isRomanized(bare, latin);
+      const addIfSame = (word: string): void => {
+        if (latinForms(word).some(isSame)) spellings.push(word);
+      };
+      if (skeleton.length > 1) {
+        romanizedHeads(bare).forEach((head) => this.byHead.get(head)?.forEach(addIfSame));
+      }
+    } else {
+      for (const latin of latinForms(name)) {
+        const skeleton = skeletonOf(latin);
+        const arabic = (skeleton.length > 1 && this.arabicBySkeleton.get(skeleton)) || NONE;
+        spellings.push(...arabic.filter((word) => isRomanized(word, latin)));
+      }
+    }
+    return spellings.filter((word) => !readingOf(word).ordinary);
+  }
+
+  correctionsOf(typed: string, unfinished: boolean): string[] {
+    return corrections(typed, this.bare, unfinished);
   }
 }

@@ -1,106 +1,145 @@
 import { normalize } from './normalize';
-import { addAll, type NoteSet } from './note-set';
+import { addAll, addSlot, type NoteSet } from './note-set';
 import { WordList } from './word-list';
 
-const END = -1;
-const DIGIT = /\d/;
+const END = 0;
+/** Longer texts seldom repeat, and are not worth looking up. */
+const LONGEST_SHARED = 48;
 
 /**
  * All text of one rank: words lead to the distinct texts that hold them, and texts to notes.
  * A label that a thousand notes share is read once. Entries are only ever added.
  */
 export class Tier {
-  /** Normalised, with a space at each end. */
+  private readonly originals: string[] = [];
   private readonly texts: string[] = [];
   private readonly textIds = new Map<string, number>();
-  // Lists are chained through `links` as (item, next link), which spares an array per word.
-  private readonly links: number[] = [];
-  private readonly firstText = new Map<string, number>();
+  private readonly wordIds = new Map<string, number>();
+  readonly words = new WordList();
+  // Lists are chained through `links` as (item, next link), which spares an array for each.
+  private links = new Int32Array(1024);
+  private linked = 2;
+  private readonly firstText: number[] = [];
   private readonly firstSlot: number[] = [];
-  private readonly words = new WordList();
-  private readonly numbers = new WordList();
-  private readonly commonWords = new Map<string, NoteSet>();
+  private readonly commonWords = new Map<number, NoteSet>();
+  private commonAsOf = 0;
 
   constructor(
     readonly rank: number,
-    private readonly onNewWord?: (word: string) => void,
+    private readonly onNewWord: (word: string) => void,
   ) {}
 
   add(original: string, slot: number): void {
     const id = this.textIds.get(original) ?? this.addText(original);
-    this.firstSlot[id] = this.links.push(slot, this.firstSlot[id] as number) - 2;
-    if (this.commonWords.size > 0) this.commonWords.clear();
+    const { links, linked, firstSlot } = this;
+    links[linked] = slot;
+    links[linked + 1] = firstSlot[id] as number;
+    firstSlot[id] = linked;
+    if ((this.linked = linked + 2) + 2 > links.length) this.grow(2);
+  }
+
+  private grow(room: number): void {
+    const links = new Int32Array((this.linked + room) * 1.5);
+    links.set(this.links);
+    this.links = links;
   }
 
   private addText(original: string): number {
     const normalized = normalize(original);
-    const id = this.texts.push(` ${normalized} `) - 1;
-    this.textIds.set(original, id);
+    const id = this.texts.push(normalized) - 1;
+    this.originals.push(original);
     this.firstSlot.push(END);
+    if (original.length <= LONGEST_SHARED) this.textIds.set(original, id);
     if (normalized === '') return id;
+
     const words = normalized.split(' ');
-    for (let at = 0; at < words.length; at++) {
+    const room = 2 * words.length + 2;
+    if (this.linked + room > this.links.length) this.grow(room);
+    const { links, wordIds, firstText } = this;
+    let { linked } = this;
+    for (let at = 0, { length } = words; at < length; at++) {
       const word = words[at] as string;
-      const next = this.firstText.get(word);
-      this.firstText.set(word, this.links.push(id, next ?? END) - 2);
-      if (next !== undefined) continue;
-      if (word < 'a' && !/\D/.test(word)) this.numbers.add(word);
-      else this.words.add(word);
-      if (this.onNewWord && !DIGIT.test(word)) this.onNewWord(word);
+      const wordId = wordIds.get(word) ?? this.addWord(word);
+      const next = firstText[wordId] as number;
+      if (next !== END && links[next] === id) continue;
+      links[linked] = id;
+      links[linked + 1] = next;
+      firstText[wordId] = linked;
+      linked += 2;
     }
+    this.linked = linked;
     return id;
   }
 
+  private addWord(word: string): number {
+    const id = this.firstText.push(END) - 1;
+    this.wordIds.set(word, id);
+    this.words.add(word);
+    this.onNewWord(word);
+    return id;
+  }
+
+  /** With a space at each end. */
   normalized(original: string): string {
-    return this.texts[this.textIds.get(original) ?? END] ?? '';
+    const id = this.textIds.get(original);
+    return ` ${id === undefined ? normalize(original) : this.texts[id]} `;
   }
 
   has(word: string): boolean {
-    return this.firstText.has(word);
+    return this.wordIds.has(word);
   }
 
-  wordsContaining(part: string): string[] {
-    const words = this.words.containing(part);
-    return /[^\d ]/.test(part) ? words : words.concat(this.numbers.containing(part));
+  idsOf(words: readonly string[]): number[] {
+    const ids: number[] = [];
+    for (let at = 0; at < words.length; at++) {
+      const id = this.wordIds.get(words[at] as string);
+      if (id !== undefined) ids.push(id);
+    }
+    return ids;
   }
 
-  markWord(word: string, notes: NoteSet): void {
-    const common = this.commonWords.get(word);
-    if (common) return addAll(notes, common);
-    if (this.markTextsWith(word, notes) > notes.length) {
-      const own = new Int32Array(notes.length);
-      this.markTextsWith(word, own);
-      this.commonWords.set(word, own);
+  /** `ids` are positions in `words`. The notes of a common word are kept as a set. */
+  mark(ids: readonly number[], notes: NoteSet): void {
+    const { commonWords } = this;
+    if (this.commonAsOf !== this.linked) commonWords.clear();
+    this.commonAsOf = this.linked;
+    for (let at = 0; at < ids.length; at++) {
+      const id = ids[at] as number;
+      const common = commonWords.get(id);
+      if (common) addAll(notes, common);
+      else if (this.markTextsWith(id, notes) > 2 * notes.length) {
+        const own = new Int32Array(notes.length);
+        this.markTextsWith(id, own);
+        commonWords.set(id, own);
+      }
     }
   }
 
-  /** Marks the notes with a text that holds `word` and is accepted, and counts them. */
-  markTextsWith(word: string, notes: NoteSet, accepts?: (text: string) => boolean): number {
-    const { links, texts } = this;
+  /** Marks the notes with a text that holds the word and is accepted, and counts them. */
+  markTextsWith(wordId: number, notes: NoteSet, accepts?: (text: string) => boolean): number {
     let count = 0;
-    for (let link = this.firstText.get(word) ?? END; link !== END;) {
+    const { links, texts, firstSlot } = this;
+    for (let link = this.firstText[wordId] as number; link !== END;) {
       const id = links[link] as number;
-      if (!accepts || accepts(texts[id] as string)) count += this.markText(id, notes);
       link = links[link + 1] as number;
+      if (accepts && !accepts(texts[id] as string)) continue;
+      for (let next = firstSlot[id] as number; next !== END; next = links[next + 1] as number) {
+        const slot = links[next] as number;
+        (notes[slot >> 5] as number) |= 1 << slot;
+        count++;
+      }
     }
     return count;
   }
 
   /** For queries made only of punctuation, which normalised text has lost. */
   markLiteral(literal: string, notes: NoteSet): void {
-    this.textIds.forEach((id, original) => {
-      if (original.includes(literal)) this.markText(id, notes);
+    const { links, firstSlot } = this;
+    this.originals.forEach((original, id) => {
+      if (!original.includes(literal)) return;
+      for (let next = firstSlot[id] as number; next !== END; next = links[next + 1] as number) {
+        addSlot(notes, links[next] as number);
+      }
     });
-  }
-
-  private markText(id: number, notes: NoteSet): number {
-    const { links } = this;
-    let count = 0;
-    for (let link = this.firstSlot[id] as number; link !== END; count++) {
-      const slot = links[link] as number;
-      (notes[slot >> 5] as number) |= 1 << slot;
-      link = links[link + 1] as number;
-    }
-    return count;
   }
 }

@@ -1,25 +1,70 @@
+const REMEMBERED_PARTS = 128;
+
 /** Words in one string, so that the engine's native `indexOf` does the scanning. */
 export class WordList {
+  readonly words: string[] = [];
   private joined = ' ';
-  private pending: string[] = [];
+  /** Where the space before each word stands in `joined`, and last the closing one. */
+  private readonly starts = [0];
+  private readonly answers = new Map<string, readonly number[]>();
 
   add(word: string): void {
-    this.pending.push(word);
+    this.words.push(word);
   }
 
   /** The words that contain `part`. A space at either end of it stands for the word's edge. */
   containing(part: string): string[] {
-    if (this.pending.length > 0) {
-      this.joined += `${this.pending.join(' ')} `;
-      this.pending = [];
+    return this.idsContaining(part).map((id) => this.words[id] as string);
+  }
+
+  idsContaining(part: string): readonly number[] {
+    if (this.words.length >= this.starts.length) this.catchUp();
+    let ids = this.answers.get(part);
+    if (!ids) {
+      ids = this.narrowed(part) ?? this.scan(part);
+      if (this.answers.size >= REMEMBERED_PARTS) this.answers.clear();
+      this.answers.set(part, ids);
     }
-    const { joined } = this;
-    const words: string[] = [];
+    return ids;
+  }
+
+  private catchUp(): void {
+    const { words, starts } = this;
+    const added = words.slice(starts.length - 1);
+    let start = this.joined.length - 1;
+    for (let at = 0; at < added.length; at++) {
+      starts.push((start += (added[at] as string).length + 1));
+    }
+    this.joined += `${added.join(' ')} `;
+    this.answers.clear();
+  }
+
+  /** One more keystroke can only take words away from those that the last one found. */
+  private narrowed(part: string): number[] | undefined {
+    const { words } = this;
+    const before = this.answers.get(part.slice(0, -1));
+    if (!before || before.length * 64 > words.length || part.endsWith(' ')) return undefined;
+    const start = part.startsWith(' ') && part.slice(1);
+    return before.filter((id) =>
+      start ? (words[id] as string).startsWith(start) : (words[id] as string).includes(part),
+    );
+  }
+
+  private scan(part: string): number[] {
+    const { joined, starts } = this;
+    const ids: number[] = [];
+    const last = starts.length - 1;
+    let id = 0;
     for (let at = joined.indexOf(part); at >= 0 && at < joined.length - 1;) {
-      const end = joined.indexOf(' ', at + 1);
-      words.push(joined.slice(joined.lastIndexOf(' ', at) + 1, end));
-      at = joined.indexOf(part, end);
+      // Gallops forward to the word at `at`: few steps whether matches are near or far apart.
+      let step = 1;
+      for (; id + step < last && (starts[id + step] as number) <= at; step *= 4) id += step;
+      while ((step >>= 1) > 0) {
+        if (id + step < last && (starts[id + step] as number) <= at) id += step;
+      }
+      ids.push(id);
+      at = joined.indexOf(part, starts[++id]);
     }
-    return words;
+    return ids;
   }
 }

@@ -1,0 +1,40 @@
+import { compact } from './normalize';
+import type { NoteSet } from './note-set';
+import { WordList } from './word-list';
+
+/**
+ * Numbers, phones and secrets. They hardly ever repeat and have no synonyms, so they are only
+ * scanned, without their gaps. No guess is ever made from them, which keeps secrets out of hints.
+ */
+export class CodeTier {
+  readonly rank = 1;
+  readonly words = new WordList();
+  private readonly originals: string[] = [];
+  private readonly slots: number[] = [];
+
+  add(original: string, slot: number): void {
+    this.words.add(compact(original));
+    this.originals.push(original);
+    this.slots.push(slot);
+  }
+
+  normalized(original: string): string {
+    return compact(original);
+  }
+
+  /** `ids` are positions in `words`. */
+  mark(ids: readonly number[], notes: NoteSet): void {
+    const { slots } = this;
+    for (let at = ids.length - 1; at >= 0; at--) {
+      const slot = slots[ids[at] as number] as number;
+      (notes[slot >> 5] as number) |= 1 << slot;
+    }
+  }
+
+  markLiteral(literal: string, notes: NoteSet): void {
+    this.mark(
+      this.originals.flatMap((text, id) => (text.includes(literal) ? [id] : [])),
+      notes,
+    );
+  }
+}
