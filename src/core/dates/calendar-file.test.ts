@@ -94,6 +94,11 @@ test('a renewed date keeps its id and replaces the earlier event', async () => {
   expect(after.sequence).toBeGreaterThan(before.sequence);
 });
 
+test('alarms come after all of an event’s properties, as the grammar requires', async () => {
+  const text = await write([note('Sara', [yearly('1990-06-15', { reminders: [7] })])]);
+  expect(text).toContain('END:VALARM\r\nEND:VEVENT');
+});
+
 test('the file holds no value and no additional notes', async () => {
   const rest = { fields: [field('Number', 'A1234567')], notes: 'in the safe' };
   const text = await write([note('Passport', [date('Expiry', '9999-12-31')], rest)]);

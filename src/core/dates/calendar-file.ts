@@ -3,7 +3,6 @@ import ical, {
   foldLines,
   ICalAlarmRelatesTo,
   ICalAlarmType,
-  ICalEventClass,
   ICalEventTransparency,
   type ICalEventData,
 } from 'ical-generator';
@@ -67,7 +66,6 @@ function eventOf(
     start,
     end: isDay(end) ? end : null,
     repeating: rule,
-    class: ICalEventClass.PRIVATE,
     transparency: ICalEventTransparency.TRANSPARENT,
   };
 }
