@@ -1,5 +1,6 @@
 import type { Item } from './item';
-import type { Pace } from './progress';
+import { checkCount } from './limits';
+import { mapInSlices, type Pace } from './progress';
 import type { ImportFormat, ImportProblem } from './report';
 
 export type ColumnOrder = 'dmy' | 'mdy';
@@ -22,4 +23,15 @@ export interface Reading {
 export interface Format<Source> {
   recognises(source: Source): boolean;
   read(source: Source, options: ReadingOptions): Promise<Reading>;
+}
+
+/** Refuses too many entries before it converts any. */
+export async function readEach<Entry>(
+  format: ImportFormat,
+  entries: readonly Entry[],
+  pace: Pace,
+  itemOf: (entry: Entry) => Item,
+): Promise<Reading> {
+  checkCount(entries.length);
+  return { format, items: await mapInSlices(pace, entries, itemOf) };
 }

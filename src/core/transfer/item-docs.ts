@@ -6,7 +6,7 @@ import type { NoteContent } from '../notes/note';
 import { newDoc } from '../notes/write';
 import type { Reading } from './format';
 import type { Item } from './item';
-import type { Meaning } from './meanings';
+import { labelIn, type Meaning } from './meanings';
 import { mapInSlices, type Pace } from './progress';
 import type { ImportProblem } from './report';
 import { IMPORT_WRITER, UNDATED, UNTITLED } from './writers';
@@ -52,13 +52,11 @@ export async function docsOf(reading: Reading, language: Language, pace: Pace): 
   const likenesses = new Map<string, string>();
   const nthItem = counter();
   const partIds = new Map<string, string>();
-  const worded = (label: Meaning['label']): string =>
-    typeof label === 'string' ? label : label[language];
 
   function contentOf(item: Item, title: string): NoteContent {
     const nthPart = counter();
     const withId = <T extends { meaning: Meaning; id?: string }>({ meaning, id, ...part }: T) => {
-      const label = worded(meaning.label);
+      const label = labelIn(meaning.label, language);
       if (id && nthPart(`id ${id}`) === 0) return { ...part, id, label };
       const name = `${nthPart(meaning.key)} ${meaning.key}`;
       const derived = partIds.get(name) ?? derivedShortId(name);
@@ -86,7 +84,7 @@ export async function docsOf(reading: Reading, language: Language, pace: Pace): 
     const title = given || standInTitle(item) || UNTITLED[language];
     if (item.trashed) return void problems.push({ kind: 'trashed', title });
     for (const remark of item.remarks) {
-      problems.push({ ...remark, title, name: worded(remark.name) });
+      problems.push({ ...remark, title, name: labelIn(remark.name, language) });
     }
     const now = timeOf(item.updatedAt) ?? timeOf(item.createdAt) ?? UNDATED;
     const identity = { id: idOf(item), kind: 'note', createdAt: timeOf(item.createdAt) } as const;

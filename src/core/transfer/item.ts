@@ -48,6 +48,8 @@ export class Item {
   emoji: string | null = null;
   pinned = false;
   trashed = false;
+  /** Some apps list their folders among their items. */
+  isFolder = false;
   /** Milliseconds since 1970, or NaN where the file does not say. */
   createdAt = NaN;
   updatedAt = NaN;
@@ -71,6 +73,11 @@ export class Item {
       this.address = { ...address, [kind]: [address[kind], value].filter(Boolean).join(', ') };
     } else if (isDateKind(kind)) this.addDate(meaning, value, order);
     else this.addField(meaning, value, kind);
+  }
+
+  /** A card's expiry, from formats that keep its month and year apart. */
+  addExpiry(month: unknown, year: unknown): void {
+    this.add(term('expiry'), [text(month), text(year)].filter(Boolean).join('/'));
   }
 
   /** A note has one address, so each further one becomes a field. */

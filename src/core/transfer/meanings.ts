@@ -1,6 +1,6 @@
 /** What a column, key or label in someone else's file stands for, in English or Arabic. */
 import { withoutDirectionMarks } from '../characters';
-import type { Bilingual } from '../language';
+import type { Bilingual, Language } from '../language';
 import { ADDRESS_PARTS, type AddressPart, type FieldType } from '../notes/note';
 import TELLING_WORDS from './data/telling-words.json';
 import TERMS from './data/terms.json';
@@ -16,6 +16,9 @@ export interface Meaning {
   /** What a value that is not a date arrives as. */
   readonly otherwise?: FieldType;
 }
+
+export const labelIn = (label: Meaning['label'], language: Language): string =>
+  typeof label === 'string' ? label : label[language];
 
 export const isDateKind = (kind: string): kind is DateKind =>
   kind === 'expiry' || kind === 'birthday' || kind === 'date';

@@ -6,14 +6,15 @@ import type { Cryptography } from '../ports';
 import { VaultFileError } from '../vault/file-error';
 import { readSnapshot } from '../vault/snapshot';
 import { isVaultFile, openVaultFile } from '../vault/vault-file';
+import { readArchive } from './archive';
 import { decode } from './decode';
 import type { Reading, ReadingOptions } from './format';
 import { docsOf, type ItemDocs } from './item-docs';
 import { parseJson } from './json';
-import { checkCount, checkSize } from './limits';
+import { checkCount, checkSize, MAX_BYTES } from './limits';
 import { list, object } from './loose';
 import { stepOf } from './progress';
-import { readArchive, readJson, readText } from './recognise';
+import { readJson, readText } from './recognise';
 import { ImportError, type ImportFailure, type ImportFormat } from './report';
 import { checkIsText, checkSignature, isZip } from './signatures';
 
@@ -70,6 +71,7 @@ async function readAny(bytes: Uint8Array, options: ReadFileOptions): Promise<Imp
 
 function failureOf({ problem }: VaultFileError): ImportFailure {
   if (problem === 'wrong-passphrase' || problem === 'newer-version') return { kind: problem };
+  if (problem === 'too-large') return { kind: problem, limit: MAX_BYTES };
   return { kind: 'damaged', syntax: 'backup' };
 }
 

@@ -18,6 +18,8 @@ export interface TablePlan {
   /** Names the app in the ids of its items. */
   readonly app: string;
   readonly columns: readonly Column[];
+  /** For cells beyond the last column. */
+  readonly extra?: Meaning;
   /** Spreadsheets pad their cells; exports hold exact values. Secrets are never trimmed. */
   readonly trims?: boolean;
   /** Adds what the columns alone cannot say. */
@@ -82,7 +84,7 @@ export async function readTable(
 ): Promise<{ items: Item[]; problems: ImportProblem[] }> {
   const rows = await bodyOf(table, options);
   const { orders, problems } = await settleOrders(table, plan, rows, options);
-  const extra = term('value');
+  const { extra = term('value') } = plan;
 
   const items = await mapInSlices(stepOf(options, 0.3, 1), rows, ({ cells }) => {
     const item = new Item();
@@ -103,5 +105,5 @@ export async function readTable(
   const skipped = table.above
     .filter(({ cells }) => cells.filter(isFilled).length > 1)
     .map(({ line }): ImportProblem => ({ kind: 'skipped-line', line }));
-  return { items, problems: [...skipped, ...problems] };
+  return { items: items.filter((item) => !item.isFolder), problems: [...skipped, ...problems] };
 }

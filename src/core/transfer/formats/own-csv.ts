@@ -8,7 +8,7 @@ import { isDay } from '../../dates/day';
 import type { Language } from '../../language';
 import { checkCount } from '../limits';
 import { isYes } from '../loose';
-import { isAddressPart, nameKey, term, type Meaning, type Term } from '../meanings';
+import { isAddressPart, labelIn, nameKey, term, type Meaning, type Term } from '../meanings';
 import {
   ADDRESS_PARTS,
   EMPTY_ADDRESS,
@@ -52,10 +52,7 @@ const detailsOf = ({ hijri, yearly, reminders }: ImportantDate): string =>
     .join(' ');
 
 export function csvLines(note: Note, language: Language): string {
-  const label = (key: Term): string => {
-    const { label } = term(key);
-    return typeof label === 'string' ? label : label[language];
-  };
+  const label = (key: Term): string => labelIn(term(key).label, language);
   const parts: Part[] = note.fields.map(({ label, value, type, id }) => [
     label,
     value,

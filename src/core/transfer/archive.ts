@@ -1,0 +1,65 @@
+/** ZIP files: 1Password's 1PUX, and those of Proton Pass, Bitwarden and Dashlane. */
+import { decode } from './decode';
+import type { Reading, ReadingOptions } from './format';
+import { parseJson } from './json';
+import { checkCount } from './limits';
+import { object } from './loose';
+import { stepOf } from './progress';
+import { readJson, readText } from './recognise';
+import { ImportError, type ImportProblem } from './report';
+import { openArchive, type Archive } from './zip';
+
+const WORKBOOK_PART = /^(?:xl\/workbook\.|content\.xml$|Index\/Document\.iwa$)/;
+const JSON_PART = /(?:^|\/)(?:export\.data|data\.json)$/i;
+const MOST_TABLES = 20;
+
+/** Other files of the archive, but for the attachments that an item has already listed. */
+function skipped(archive: Archive, read: readonly string[], { items }: Reading): ImportProblem[] {
+  const listed = new Set<unknown>(items.flatMap(({ remarks }) => remarks.map(({ name }) => name)));
+  return archive.names
+    .filter((name) => !read.includes(name) && !name.endsWith('export.attributes'))
+    .filter((name) => !listed.has(name.slice(name.lastIndexOf('/') + 1).replace(/^[^_]*__/, '')))
+    .map((name) => ({ kind: 'skipped-file', name }));
+}
+
+async function readJsonPart(archive: Archive, name: string, options: ReadingOptions) {
+  const json = await parseJson(decode(await archive.read(name)), options);
+  const reading = await readJson(object(json), options);
+  const format = reading.format === 'protonpass-json' ? 'protonpass-zip' : reading.format;
+  return { ...reading, format, problems: skipped(archive, [name], reading) } as const;
+}
+
+async function readTables(archive: Archive, names: string[], options: ReadingOptions) {
+  let all: Reading | undefined;
+  for (const [index, name] of names.entries()) {
+    const text = decode(await archive.read(name), options.encoding);
+    if (text.trim() === '') continue;
+    const step = stepOf(options, index / names.length, (index + 1) / names.length);
+    const reading = await readText(text, { ...options, ...step });
+    const isDashlane = all?.format === 'dashlane-zip' || reading.format === 'dashlane-csv';
+    all = {
+      format: isDashlane ? 'dashlane-zip' : reading.format,
+      items: [...(all?.items ?? []), ...reading.items],
+      problems: [...(all?.problems ?? []), ...(reading.problems ?? [])],
+    };
+    checkCount(all.items.length);
+  }
+  if (!all) throw new ImportError({ kind: 'unknown' });
+  return { ...all, problems: [...(all.problems ?? []), ...skipped(archive, names, all)] };
+}
+
+export async function readArchive(zip: Uint8Array, options: ReadingOptions): Promise<Reading> {
+  const archive = openArchive(zip, options);
+  const matching = (pattern: RegExp): string[] =>
+    archive.names.filter((name) => pattern.test(name));
+  // An attachment may have the same name, deeper down.
+  const [json] = matching(JSON_PART).sort((a, b) => a.length - b.length);
+  if (json) return readJsonPart(archive, json, options);
+  if (matching(WORKBOOK_PART).length > 0) {
+    throw new ImportError({ kind: 'unreadable', file: 'workbook' });
+  }
+  if (matching(/\.pgp$/i).length > 0) {
+    throw new ImportError({ kind: 'unreadable', file: 'pgp-encrypted' });
+  }
+  return readTables(archive, matching(/\.(?:csv|vcf)$/i).slice(0, MOST_TABLES), options);
+}

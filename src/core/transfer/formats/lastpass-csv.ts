@@ -1,0 +1,50 @@
+import { appTable } from '../csv/app-table';
+import type { Item } from '../item';
+import { custom, isAddressPart, isDateKind, named, term, type Meaning } from '../meanings';
+
+/** What LastPass writes as the link of a secure note, of an empty folder, and for no link. */
+const NOTE = 'http://sn';
+const FOLDER = 'http://group';
+const NO_LINK = 'http://';
+
+/** An SSH key's lines go on without a label. */
+const FIELD_START = /\n(?=[^\n:]*:)/;
+
+function meaningOf(noteType: string, label: string): Meaning {
+  if (label === 'Number' && noteType === 'Credit Card') return term('cardNumber');
+  if (label === 'Number' && noteType === 'Social Security') return term('ssn');
+  if (label === 'Title' && noteType === 'Address') return term('honorific');
+  const meaning = noteType.startsWith('Custom') ? custom(label) : named(label);
+  // A licence's state or a passport's country is not an address.
+  return isAddressPart(meaning.kind) && noteType !== 'Address' ? custom(label) : meaning;
+}
+
+/** A phone number stands as `{"num":"…","ext":"…"}`, and a date as `January,31,2001`. */
+function valueOf(meaning: Meaning, value: string): string {
+  const phone = /^\{"num":"([^"]*)","ext":"([^"]*)"/.exec(value);
+  if (phone) return [phone[1], phone[2]].filter(Boolean).join(' x');
+  return isDateKind(meaning.kind) ? value.replace(/,/g, ' ').trim() : value;
+}
+
+/** `Label:value` lines, of which `Notes:` is the last and may run on. */
+function addTypedNote(item: Item, extra: string): void {
+  const notesAt = `${extra}\nNotes:`.indexOf('\nNotes:');
+  const [heading = '', ...fields] = extra.slice(0, notesAt).split(FIELD_START);
+  const noteType = heading.slice('NoteType:'.length);
+  for (const field of fields) {
+    const colon = field.indexOf(':');
+    const label = field.slice(0, colon);
+    const meaning = meaningOf(noteType, label);
+    if (label !== 'Language') item.add(meaning, valueOf(meaning, field.slice(colon + 1)));
+  }
+  item.addNotes(extra.slice(notesAt + '\nNotes:'.length));
+}
+
+export const lastPassCsv = appTable('lastpass-csv', (item, cell) => {
+  const [link, extra, folder] = [cell('url'), cell('extra'), cell('grouping')];
+  item.isFolder = link === FOLDER;
+  if (link !== NOTE && link !== NO_LINK) item.add(term('url'), link);
+  if (folder !== '(none)') item.addTag(folder.replace(/\\/g, '/'));
+  if (extra.startsWith('NoteType:')) addTypedNote(item, extra);
+  else item.addNotes(extra);
+});

@@ -1,0 +1,69 @@
+/**
+ * Where a format gives no ids, items are known by title, user name and website, and several may
+ * share those. Their values then decide which note in the vault each one is, if any.
+ */
+import { livingId, type DocLookup } from '../merge/absorb';
+import type { Doc } from '../merge/doc';
+import { readNote } from '../notes/read';
+import { lookalikeId } from './item-docs';
+import { isImportWriter } from './writers';
+
+const NEAREST = 20;
+
+/** The values that imports put into a doc, whatever the user made of them later. */
+function importedValues(doc: Doc | undefined): string[] {
+  if (!doc) return [];
+  const edits = doc.edits.filter(({ writer }) => isImportWriter(writer));
+  const { fields, dates, notes, address } = readNote({ ...doc, edits });
+  return [
+    ...fields.map(({ value }) => value),
+    ...dates.map(({ date }) => date),
+    notes,
+    address ? JSON.stringify(address) : '',
+  ]
+    .filter(Boolean)
+    .sort();
+}
+
+function areAlike(a: readonly string[], b: readonly string[]): boolean {
+  const others = new Set(b);
+  return a.filter((value) => others.has(value)).length * 2 >= Math.min(a.length, b.length);
+}
+
+/** Sets in `ids`, for each of the docs that share this likeness, the id it should have here. */
+export function placeLookalikes(
+  likeness: string,
+  docs: readonly Doc[],
+  find: DocLookup,
+  ids: Map<string, string>,
+): void {
+  const places = new Map<string, string[]>();
+  const byValues = new Map<string, string[]>();
+  let next = 0;
+  for (let id = docs[0]?.id ?? ''; find(id); id = lookalikeId(likeness, (next += 1))) {
+    places.set(id, importedValues(find(livingId(id, find))));
+  }
+  if (places.size === 0) return;
+  for (const [id, values] of [...places].reverse()) {
+    const same = byValues.get(JSON.stringify(values)) ?? [];
+    same.push(id);
+    byValues.set(JSON.stringify(values), same);
+  }
+
+  const unplaced = docs.filter((doc) => {
+    const id = byValues.get(JSON.stringify(importedValues(doc)))?.pop();
+    if (id === undefined) return true;
+    ids.set(doc.id, id);
+    return !places.delete(id);
+  });
+
+  const free = [...places].reverse();
+  for (const doc of unplaced) {
+    const values = importedValues(doc);
+    // Looking at only the next few keeps a file of thousands of namesakes linear.
+    const nearest = free.slice(-NEAREST);
+    const at = nearest.findLastIndex(([, known]) => areAlike(values, known));
+    const [place] = at < 0 ? [] : free.splice(at - nearest.length, 1);
+    ids.set(doc.id, place?.[0] ?? lookalikeId(likeness, next++));
+  }
+}

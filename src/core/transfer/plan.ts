@@ -1,0 +1,114 @@
+/** Decides what importing a file would do to each note. The preview and the import share it. */
+import { dequal } from 'dequal';
+import { livingId, type DocLookup } from '../merge/absorb';
+import { covers, isDeleted, isLive, ROOT, type Doc, type Stamps } from '../merge/doc';
+import { withChanges, withDeletion, type Author } from '../merge/edit';
+import { mergeDocs } from '../merge/merge';
+import type { Version } from '../merge/versions';
+import { readNote } from '../notes/read';
+import { forEachInSlices } from '../slices';
+import { placeLookalikes } from './lookalikes';
+import { mapInSlices, type Pace } from './progress';
+import type { ImportedFile } from './read-file';
+import { revision } from './revise';
+import { importing, isImportWriter, isUndoWriter, UNDATED, UNDO_WRITER } from './writers';
+
+/** `trashed` and `purged` say what became of the note here. `silent` is nothing a user would see. */
+export type Outcome = 'new' | 'changed' | 'same' | 'trashed' | 'purged' | 'silent';
+
+export interface Step {
+  /** As the file has it. */
+  readonly from: Doc;
+  readonly outcome: Outcome;
+  /** The user's own edit stands where the file has another value. */
+  readonly overruled?: boolean;
+  /** The doc to merge. For `trashed` and `purged`, only if the user wants the note back. */
+  readonly write?: (author: Author) => Doc;
+}
+
+/** Our JSON and encrypted files hold each note's history, and merge as another device would. */
+const isBackup = ({ format }: ImportedFile): boolean =>
+  format === 'secure-notes-json' || format === 'secure-notes-encrypted';
+
+/** A note whose file gives no time counts as created when it arrives. */
+const dated = (doc: Doc, author: Author): Doc =>
+  (doc.edits.at(-1)?.stamp ?? 0) > UNDATED || !isLive(doc)
+    ? doc
+    : withChanges(doc, [{ of: ROOT, createdAt: author.now }], importing(author));
+
+/** The newest purge marker on the way from this id to the living one. */
+function lastMarker(id: string, find: DocLookup): Stamps | undefined {
+  let marker: Stamps | undefined;
+  livingId(id, (next) => {
+    marker = find(next)?.purged ?? marker;
+    return find(next);
+  });
+  return marker;
+}
+
+function planMissing(from: Doc, doc: Doc, marker: Stamps | undefined, backup: boolean): Step {
+  if (!isLive(doc)) return { from, outcome: 'silent', write: marker ? undefined : () => doc };
+  if (!marker) return { from, outcome: 'new', write: (author) => dated(doc, author) };
+  const hasNews = backup && !doc.edits.every((edit) => covers(marker, edit));
+  const write = (author: Author): Doc => withDeletion(dated(doc, author), false, importing(author));
+  return { from, outcome: UNDO_WRITER in marker || hasNews ? 'new' : 'purged', write };
+}
+
+function planPresent(from: Doc, doc: Doc, local: Doc, file: ImportedFile): Step {
+  const backup = isBackup(file);
+  const merged = backup ? mergeDocs(local, doc) : local;
+  const wasUndone = local.edits.some(({ writer }) => isUndoWriter(writer));
+  if (merged === local && backup && !wasUndone && isLive(local) === isLive(doc)) {
+    return { from, outcome: isLive(local) ? 'same' : 'silent' };
+  }
+
+  const note = readNote(doc);
+  // Our CSV says when its note was last edited, so only later edits are the user's to keep.
+  const known = file.format === 'secure-notes-csv' ? note.updatedAt : 0;
+  const isUsers = ({ writer, stamp }: Version): boolean =>
+    backup ? !isUndoWriter(writer) : !isImportWriter(writer) && stamp > known;
+  const { changes, overruled } =
+    backup && !wasUndone ? { changes: [], overruled: false } : revision(merged, note, isUsers);
+  const revised = (author: Author): Doc => withChanges(merged, changes, importing(author));
+
+  if (isDeleted(merged)) {
+    if (isLive(local)) return { from, outcome: 'changed', write: () => merged };
+    if (!isLive(doc)) return { from, outcome: 'silent', write: () => merged };
+    const outcome = isUndoWriter(merged.edits.at(-1)?.writer ?? '') ? 'new' : 'trashed';
+    return { from, outcome, write: (author) => withDeletion(revised(author), false, author) };
+  }
+  const shown = (of: Doc): unknown => ({ ...readNote(of), updatedAt: 0, createdAt: 0 });
+  const differs = changes.length > 0 || (merged !== local && !dequal(shown(merged), shown(local)));
+  return { from, outcome: differs ? 'changed' : 'same', overruled, write: revised };
+}
+
+async function idsHere(file: ImportedFile, find: DocLookup, { clock }: Pace) {
+  const groups = new Map<string, Doc[]>();
+  await forEachInSlices(clock, file.docs, (doc) => {
+    const likeness = file.likenesses.get(doc.id);
+    if (likeness === undefined) return;
+    if (!groups.get(likeness)?.push(doc)) groups.set(likeness, [doc]);
+  });
+  const ids = new Map<string, string>();
+  await forEachInSlices(clock, groups, ([likeness, docs]) =>
+    placeLookalikes(likeness, docs, find, ids),
+  );
+  return ids;
+}
+
+/** `find` is that of a loaded vault. */
+export async function planImport(file: ImportedFile, find: DocLookup, pace: Pace): Promise<Step[]> {
+  const ids = await idsHere(file, find, pace);
+  return mapInSlices(pace, file.docs, (from): Step => {
+    // A file never purges a note that is here: that could not be undone.
+    if (from.purged)
+      return { from, outcome: 'silent', write: find(from.id) ? undefined : () => from };
+    const placed = ids.get(from.id) ?? from.id;
+    const id = livingId(placed, find);
+    const doc = id === from.id ? from : { ...from, id };
+    const local = find(id);
+    return local
+      ? planPresent(from, doc, local, file)
+      : planMissing(from, doc, lastMarker(placed, find), isBackup(file));
+  });
+}
