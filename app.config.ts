@@ -10,9 +10,6 @@ const FACE_ID = {
 const APP_ID = 'app.securenotes.organizer';
 const BLUE = '#0B63CE';
 
-/** CocoaPods cannot link Google's sign-in statically unless these are built as modules. */
-const MODULAR_PODS = ['AppCheckCore', 'GoogleUtilities', 'RecaptchaInterop'];
-
 const iosClientId = process.env.GOOGLE_IOS_CLIENT_ID || undefined;
 const webClientId = process.env.GOOGLE_WEB_CLIENT_ID || undefined;
 
@@ -65,10 +62,6 @@ const config: ExpoConfig = {
         backgroundColor: BLUE,
         dark: { image: './assets/splash-icon.png', backgroundColor: '#06264F' },
       },
-    ],
-    [
-      'expo-build-properties',
-      { ios: { extraPods: MODULAR_PODS.map((name) => ({ name, modular_headers: true })) } },
     ],
     ['expo-sqlite', { enableFTS: false }],
   ],

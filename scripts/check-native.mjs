@@ -17,7 +17,14 @@ const PERMISSIONS = [
   'USE_BIOMETRIC', // App lock.
   'USE_FINGERPRINT', // App lock before Android 9.
 ];
-const SOURCES = ['app.config.ts', 'package.json', 'assets', 'modules', 'plugins'];
+const SOURCES = [
+  'app.config.ts',
+  'package.json',
+  'react-native.config.js',
+  'assets',
+  'modules',
+  'plugins',
+];
 
 const project = mkdtempSync(path.join(tmpdir(), 'secure-notes-native-'));
 const read = (file) => readFileSync(path.resolve(project, file), 'utf8');
@@ -110,6 +117,12 @@ test('the name and the Face ID text are in Arabic too', () => {
   assert.match(ios, /NSFaceIDUsageDescription"? = "\p{Script=Arabic}/u);
   const android = read('android/app/src/main/res/values-b+ar/strings.xml');
   assert.match(android, /"app_name">"?\p{Script=Arabic}/u);
+});
+
+test('the Google sign-in library is linked for Android alone', () => {
+  const hasIt = (platform) =>
+    'react-native-nitro-google-signin' in linked('react-native-config', platform).dependencies;
+  assert.deepEqual([hasIt('android'), hasIt('ios')], [true, false]);
 });
 
 for (const platform of ['apple', 'android']) {

@@ -2,7 +2,7 @@
 import { type Command, InvalidArgumentError, Option, program } from 'commander';
 import { description, version } from '../../package.json';
 import type { ConvertOptions } from './convert';
-import { codeOf } from './failure';
+import { codeOf, Failure } from './failure';
 import type { SearchOptions } from './search';
 import type { ServeOptions } from './serve';
 import { report } from './terminal';
@@ -10,6 +10,7 @@ import { report } from './terminal';
 /** A browser keeps notes per origin, so another port would show an empty app. */
 const DEFAULT_PORT = 7326;
 
+const DEFAULT_HOUR = 9;
 const DEFAULT_HITS = 20;
 const MOST_HITS = 1_000_000;
 
@@ -48,7 +49,12 @@ program
       'GOOGLE_WEB_CLIENT_ID',
     ),
   )
-  .action(async (options: ServeOptions) => (await import('./serve')).serve(options));
+  // A mistyped command lands here, since this one is the default.
+  .allowExcessArguments()
+  .action(async (options: ServeOptions, { args: [word] }: Command) => {
+    if (word) throw new Failure(`There is no command "${word}". Use convert, search or --help.`);
+    await (await import('./serve')).serve(options);
+  });
 
 const fileCommand = (name: string): Command =>
   program
@@ -68,9 +74,10 @@ fileCommand('convert')
   .description('write the notes of a file to standard output, in another format')
   .addOption(
     new Option('--to <format>', 'what to write')
-      .choices(['json', 'csv', 'encrypted'])
+      .choices(['json', 'csv', 'encrypted', 'ics'])
       .default('json'),
   )
+  .option('--reminder-hour <hour>', 'of the alarms in a calendar', wholeNumber(0, 23), DEFAULT_HOUR)
   .action(async (file: string, options: ConvertOptions) =>
     (await import('./convert')).convert(file, options),
   );

@@ -2,6 +2,9 @@ import { createReadStream } from 'node:fs';
 import { readFile as readBytes, stat } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import type { Language } from '../core/language';
+import { isLive, type Doc } from '../core/merge/doc';
+import type { Note } from '../core/notes/note';
+import { readNote } from '../core/notes/read';
 import type { ColumnOrder } from '../core/transfer/format';
 import { checkSize, MAX_BYTES } from '../core/transfer/limits';
 import { readFile, type ImportedFile } from '../core/transfer/read-file';
@@ -37,13 +40,22 @@ async function bytesOf(file: string): Promise<Uint8Array> {
   return new Uint8Array(read.buffer, read.byteOffset, read.length);
 }
 
-/** Reads any file that the app imports, and reports what could not be carried over. */
-export async function openFile(file: string, options: FileOptions): Promise<ImportedFile> {
+/**
+ * Reads any file that the app imports, and reports what could not be carried over. With
+ * `trustBackup`, an encrypted file is read as sync reads it, skipping its second, plain-record copy.
+ */
+export async function openFile(
+  file: string,
+  { encoding, dayOrder, language }: FileOptions,
+  { trustBackup = false } = {},
+): Promise<ImportedFile> {
   try {
     const bytes = await bytesOf(file);
-    const passphrase = isVaultFile(bytes) ? await askPassphrase() : undefined;
-    const { encoding, dayOrder, language } = options;
-    const read = await readFile(bytes, { ...machine, encoding, dayOrder, language, passphrase });
+    const backup = isVaultFile(bytes) && {
+      passphrase: await askPassphrase(),
+      trustMerge: trustBackup,
+    };
+    const read = await readFile(bytes, { ...machine, encoding, dayOrder, language, ...backup });
     for (const problem of read.problems) report(problemSentence(problem));
     return read;
   } catch (error) {
@@ -54,3 +66,7 @@ export async function openFile(file: string, options: FileOptions): Promise<Impo
     throw sentence ? new Failure(`${file}: ${sentence}`) : error;
   }
 }
+
+/** Without templates and the trash. */
+export const liveNotes = (docs: readonly Doc[]): Note[] =>
+  docs.filter((doc) => doc.kind === 'note' && isLive(doc)).map(readNote);

@@ -1,9 +1,7 @@
 import { createInterface } from 'node:readline';
-import { readNote } from '../core/notes/read';
-import { isLive } from '../core/merge/doc';
 import type { Hit } from '../core/search/hit';
 import { SearchIndex, type SearchResult } from '../core/search/search-index';
-import { openFile, type FileOptions } from './open-file';
+import { liveNotes, openFile, type FileOptions } from './open-file';
 import { escapeControls, plainLine, print, report } from './terminal';
 
 export interface SearchOptions extends FileOptions {
@@ -12,8 +10,8 @@ export interface SearchOptions extends FileOptions {
 }
 
 async function indexOf(file: string, options: FileOptions): Promise<SearchIndex> {
-  const { docs } = await openFile(file, options);
-  const notes = docs.filter((doc) => doc.kind === 'note' && isLive(doc)).map(readNote);
+  const { docs } = await openFile(file, options, { trustBackup: true });
+  const notes = liveNotes(docs);
   const index = new SearchIndex();
   // Among equal matches the note set last comes first, as the newest does in the app.
   for (const note of notes.sort((a, b) => a.updatedAt - b.updatedAt)) index.set(note);
