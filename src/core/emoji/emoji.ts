@@ -1,6 +1,6 @@
 /** The emoji picker's data. It is large, so screens load this module on first use. */
 import type { Bilingual } from '../language';
-import { normalize } from '../search/normalize';
+import { spacedWords } from '../values/spaced-words';
 import LINES from './data/emoji.json';
 
 export type EmojiCategoryId = keyof typeof LINES;
@@ -25,10 +25,6 @@ function readLine(line: string): Emoji {
 export const EMOJI_CATEGORIES: readonly EmojiCategory[] = Object.entries(LINES).map(
   ([id, lines]) => ({ id: id as EmojiCategoryId, emojis: lines.map(readLine) }),
 );
-
-/** Each word follows a space and has no Arabic article, so "السيارة" finds "سيارة". */
-const spacedWords = (text: string): string =>
-  ` ${normalize(text)} `.replace(/[\s:,،“”"()-]+/g, ' ').replace(/ ال(?=\S\S)/g, ' ');
 
 const searchable = (emoji: Emoji) => {
   const names = `|${spacedWords(emoji.name.en)}|${spacedWords(emoji.name.ar)}|`;

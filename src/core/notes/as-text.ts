@@ -1,7 +1,7 @@
 /** A note as "Label: value" lines, for the share sheet. Paste to fill reads the same form back. */
 import names from '../dates/names.json';
 import type { Bilingual, Language } from '../language';
-import { guessEntry, roleOf } from '../paste/entry';
+import { guessEntry, roleOf, showsSecret } from '../paste/entry';
 import { NOTES_HEADING, quoted, writeLine } from '../paste/line';
 import {
   ADDRESS_PARTS,
@@ -25,8 +25,9 @@ export const ADDRESS_LABELS: Readonly<Record<AddressPart, Bilingual>> = {
 /** Plain text may come back as a link or a secret, but never as an address or a date. */
 function fieldLine({ label, type, value }: Field): string {
   const role = roleOf({ is: 'field', label, type, value });
-  const guess = guessEntry(label, value);
-  const isClear = guess.is === 'field' && (role === 'text' || guess.type === type);
+  const guess = guessEntry(label, value, 'dmy');
+  const isTyped = guess.is === 'field' && (role === 'text' || guess.type === type);
+  const isClear = isTyped && !showsSecret(guess) && guessEntry(label, value).is === 'field';
   return writeLine({ role: isClear ? null : role, label, value });
 }
 

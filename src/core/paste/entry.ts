@@ -4,6 +4,7 @@ import { fromHijri } from '../dates/hijri';
 import { parseDate, type DayOrder } from '../dates/parse';
 import type { AddressPart, Field, ImportantDate } from '../notes/note';
 import { addressPartOf, dateKindOf, fieldTypeOf } from '../values/labels';
+import { holdsSecret } from './secrets';
 
 export type FieldEntry = { readonly is: 'field' } & Omit<Field, 'id'>;
 export type DateEntry = { readonly is: 'date' } & Omit<ImportantDate, 'id' | 'reminders'>;
@@ -61,3 +62,7 @@ export function markedEntry(role: Role, label: string, value: string): Entry {
   const type = role === 'text' && value.includes('\n') ? 'multiline' : role;
   return { is: 'field', label, type, value };
 }
+
+/** As in "User: bob password: x". */
+export const showsSecret = (entry: Entry): entry is FieldEntry =>
+  entry.is === 'field' && roleOf(entry) === 'text' && holdsSecret(entry.value);

@@ -2,7 +2,8 @@
 import { newShortId } from '../ids';
 import { EMPTY_ADDRESS, type NoteContent } from '../notes/note';
 import type { Random } from '../ports';
-import { labelKey, meaningOf, type Meaning } from '../values/labels';
+import { nameKey } from '../transfer/meanings';
+import { meaningOf, type Meaning } from '../values/labels';
 import type { DateEntry, Entry, FieldEntry } from './entry';
 
 export interface Pasted {
@@ -20,8 +21,8 @@ const BROAD: readonly (Meaning | null)[] = [null, 'identifier', 'secret', 'date'
 /** The index of the empty item with this label, or else with the same meaning. */
 function slotFor(emptyLabels: readonly (string | null)[], label: string): number {
   if (emptyLabels.every((other) => other === null)) return -1;
-  const key = labelKey(label);
-  const same = emptyLabels.findIndex((other) => other !== null && labelKey(other) === key);
+  const key = nameKey(label);
+  const same = emptyLabels.findIndex((other) => other !== null && nameKey(other) === key);
   const meaning = meaningOf(label);
   if (same >= 0 || BROAD.includes(meaning)) return same;
   return emptyLabels.findIndex((other) => other !== null && meaningOf(other) === meaning);

@@ -1,6 +1,7 @@
 /** The syntax of shared text. What would break it is written in quotes, as a JSON string. */
 import type { Bilingual } from '../language';
 import { MARKS, type Role } from './entry';
+import { holdsSecret } from './secrets';
 
 /** Further lines of a value start with this. */
 export const CONTINUATION = '  ';
@@ -31,7 +32,9 @@ function insideQuotes(text: string): string | null {
 
 /** Quotes that were not needed belong to the text, as in a password `"abc"`. */
 function needsQuotes(part: Part, text: string | null): boolean {
-  return text !== null && (BREAKS[part].test(text) || needsQuotes(part, insideQuotes(text)));
+  if (text === null) return false;
+  if (BREAKS[part].test(text) || (part === 'title' && holdsSecret(text))) return true;
+  return needsQuotes(part, insideQuotes(text));
 }
 
 export const quoted = (part: Part, text: string): string =>

@@ -3,10 +3,16 @@ import { withoutDirectionMarks } from '../characters';
 import type { DayOrder } from '../dates/parse';
 import type { Language } from '../language';
 import { meaningOf, namesSecret } from '../values/labels';
-import { guessEntry, markedEntry, type Entry } from './entry';
+import { guessEntry, markedEntry, showsSecret, type Entry } from './entry';
 import type { Pasted } from './fill';
 import { CONTINUATION, splitLine, splitNotes, unquoted, type Line } from './line';
+import { SECRETS } from './secrets';
 import { readSentence } from './sentence';
+
+interface Options {
+  readonly language: Language;
+  readonly order?: DayOrder;
+}
 
 const LONGEST_LABEL = 60;
 const MOST_LABEL_WORDS = 5;
@@ -59,10 +65,15 @@ function valueAt(lines: readonly string[], at: number, line: Line): string[] {
   return parts;
 }
 
-export function readMessage(
-  text: string,
-  options: { language: Language; order?: DayOrder },
-): Pasted {
+/** A secret inside another value moves to a field of its own. */
+function entriesOf(label: string, value: string, options: Options): Entry[] {
+  const entry = guessEntry(label, value, options.order);
+  if (!showsSecret(entry)) return [entry];
+  const { entries, rest } = readSentence(value, options, SECRETS);
+  return [{ ...entry, value: rest }, ...entries];
+}
+
+export function readMessage(text: string, options: Options): Pasted {
   const split = splitNotes(text.replace(/\r\n?/g, '\n'));
   const lines = split.lines.flatMap(pairsOn);
   const first = lines.findIndex((line) => line.trim() !== '');
@@ -76,9 +87,8 @@ export function readMessage(
     if (line && parts.length > 0) {
       const { role, label } = line;
       const value = parts.join('\n').replace(/^\n/, '');
-      entries.push(
-        role ? markedEntry(role, label, value) : guessEntry(label, value, options.order),
-      );
+      if (role) entries.push(markedEntry(role, label, value));
+      else for (const entry of entriesOf(label, value, options)) entries.push(entry);
       at += parts.length - 1;
       continue;
     }

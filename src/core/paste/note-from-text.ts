@@ -7,11 +7,9 @@ import { BUILT_IN_TEMPLATES } from '../templates/built-in';
 import { bundledContent } from '../templates/bundled';
 import { GALLERY_TEMPLATES } from '../templates/gallery';
 import { meaningOf, type Meaning } from '../values/labels';
-import { guessEntry } from './entry';
 import { fill, type Pasted } from './fill';
 import { readTravelDocument, type TravelDocument } from './machine-readable';
 import { readMessage } from './message';
-import { holdsSecret } from './sentence';
 import { readSharedNote } from './shared-note';
 
 /** In characters. The fullest note that the editor allows fits. */
@@ -54,21 +52,6 @@ function templateNote(id: string | undefined, language: Language): NoteContent {
     : EMPTY_CONTENT;
 }
 
-/** Other text can have the same form. It gives itself away by a secret or a date in the open. */
-function asSharedNote(text: string, order?: DayOrder): Pasted | null {
-  const shared = readSharedNote(text);
-  if (!shared) return null;
-  const open = shared.entries
-    .filter((it) => it.is === 'field')
-    .filter((it) => it.type !== 'secret');
-  const isMessage = open.some(
-    ({ label, value }) =>
-      (holdsSecret(value) && /[,،;|\n] ?[^:]{1,40}:/.test(value)) ||
-      guessEntry(label, value, order).is !== guessEntry(label, value).is,
-  );
-  return isMessage || holdsSecret(shared.title) ? null : shared;
-}
-
 function withDocument(document: TravelDocument, options: PasteOptions): [NoteContent, Pasted] {
   const template = templateNote(document.templateId, options.language);
   const draft = options.into ?? template;
@@ -91,7 +74,7 @@ function withLines(pasted: Pasted, { into, language }: PasteOptions): [NoteConte
 export function noteFromText(text: string, options: PasteOptions): PasteResult {
   if (text.length > LONGEST_PASTE) return { kind: 'too-long' };
   if (text.trim() === '') return { kind: 'empty' };
-  const shared = asSharedNote(text, options.order);
+  const shared = readSharedNote(text, options.order);
   const document = shared ? null : readTravelDocument(text, options.today, options.language);
   const [draft, pasted] = document
     ? withDocument(document, options)

@@ -2,26 +2,10 @@
 import { countrySpecs, isValidIBAN } from 'ibantools';
 import { MASK, toLatinDigits } from '../characters';
 import type { DayOrder } from '../dates/parse';
-import type { Bilingual, Language } from '../language';
+import type { Language } from '../language';
 import { passesLuhn } from '../values/kinds/luhn';
 import { guessEntry, type Entry } from './entry';
-
-interface Finder {
-  /** Chosen so that the label gives the value its type. */
-  readonly label: Bilingual;
-  /** Ends with the value as its first group. */
-  readonly pattern: RegExp;
-  /** The start of the match that is the detail, if any is. */
-  readonly take?: (value: string, order?: DayOrder) => string | undefined;
-}
-
-const after = (words: string, between: string, value: string): RegExp =>
-  new RegExp(`(?:${words})${between}(${value})`, 'gi');
-
-const IS = String.raw`(?:[^:.\n]{0,40}?(?: is| هو| هي) {0,3}:?|[^:.,،\n]{0,25}:| ?=) {0,3}`;
-const BEFORE_DIGITS = `(?:${IS}| {1,3})`;
-const withoutStop = (value: string): string => value.replace(/[.,،؛]$/, '');
-const PASSWORD = String.raw`\bpass(?:word|phrase)\b|كلم[ةه] (?:ال)?(?:مرور|سر)|باسو{1,2}رد`;
+import { after, SECRETS, withoutStop, type Finder } from './secrets';
 
 function takeIban(value: string): string | undefined {
   const { chars } = countrySpecs[value.slice(0, 2)] ?? {};
@@ -37,39 +21,6 @@ function takeDate(value: string, order?: DayOrder): string | undefined {
     .map((count) => withoutStop(words.slice(0, count).join(' ')))
     .find((text) => guessEntry('Expiry', text, order).is === 'date');
 }
-
-const SECRETS: readonly Finder[] = [
-  {
-    label: { en: 'PIN', ar: 'الرقم السري' },
-    pattern: after(
-      String.raw`\bpin(?: code)?\b|\bpasscode|(?:رقم|رمز)\S? السري`,
-      BEFORE_DIGITS,
-      String.raw`\d{3,12}\b`,
-    ),
-  },
-  {
-    label: { en: 'Security code (CVV)', ar: 'رمز الأمان (CVV)' },
-    pattern: after(
-      String.raw`\bcv[vc]2?\b|security code|رمز ال[أا]مان`,
-      BEFORE_DIGITS,
-      String.raw`\d{3,8}\b`,
-    ),
-  },
-  {
-    label: { en: 'Verification code', ar: 'رمز التحقق' },
-    pattern: after(
-      String.raw`\botp\b|verification code|رمز التحقق`,
-      BEFORE_DIGITS,
-      String.raw`\d{4,10}\b`,
-    ),
-  },
-  {
-    label: { en: 'Password', ar: 'كلمة المرور' },
-    pattern: after(PASSWORD, `(?:${IS}| (?=\\S{0,99}\\d))`, String.raw`\S{4,200}`),
-    take: withoutStop,
-  },
-  { label: { en: 'One-time code', ar: 'رمز التحقق' }, pattern: /(otpauth:\/\/\S{1,2000})/gi },
-];
 
 const FINDERS: readonly Finder[] = [
   ...SECRETS,
@@ -112,18 +63,16 @@ const FINDERS: readonly Finder[] = [
   { label: { en: 'Phone', ar: 'الهاتف' }, pattern: /(\+\d(?:[ -]?\d){8,13}\b|\b0[157]\d{8,9}\b)/g },
 ];
 
-export const holdsSecret = (text: string): boolean =>
-  SECRETS.some(({ pattern }) => toLatinDigits(text).search(pattern) >= 0);
-
 /** `rest` is the text with its secrets masked, or empty if it held nothing but the details. */
 export function readSentence(
   text: string,
   { language, order }: { language: Language; order?: DayOrder },
+  finders = FINDERS,
 ): { entries: Entry[]; rest: string } {
   const found: { start: number; end: number; entry: Entry }[] = [];
   // What is taken is blanked out, so that positions hold and nothing is taken twice.
   let unread = toLatinDigits(text);
-  for (const { label, pattern, take } of FINDERS) {
+  for (const { label, pattern, take } of finders) {
     unread = unread.replace(pattern, (match: string, value: string, at: number) => {
       const length = (take ? take(value, order) : value)?.length ?? 0;
       if (length === 0) return match;

@@ -1,26 +1,30 @@
 /** Reads text that `noteAsText` wrote, keeping every character. */
+import type { DayOrder } from '../dates/parse';
 import { ADDRESS_LABELS } from '../notes/as-text';
-import { guessEntry, markedEntry, type Entry } from './entry';
+import { guessEntry, markedEntry, showsSecret, type Entry } from './entry';
 import type { Pasted } from './fill';
-import { CONTINUATION, splitLine, splitNotes, unquoted, writeLine } from './line';
+import { CONTINUATION, quoted, splitLine, splitNotes, unquoted, writeLine } from './line';
 
 const isOurs = (entry: Entry): boolean =>
   entry.is !== 'address' || Object.values(ADDRESS_LABELS[entry.part]).includes(entry.label);
 
 /** Null unless the text is a title, well-formed lines and perhaps the notes. */
-export function readSharedNote(text: string): Pasted | null {
+export function readSharedNote(text: string, order?: DayOrder): Pasted | null {
   const { lines, notes } = splitNotes(text);
   const [title = '', ...blocks] = lines.join('\n').split(new RegExp(`\n(?!${CONTINUATION})`));
-  if (title.includes('\n') || (unquoted('title', title) === title && /[:：]/.test(title)))
-    return null;
+  if (quoted('title', unquoted('title', title)) !== title) return null;
   const entries: Entry[] = [];
   for (const block of blocks) {
     const line = splitLine(block.replaceAll(`\n${CONTINUATION}`, '\n'));
     if (!line?.value) return null;
     const label = unquoted('label', line.label);
     const value = unquoted('value', line.value);
-    const entry = line.role ? markedEntry(line.role, label, value) : guessEntry(label, value);
+    const entry = line.role
+      ? markedEntry(line.role, label, value)
+      : guessEntry(label, value, order);
     if (writeLine({ ...line, label, value }) !== block || !isOurs(entry)) return null;
+    // Our own text would have marked it as open.
+    if (!line.role && showsSecret(entry)) return null;
     entries.push(entry);
   }
   return entries.length > 0 || notes ? { title: unquoted('title', title), entries, notes } : null;

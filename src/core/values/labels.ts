@@ -1,10 +1,11 @@
 /** What an English or Arabic label says about its value. The phrases are model-written. */
 import { toLatinDigits } from '../characters';
 import { ADDRESS_PARTS, type AddressPart, type FieldType, type ImportantDate } from '../notes/note';
-import { normalize } from '../search/normalize';
+import { labelled } from '../transfer/meanings';
 import PHRASES from './label-meanings.json';
 import { isValidUrl, linkFor } from './links';
 import { isOtpLink } from './otp-link';
+import { spacedWords } from './spaced-words';
 
 export type Meaning = keyof typeof PHRASES.wholeLabel | keyof typeof PHRASES.anywhere;
 
@@ -18,27 +19,36 @@ const SECRETS: readonly (Meaning | null)[] = [
 ];
 const DATES: readonly Meaning[] = ['expiry', 'anniversary', 'birthDate', 'issueDate', 'date'];
 
-/** Folded words between spaces, without the Arabic article; camelCase counts as two words. */
-export function labelKey(label: string): string {
-  const spaced = label.slice(0, LONGEST_LABEL).replace(/([a-z])([A-Z])/g, '$1 $2');
-  const words = normalize(spaced).match(/[a-z\d\u00c0-\u05ff\u0621-\u1fff\u3040-\ud7ff]+/g) ?? [];
-  return ` ${words.map((word) => word.replace(/^(?:ال|لل)(?=..)/, '')).join(' ')} `;
-}
+/** The importers' word lists say what type a label stands for. The phrases here are finer. */
+const BY_KIND: Readonly<Record<string, Meaning>> = {
+  secret: 'secret',
+  expiry: 'expiry',
+  date: 'date',
+  email: 'email',
+  phone: 'phone',
+  url: 'website',
+};
 
-const keyed = (table: Record<string, string>): [string, Meaning][] =>
-  Object.entries(table).flatMap(([meaning, phrases]) =>
-    phrases.split('|').map((phrase): [string, Meaning] => [labelKey(phrase), meaning as Meaning]),
-  );
+const keyed = (table: Record<string, string>): [Meaning, string[]][] =>
+  Object.entries(table).map(([name, list]) => [name as Meaning, list.split('|').map(spacedWords)]);
 
-let tables: { wholeLabel: Map<string, Meaning>; anywhere: [string, Meaning][] } | undefined;
+let tables: Record<keyof typeof PHRASES, [Meaning, string[]][]> | undefined;
 
 /** Earlier entries win: "Email password" is a password, and "Card expiry" an expiry. */
-export function meaningOf(label: string): Meaning | null {
-  tables ??= { wholeLabel: new Map(keyed(PHRASES.wholeLabel)), anywhere: keyed(PHRASES.anywhere) };
-  const key = labelKey(label);
-  const found = tables.wholeLabel.get(key) ?? tables.anywhere.find(([it]) => key.includes(it))?.[1];
-  // "WhatsApp" and "PassWord" are single words.
-  return found ?? (/[a-z][A-Z]/.test(label) ? meaningOf(label.toLowerCase()) : null);
+export function meaningOf(typed: string): Meaning | null {
+  tables ??= { wholeLabel: keyed(PHRASES.wholeLabel), anywhere: keyed(PHRASES.anywhere) };
+  const label = typed.slice(0, LONGEST_LABEL);
+  const words = spacedWords(label);
+  const whole = tables.wholeLabel.find(([, phrases]) => phrases.includes(words));
+  if (whole) return whole[0];
+  const found = tables.anywhere
+    .filter(([, phrases]) => phrases.some((phrase) => words.includes(phrase)))
+    .map(([meaning]) => meaning);
+  const { kind, otherwise } = labelled(label);
+  // A card number is a secret too, but one that can be checked.
+  const broad = found.includes('card') ? [] : [BY_KIND[otherwise ?? ''], BY_KIND[kind]];
+  if (kind === 'expiry') broad.push('expiry');
+  return tables.anywhere.find(([it]) => found.includes(it) || broad.includes(it))?.[0] ?? null;
 }
 
 export const namesSecret = (label: string): boolean => SECRETS.includes(meaningOf(label));

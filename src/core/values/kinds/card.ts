@@ -8,20 +8,19 @@ const USUAL_LENGTHS: Readonly<Record<string, number>> = {
   mastercard: 16,
   'american-express': 15,
 };
-const PRINTED_GROUPS = /^\d{4}([ -]\d{4}){3}$|^\d{4}[ -]\d{6}[ -]\d{5}$/;
 const GAPS = [4, 8, 12];
 
 export const card: Recogniser = {
   kind: 'card',
-  read({ text, compact, meaning }) {
+  read({ compact, meaning }) {
     const isNamed = meaning === 'card';
     if (!/^\d{13,19}$/.test(compact) || !(isNamed || meaning === null)) return null;
     const { card: network, isValid } = cardValidator.number(compact);
     const usualLength = USUAL_LENGTHS[network?.type ?? ''];
     const isRight = usualLength ? isValid : isNamed && passesLuhn(compact);
     if (isRight) return sound(compact, cutAt(compact, network?.gaps ?? GAPS).join(' '));
-    if (!usualLength || !(isNamed || PRINTED_GROUPS.test(text))) return null;
+    if (!usualLength || !isNamed) return null;
     if (compact.length === usualLength) return doubt('check-digit');
-    return isNamed && Math.abs(compact.length - usualLength) === 1 ? doubt('length') : null;
+    return Math.abs(compact.length - usualLength) === 1 ? doubt('length') : null;
   },
 };
