@@ -216,5 +216,7 @@ test('lines past the editor’s 50 fields go to the notes, but secrets stay secr
 
 test('blank and over-long text is refused', () => {
   expect(paste(' \n')).toEqual({ kind: 'empty' });
+  expect(paste('a: b\n'.repeat(2000))).toEqual({ kind: 'too-long' });
+  expect(paste('PIN 1234 '.repeat(4000))).toEqual({ kind: 'too-long' });
   expect(paste('x'.repeat(LONGEST_PASTE + 1))).toEqual({ kind: 'too-long' });
 });

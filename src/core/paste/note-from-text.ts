@@ -14,6 +14,8 @@ import { readSharedNote } from './shared-note';
 
 /** In characters. The fullest note that the editor allows fits. */
 export const LONGEST_PASTE = 300_000;
+/** Lines, labels or details. Text with more is a file to import, not one note. */
+const MOST_PARTS = 3000;
 
 /** A note with no title of its own is named after the first of these that it holds. */
 const TELLING: readonly (readonly [Meaning, string])[] = [
@@ -73,12 +75,14 @@ function withLines(pasted: Pasted, { into, language }: PasteOptions): [NoteConte
 
 export function noteFromText(text: string, options: PasteOptions): PasteResult {
   if (text.length > LONGEST_PASTE) return { kind: 'too-long' };
+  if (text.split(/\r\n|[\n\r:：]/).length > MOST_PARTS) return { kind: 'too-long' };
   if (text.trim() === '') return { kind: 'empty' };
   const shared = readSharedNote(text, options.order);
   const document = shared ? null : readTravelDocument(text, options.today, options.language);
   const [draft, pasted] = document
     ? withDocument(document, options)
     : withLines(shared ?? readMessage(text, options), options);
+  if (pasted.entries.length > MOST_PARTS) return { kind: 'too-long' };
   return {
     kind: 'note',
     content: fill(draft, pasted, options.random),

@@ -1,27 +1,25 @@
 import type { BundledTemplate } from './bundled';
 
-export const PASSPORT_TEMPLATE: BundledTemplate = {
-  id: 'passport',
-  emoji: '🛂',
-  name: { en: 'Passport', ar: 'جواز سفر' },
-  fields: [
-    { en: 'Passport number', ar: 'رقم الجواز', type: 'text' },
-    { en: 'Surname', ar: 'اسم العائلة', type: 'text' },
-    { en: 'Given names', ar: 'الاسم الأول', type: 'text' },
-    { en: 'Nationality', ar: 'الجنسية', type: 'text' },
-    { en: 'Issuing country', ar: 'بلد الإصدار', type: 'text' },
-    { en: 'Place of issue', ar: 'مكان الإصدار', type: 'text' },
-  ],
-  dates: [
-    // Many countries ask for six months of validity on arrival.
-    { en: 'Expiry date', ar: 'تاريخ الانتهاء', kind: 'expiry', reminders: [30, 180] },
-    { en: 'Issue date', ar: 'تاريخ الإصدار', kind: 'important' },
-    { en: 'Date of birth', ar: 'تاريخ الميلاد', kind: 'important' },
-  ],
-};
-
 export const GALLERY_TEMPLATES: readonly BundledTemplate[] = [
-  PASSPORT_TEMPLATE,
+  {
+    id: 'passport',
+    emoji: '🛂',
+    name: { en: 'Passport', ar: 'جواز سفر' },
+    fields: [
+      { en: 'Passport number', ar: 'رقم الجواز', type: 'text' },
+      { en: 'Surname', ar: 'اسم العائلة', type: 'text' },
+      { en: 'Given names', ar: 'الاسم الأول', type: 'text' },
+      { en: 'Nationality', ar: 'الجنسية', type: 'text' },
+      { en: 'Issuing country', ar: 'بلد الإصدار', type: 'text' },
+      { en: 'Place of issue', ar: 'مكان الإصدار', type: 'text' },
+    ],
+    dates: [
+      // Many countries ask for six months of validity on arrival.
+      { en: 'Expiry date', ar: 'تاريخ الانتهاء', kind: 'expiry', reminders: [30, 180] },
+      { en: 'Issue date', ar: 'تاريخ الإصدار', kind: 'important' },
+      { en: 'Date of birth', ar: 'تاريخ الميلاد', kind: 'important' },
+    ],
+  },
   {
     id: 'residence-permit',
     emoji: '🛃',
