@@ -1,0 +1,158 @@
+/** A Drive that lags, fails, and finishes uploads after their sender has given up. */
+import assert from 'node:assert/strict';
+import { gunzipSync } from 'node:zlib';
+import { SyncError } from '../../src/core/sync/errors';
+import { VAULT_FILE_NAME } from '../../src/core/sync/ports';
+import { memoryRemote } from '../fakes/remote';
+import { tokensIn, type Ledger } from './ledger';
+import { decryptNow } from './quick-cryptography';
+
+const FAULTS = [
+  'offline',
+  'stalled',
+  'busy',
+  'drive-full',
+  'daily-limit',
+  'corrupted-transfer',
+  'sign-in-expired',
+  'permission-revoked',
+  'permission-withheld',
+] as const;
+
+const NEWER_FILE = Buffer.from('{"version":2}');
+const LONGEST_LAG = 4;
+
+export type Protocol = 'write-once' | 'overwrite-in-place';
+
+export class UnreliableDrive {
+  readonly store = memoryRemote();
+  /** Every key that any device derived, by salt. */
+  readonly keys = new Map<string, Uint8Array>();
+  uploads = 0;
+  private readonly contents = new Map<string, Set<string>>();
+  private readonly listings = [[]];
+  private readonly late: Uint8Array[] = [];
+  private newerId: string | undefined;
+
+  constructor(
+    private readonly dice,
+    private readonly ledger: Ledger,
+    private readonly protocol: Protocol,
+    private rates: { fault: number; lag: number },
+  ) {}
+
+  /** `turn` waits for the scheduler: once before a request takes effect, and once after. */
+  port(turn: () => Promise<void>) {
+    const request = (effect, onFault?) => async (argument, signal) => {
+      await turn();
+      if (signal?.aborted) throw new SyncError('cancelled');
+      if (this.dice.next() < this.rates.fault) {
+        await onFault?.(argument);
+        throw new SyncError(this.dice.pick(FAULTS));
+      }
+      const result = await effect(argument);
+      await turn();
+      return result;
+    };
+    const sometimes = (effect) => (argument) => this.dice.below(2) && effect(argument);
+    const list = request(() => this.list());
+    const remove = (id) => this.remove(id);
+    const setAside = (id) => this.setAside(id);
+    return {
+      list: (signal) => list(undefined, signal),
+      download: request((id) => this.download(id)),
+      upload: request(
+        (bytes) => this.upload(bytes),
+        sometimes((bytes) => this.late.push(bytes)),
+      ),
+      remove: request(remove, sometimes(remove)),
+      setAside: request(setAside, sometimes(setAside)),
+    };
+  }
+
+  read(bytes): string {
+    const file = JSON.parse(Buffer.from(bytes).toString());
+    const header = JSON.stringify([file.version, file.salt, file.iterations, file.generation]);
+    const [iv, sealed] = [file.iv, file.ciphertext].map((text) => Buffer.from(text, 'base64'));
+    const key = this.keys.get(file.salt);
+    return gunzipSync(decryptNow(key, iv, sealed, Buffer.from(header))).toString();
+  }
+
+  async finishLateUpload() {
+    if (this.late.length > 0) await this.upload(this.late.shift());
+  }
+
+  async damage() {
+    const listed = this.dice.pick((await this.store.list()).filter((f) => f.id !== this.newerId));
+    if (!listed) return;
+    const file = this.store.files.get(listed.id);
+    // Half of the time in the header, but not its version: that would be a newer file.
+    const at = 13 + this.dice.below(this.dice.below(2) ? 140 : file.bytes.length - 13);
+    if (this.dice.below(4) === 0) file.bytes = file.bytes.slice(0, Math.max(at, 14));
+    else file.bytes[at] ^= 1 << this.dice.below(3);
+    this.ledger.fileLost(this.contents.get(listed.id));
+    await this.changed();
+  }
+
+  /** The user clears the app's data in Drive's settings. */
+  async wipe() {
+    for (const { id } of await this.store.list()) if (id !== this.newerId) await this.setAside(id);
+  }
+
+  async toggleNewerFile() {
+    if (this.newerId) {
+      assert.equal(this.store.files.get(this.newerId)?.name, VAULT_FILE_NAME, 'Newer file touched');
+      await this.store.remove(this.newerId);
+      this.newerId = undefined;
+    } else this.newerId = (await this.store.upload(NEWER_FILE)).id;
+    await this.changed();
+  }
+
+  async calmDown() {
+    this.rates = { fault: 0, lag: 0 };
+    if (this.newerId) await this.toggleNewerFile();
+    while (this.late.length > 0) await this.finishLateUpload();
+  }
+
+  /** Files that were set aside or damaged count: sync did not destroy what they held. */
+  check() {
+    const contents = [...this.store.files.keys()].map((id) => this.contents.get(id));
+    this.ledger.checkDrive((token) => contents.some((tokens) => tokens?.has(token)));
+  }
+
+  private list() {
+    const lag = this.dice.next() < this.rates.lag ? this.dice.below(this.listings.length) : 0;
+    return this.listings.at(-1 - lag);
+  }
+
+  private async download(id) {
+    const bytes = await this.store.download(id);
+    return this.dice.next() < this.rates.fault / 4 ? bytes.slice(0, -5) : bytes;
+  }
+
+  private async upload(bytes) {
+    this.uploads++;
+    const replaced = this.protocol === 'overwrite-in-place' ? await this.store.list() : [];
+    const file = await this.store.upload(bytes);
+    this.contents.set(file.id, new Set(tokensIn(this.read(bytes))));
+    for (const { id } of replaced) if (id !== this.newerId) await this.store.remove(id);
+    await this.changed();
+    return file;
+  }
+
+  private async remove(id) {
+    await this.store.remove(id);
+    await this.changed();
+  }
+
+  private async setAside(id) {
+    if (this.store.files.has(id)) this.ledger.fileLost(this.contents.get(id) ?? []);
+    await this.store.setAside(id);
+    await this.changed();
+  }
+
+  private async changed() {
+    this.listings.push(await this.store.list());
+    if (this.listings.length > LONGEST_LAG + 1) this.listings.shift();
+  }
+}

@@ -1,0 +1,230 @@
+/** One schedule: 3 to 5 devices whose requests interleave as the seed decides. */
+import assert from 'node:assert/strict';
+import { StorageError } from '../../src/core/vault/errors';
+import { fakeClock } from '../fakes/clock';
+import { seededRandom } from '../fakes/random';
+import { lastingParts, startDevice } from './device';
+import { UnreliableDrive, type Protocol } from './drive';
+import { Ledger } from './ledger';
+import { quickCryptography, quickKey } from './quick-cryptography';
+import { noteActions } from './user';
+
+const YEAR = 365 * 86_400_000;
+const START = Date.UTC(2027, 0, 1);
+const ACTIONS = 45;
+const CALM_ROUNDS = 8;
+
+/** Lets every device run until it waits for its turn. */
+const quiet = () => new Promise(setImmediate);
+const never = () => new Promise<never>(() => {});
+const byId = (docs) => [...docs].sort((a, b) => (a.id < b.id ? -1 : 1));
+
+class World {
+  private readonly dice;
+  private readonly ledger = new Ledger();
+  private readonly drive: UnreliableDrive;
+  private readonly cryptography;
+  private readonly createdIds = new Set<string>();
+  private readonly passphrases = ['the first passphrase'];
+  private readonly devices = [];
+  private readonly turns: (() => void)[] = [];
+  private diskFullRate: number;
+  private failure: unknown;
+
+  constructor(seed: number, protocol: Protocol) {
+    const dice = (this.dice = seededRandom(seed));
+    const rates = { fault: dice.pick([0, 0.05, 0.2]), lag: dice.pick([0, 0.1, 0.4]) };
+    this.diskFullRate = dice.pick([0, 0, 0.03]);
+    this.drive = new UnreliableDrive(dice, this.ledger, protocol, rates);
+    this.cryptography = quickCryptography(dice);
+  }
+
+  async run() {
+    const { dice } = this;
+    for (let index = 0, count = 3 + dice.below(3); index < count; index++) {
+      await this.boot({ index, ...lastingParts(), skew: 0 });
+      this.begin(this.devices[index].sync.connect());
+    }
+    await this.runTurns();
+    // Most schedules start from a shared backup; the rest race to set one up.
+    if (dice.below(4) > 0) for (const device of this.devices) await this.finish(this.mend(device));
+    const edits = noteActions(dice, this.ledger, this.createdIds);
+    for (let action = 0; action < ACTIONS; action++) {
+      const device = dice.pick(this.devices);
+      const kind = dice.below(10);
+      if (kind < 4) this.begin(dice.pick(edits)(device));
+      else if (kind < 8) this.begin(this.sync(device));
+      else await this.mishap(device);
+      await this.runTurns(dice.below(10));
+    }
+    await this.converge();
+    return this.ledger.syncedCount;
+  }
+
+  /** A crash freezes every port of the old process, just before or just after any one step. */
+  private async boot(lasting) {
+    const { index, database, secrets, skew } = lasting;
+    const life = { stepsLeft: Infinity, isUp: false };
+    const step = async () => (life.stepsLeft-- > 0 ? undefined : never());
+    const stepped =
+      (effect) =>
+      async (...parts) => {
+        await step();
+        if (life.isUp && this.dice.next() < this.diskFullRate) throw new StorageError('disk-full');
+        await effect(...parts);
+        await step();
+      };
+    const device = await startDevice({
+      signIn: lasting.signIn,
+      database: { ...database, write: stepped(database.write) },
+      secrets: { ...secrets, set: stepped(secrets.set), remove: stepped(secrets.remove) },
+      remote: this.drive.port(() => new Promise((go) => this.turns.push(go)).then(step)),
+      clock: fakeClock(START + skew),
+      cryptography: {
+        ...this.cryptography,
+        deriveKey: async (passphrase, salt) => this.derive(passphrase, salt),
+      },
+    });
+    life.isUp = true;
+    let { lastSyncAt } = device.sync.getState();
+    device.sync.subscribe(() => {
+      const state = device.sync.getState();
+      const isNews = state.lastSyncAt !== null && state.lastSyncAt !== lastSyncAt;
+      if (isNews && !state.hasUnsentEdits) this.ledger.reportedSynced(index);
+      lastSyncAt = state.lastSyncAt;
+    });
+    this.devices[index] = { ...device, index, lasting, life };
+    await device.vault.loadAll();
+  }
+
+  /** A salt is first used by the device that made it, so that is its right key. */
+  private derive(passphrase, salt) {
+    const key = quickKey(passphrase, salt);
+    const name = Buffer.from(salt).toString('base64');
+    if (!this.drive.keys.has(name)) this.drive.keys.set(name, key);
+    return key;
+  }
+
+  private async restart({ life, lasting, clock }, whileOff?) {
+    life.stepsLeft = 0;
+    await quiet();
+    whileOff?.();
+    await this.boot({ ...lasting, skew: clock.now() - START + 1000 });
+  }
+
+  private begin(job: Promise<unknown>) {
+    job.catch((error) => error instanceof StorageError || (this.failure ??= error));
+  }
+
+  private finish(job: Promise<unknown>) {
+    this.begin(job);
+    return this.runTurns();
+  }
+
+  private async runTurns(most = Infinity) {
+    for (let turn = 0; ; turn++) {
+      await quiet();
+      if (this.failure) throw this.failure;
+      this.drive.check();
+      for (const device of this.devices) {
+        device.clock.set(device.clock.now() + 100);
+        if (device.life.stepsLeft < 0) await this.restart(device);
+      }
+      if (turn >= most || this.turns.length === 0) return;
+      assert(turn < 5000, 'Sync never comes to rest');
+      this.turns.splice(this.dice.below(this.turns.length), 1)[0]();
+    }
+  }
+
+  private newPassphrase() {
+    this.passphrases.unshift(`passphrase ${this.passphrases.length}`);
+    return this.passphrases[0];
+  }
+
+  private sync(device) {
+    const { sync, clock, connectivity, foreground } = device;
+    const { lock, account, needsReconnect } = sync.getState();
+    if (lock && this.dice.below(8) === 0) return sync.forgotPassphrase(this.newPassphrase());
+    if (lock || !account || needsReconnect) return this.mend(device);
+    return this.dice.pick([
+      () => sync.syncNow(),
+      () => sync.syncNow(),
+      async () => clock.advance(20_000),
+      async () => connectivity.set(this.dice.below(4) > 0),
+      async () => foreground.set(this.dice.below(2) > 0),
+    ])();
+  }
+
+  /** Does what the Sync screen asks for, as a user who knows every passphrase would. */
+  private async mend({ sync }) {
+    const state = sync.getState;
+    if (!state().account || state().needsReconnect) await sync.connect();
+    if (state().lock === 'new-backup') return sync.setUp(this.passphrases[0]);
+    let refusals = 0;
+    const passphrases = [...this.passphrases];
+    for (const passphrase of passphrases) {
+      if (state().lock && (await sync.unlock(passphrase)) === 'wrong-passphrase') refusals++;
+    }
+    if (refusals === passphrases.length) await sync.setAsideBackup();
+  }
+
+  private mishap(device) {
+    const { dice, drive } = this;
+    const { sync, clock, life } = device;
+    const crashSoon = () => (life.stepsLeft = dice.below(12));
+    const changePassphrase = () => this.begin(sync.changePassphrase(this.newPassphrase()));
+    return dice.pick([
+      crashSoon,
+      crashSoon,
+      changePassphrase,
+      () => [crashSoon(), changePassphrase()],
+      () => this.restart(device),
+      () => this.damageRow(device),
+      () => clock.set(START + dice.below(2 * YEAR) - YEAR),
+      () => clock.set(START + dice.below(2 * YEAR) - YEAR),
+      () => drive.finishLateUpload(),
+      () => drive.damage(),
+      () => dice.pick([() => drive.wipe(), () => drive.toggleNewerFile()])(),
+      () => this.begin(dice.below(2) ? sync.disconnect() : sync.switchAccount()),
+    ])();
+  }
+
+  private async damageRow(device) {
+    const doc = this.dice.pick(device.vault.docs());
+    if (!doc) return;
+    const { records } = device.lasting.database.tables;
+    this.ledger.rowDamaged(doc);
+    await this.restart(device, () => {
+      if (this.dice.below(3) === 0) records.delete(doc.id);
+      else records.get(doc.id)[20] ^= 1 + this.dice.below(255);
+    });
+  }
+
+  private async converge() {
+    const { drive, ledger, devices } = this;
+    for (const { vault, index } of devices) ledger.checkNothingReturned(vault.docs(), index);
+    for (const { life } of devices) life.stepsLeft = Infinity;
+    this.diskFullRate = 0;
+    await drive.calmDown();
+    await this.runTurns();
+    await drive.calmDown();
+    for (let round = 0, uploads = -1; ; round++) {
+      const isSynced = ({ sync }) => sync.getState().status === 'idle';
+      if (uploads === drive.uploads && devices.every(isSynced)) break;
+      assert(round < CALM_ROUNDS, 'The devices do not converge');
+      uploads = drive.uploads;
+      for (const device of devices) {
+        await this.finish(device.sync.syncNow().then(() => this.mend(device)));
+      }
+    }
+    const files = await drive.store.list();
+    assert.equal(files.length, 1, 'One vault.enc should remain');
+    const docs = byId(JSON.parse(drive.read(await drive.store.download(files[0].id))).merge);
+    for (const { vault } of devices) assert.deepEqual(byId(vault.docs()), docs, 'Devices differ');
+    ledger.checkEnd(docs, this.createdIds);
+  }
+}
+
+/** Rejects when a promise of sync is broken. Resolves with the number of edits reported synced. */
+export const runSchedule = (seed: number, protocol: Protocol = 'write-once'): Promise<number> =>
+  new World(seed, protocol).run();
