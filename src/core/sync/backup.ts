@@ -3,10 +3,11 @@
  * ever updated: a device creates a new one, and only then deletes those that it wholly includes.
  */
 import type { Cryptography } from '../ports';
-import { readEnvelope, type Envelope } from '../vault/envelope';
+import { encrypt, readEnvelope, type Envelope } from '../vault/envelope';
 import { VaultFileError } from '../vault/file-error';
+import { SnapshotPacker } from '../vault/snapshot-packer';
 import type { Vault } from '../vault/vault';
-import { sealWithKey, type VaultFileParts } from '../vault/vault-file';
+import type { VaultFileParts } from '../vault/vault-file';
 import { deriveKey, newKey, type VaultKey } from '../vault/vault-key';
 import { keyFor, mergeBackup, openBackup } from './backup-file';
 import { SyncError } from './errors';
@@ -52,6 +53,7 @@ export class Backup {
   private readonly dropped = new Set<string>();
   private readonly unopened = new Map<string, Unopened>();
   private readonly fileParts: VaultFileParts;
+  private readonly packer: SnapshotPacker;
   private mirror: Mirror | undefined;
 
   constructor(
@@ -61,6 +63,7 @@ export class Backup {
     private readonly onDamagedFile: () => Promise<void>,
   ) {
     this.fileParts = { clock: parts.vault.clock, cryptography: parts.cryptography };
+    this.packer = new SnapshotPacker(parts.vault.clock);
   }
 
   async sync(): Promise<Outcome> {
@@ -194,15 +197,15 @@ export class Backup {
   }
 
   private async sendOut(key: VaultKey, included: readonly RemoteFile[]): Promise<void> {
-    const { vault, remote } = this.parts;
+    const { vault, remote, cryptography } = this.parts;
     const docs = vault.docs();
     const fingerprint = await fingerprintOf(docs, this.keyring.all, this.fileParts);
     const [only, another] = included.map(nameOf);
     if (!another && only === this.mirror?.file && fingerprint === this.mirror?.fingerprint) return;
 
     // Keeping one of several files instead would let two devices each delete the other's choice.
-    const bytes = await sealWithKey(docs, key, this.keyring.all.slice(1), this.fileParts);
-    const created = await remote.upload(bytes, this.signal);
+    const packed = await this.packer.pack(docs, this.keyring.all.slice(1));
+    const created = await remote.upload(await encrypt(packed, key, cryptography), this.signal);
     this.merged.add(nameOf(created));
     await this.setMirror(created, fingerprint);
     for (const { id } of included) {

@@ -2,13 +2,12 @@
  * A gzipped JSON object of arrays, written one item to a line. It is packed and unpacked a piece
  * at a time, so that a large vault neither holds up the screen nor stands in memory as one string.
  */
-import { utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js';
-import { Gunzip, Gzip } from 'fflate';
-import type { Bytes, Clock } from '../ports';
+import { utf8toString } from '@exodus/bytes/utf8.js';
+import { Gunzip } from 'fflate';
+import type { Bytes } from '../ports';
 import { forEachInSlices } from '../slices';
 import { VaultFileError } from './file-error';
-
-type Pausing = Pick<Clock, 'now' | 'pause'>;
+import { blockOf, gzipOf, joined, sizeOf, type Block, type Pausing } from './gzip-blocks';
 
 /** Also checked when packing, so that whatever the app wrote opens again. */
 const UNPACKED_LIMIT = 500_000_000;
@@ -20,49 +19,49 @@ const FIRST_LIST = /^\{"(\w+)":\[$/;
 const NEXT_LIST = /^\],"(\w+)":\[$/;
 const END = ']}';
 
-function joined(pieces: readonly Uint8Array[]): Bytes {
-  const whole = new Uint8Array(pieces.reduce((size, piece) => size + piece.length, 0));
-  let at = 0;
-  for (const piece of pieces) {
-    whole.set(piece, at);
-    at += piece.length;
+/** Some items of one list, compressed. Undefined when there are none. */
+export type PackedItems = Block | undefined;
+
+function* textOf(first: unknown, rest: Iterable<unknown>): Generator<string> {
+  let text = JSON.stringify(first);
+  for (const item of rest) {
+    text += `,\n${JSON.stringify(item)}`;
+    if (text.length < PACK_CHARACTERS) continue;
+    yield text;
+    text = '';
   }
-  return whole;
+  yield text;
 }
 
-function* textOf(lists: Record<string, Iterable<unknown>>): Generator<string> {
-  let text = '';
-  let opening = '{';
-  for (const [name, items] of Object.entries(lists)) {
-    text += `${opening}"${name}":[`;
-    opening = '\n],';
-    let separator = '\n';
-    for (const item of items) {
-      text += separator + JSON.stringify(item);
-      separator = ',\n';
-      if (text.length < PACK_CHARACTERS) continue;
-      yield text;
-      text = '';
-    }
-  }
-  yield `${text}\n${END}\n`;
+export async function packItems(items: Iterable<unknown>, clock: Pausing): Promise<PackedItems> {
+  const iterator = items[Symbol.iterator]();
+  const first = iterator.next();
+  if (first.done) return undefined;
+  return blockOf(textOf(first.value, { [Symbol.iterator]: () => iterator }), clock);
 }
+
+const punctuation = new Map<string, Block>();
 
 export async function pack(
-  lists: Record<string, Iterable<unknown>>,
+  lists: ReadonlyMap<string, readonly PackedItems[]>,
   clock: Pausing,
 ): Promise<Bytes> {
-  const pieces: Uint8Array[] = [];
-  const gzip = new Gzip({ level: 1, mem: 4, mtime: 0 }, (piece) => pieces.push(piece));
-  let size = 0;
-  await forEachInSlices(clock, textOf(lists), (text) => {
-    const bytes = utf8fromStringLoose(text);
-    size += bytes.length;
-    if (size > UNPACKED_LIMIT) throw new VaultFileError('too-large');
-    gzip.push(bytes);
-  });
-  gzip.push(new Uint8Array(), true);
-  return joined(pieces);
+  const blocks: Block[] = [];
+  const write = async (text: string): Promise<void> => {
+    const block = punctuation.get(text) ?? (await blockOf([text], clock));
+    punctuation.set(text, block);
+    blocks.push(block);
+  };
+  for (const [name, parts] of lists) {
+    await write(`${blocks.length === 0 ? '{' : '\n],'}"${name}":[`);
+    for (const [index, part] of parts.filter((items) => items !== undefined).entries()) {
+      await write(index === 0 ? '\n' : ',\n');
+      blocks.push(part);
+    }
+  }
+  await write(`\n${END}\n`);
+  if (sizeOf(blocks) > UNPACKED_LIMIT) throw new VaultFileError('too-large');
+  return gzipOf(blocks, clock);
 }
 
 function* inflated(packed: Bytes): Generator<Uint8Array> {

@@ -3,9 +3,10 @@ import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import type { Doc } from '../merge/doc';
 import type { Bytes, Cryptography } from '../ports';
 import { decrypt, encrypt, readEnvelope } from './envelope';
-import { pack, unpack } from './packed-json';
-import { readSnapshot, recordLists, type ReadOptions } from './snapshot';
-import { deriveKey, newKey, type VaultKey } from './vault-key';
+import { unpack } from './packed-json';
+import { readSnapshot, type ReadOptions } from './snapshot';
+import { SnapshotPacker } from './snapshot-packer';
+import { deriveKey, newKey } from './vault-key';
 
 export interface VaultFileParts extends Pick<ReadOptions, 'clock'> {
   cryptography: Cryptography;
@@ -24,28 +25,14 @@ export function isVaultFile(bytes: Uint8Array): boolean {
   );
 }
 
-/** `merge` comes before the records, so that sync can stop reading there. */
-export async function sealWithKey(
-  docs: readonly Doc[],
-  key: VaultKey,
-  earlierKeys: readonly VaultKey[],
-  { clock, cryptography }: VaultFileParts,
-): Promise<Bytes> {
-  const lists = {
-    ...(earlierKeys.length > 0 && { earlierKeys }),
-    merge: docs,
-    ...recordLists(docs),
-  };
-  return encrypt(await pack(lists, clock), key, cryptography);
-}
-
 /** An export: under a key of its own, and with no earlier keys. */
 export async function sealVaultFile(
   docs: readonly Doc[],
   passphrase: string,
   parts: VaultFileParts,
 ): Promise<Bytes> {
-  return sealWithKey(docs, await newKey(passphrase, 1, parts.cryptography), [], parts);
+  const key = await newKey(passphrase, 1, parts.cryptography);
+  return encrypt(await new SnapshotPacker(parts.clock).pack(docs, []), key, parts.cryptography);
 }
 
 /** The docs to merge. See `readSnapshot` for the options. */
