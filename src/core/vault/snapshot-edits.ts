@@ -19,10 +19,17 @@ function statedTime({ record, fields }: SnapshotEntry): number {
   );
 }
 
-function editedTo(entry: SnapshotEntry, base: Doc, now: number, imported: JsonObject): Doc {
+function editedTo(
+  entry: SnapshotEntry,
+  base: Doc,
+  now: number,
+  imported: JsonObject,
+  exported?: Doc,
+): Doc {
   const isNew = base.edits.length === 0;
   const before = isNew ? EMPTY_CONTENT : readNote(base);
-  const changes = changesBetween(before, contentOf(entry, before));
+  const content = contentOf(entry, exported ? readNote(exported) : before);
+  const changes = changesBetween(before, content);
   const deleted = Boolean(entry.record.deletedAt);
   if (!isNew && changes.length === 0 && deleted === isDeleted(base)) return base;
   const root = {
@@ -51,7 +58,8 @@ export function docFromRecords(entry: SnapshotEntry, exported?: Doc, local?: Doc
   const last = local && currentRecords(local).get(ROOT)?.imported;
   if (local && isObject(last) && (last.digest === digest || Number(last.at) > at)) return local;
 
-  const known = local?.edits.filter(({ writer, stamp }) => writer === WRITER || stamp <= at) ?? [];
+  const known =
+    local?.edits.filter(({ writer, stamp }) => writer === WRITER || (!own && stamp <= at)) ?? [];
   const base = mergeDocs(own ?? empty, { ...empty, edits: known });
-  return editedTo(entry, base, at, { at, digest });
+  return editedTo(entry, base, at, { at, digest }, own);
 }
