@@ -1,6 +1,5 @@
 import { MASK } from '../characters';
 import type { Field, FieldType, Note } from '../notes/note';
-import { once } from './collections';
 import type { Corpus } from './corpus';
 import type { Match, Reason } from './matching';
 import type { Range } from './normalize';
@@ -34,7 +33,7 @@ export interface HitDetails {
 export interface Hit {
   readonly id: string;
   readonly title: string;
-  /** Worked out at the first call, so that a keystroke pays only for the rows on screen. */
+  /** Worked out when asked for, so that a keystroke pays only for the rows on screen. */
   details(): HitDetails;
 }
 
@@ -66,7 +65,12 @@ function targetOf(note: Note, { place, id = '' }: Passage): CopyTarget | null {
   return place === 'tag' ? mostUseful(note) : { kind: 'field', id };
 }
 
-function describe(corpus: Corpus, note: Note, matches: Match[], meant?: Explanation): HitDetails {
+export function describe(
+  corpus: Corpus,
+  note: Note,
+  matches: Match[],
+  meant?: Explanation,
+): HitDetails {
   const passages: Passage[] = [];
   const why: Explanation[] = meant ? [meant] : [];
   forEachPassage(note, (text, tierName, place, id) => {
@@ -124,14 +128,3 @@ function describe(corpus: Corpus, note: Note, matches: Match[], meant?: Explanat
     copy: field?.value === '' ? null : target,
   };
 }
-
-export const hitFor = (
-  corpus: Corpus,
-  note: Note,
-  matches: () => Match[],
-  meant?: Explanation,
-): Hit => ({
-  id: note.id,
-  title: note.title,
-  details: once(() => describe(corpus, note, matches(), meant)),
-});

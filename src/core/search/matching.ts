@@ -97,6 +97,7 @@ function terms(corpus: Corpus, keys: () => readonly string[], loosely = false): 
 }
 
 function asTyped({ word, minor, accompanied }: QueryWord): [whole: Way, ...partly: Way[]] {
+  const definite = `ال${word}`;
   const whole: Way = {
     quality: QUALITY.whole,
     patterns: (tier) => anyWord(tier, tier.idsOf([word])),
@@ -104,8 +105,11 @@ function asTyped({ word, minor, accompanied }: QueryWord): [whole: Way, ...partl
   const start: Way = {
     quality: QUALITY.start,
     patterns(tier) {
+      if (word.length > 1) {
+        return containing(tier, word, (each) => each.startsWith(word) || each.startsWith(definite));
+      }
       const ids = tier.words.idsContaining(` ${word}`);
-      const afterArticle = isArabic(word) ? tier.words.idsContaining(` ال${word}`) : [];
+      const afterArticle = isArabic(word) ? tier.words.idsContaining(` ${definite}`) : [];
       return anyWord(tier, ids.concat(afterArticle), word);
     },
   };
@@ -168,9 +172,10 @@ export function matchesOf(corpus: Corpus, query: QueryWord, guessing: boolean): 
     ways.push({ quality: QUALITY.name, patterns, reason: 'name' });
   }
   if (guessing && !known && !/\d/.test(word)) {
+    const { title, label, value } = corpus.tiers;
     const keys = (): string[] =>
-      corpus.words
-        .correctionsOf(bare, unfinished)
+      [title, label, value]
+        .flatMap(({ words }) => corrections(bare, words, unfinished))
         .concat(synonymsOf(corrections(bare, vocabularyWords(), false)));
     ways.push({ quality: QUALITY.typo, patterns: terms(corpus, keys), reason: 'typo' });
   }

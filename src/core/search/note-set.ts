@@ -10,9 +10,9 @@ export function addSlot(set: NoteSet | number[], slot: number): void {
   (set[slot >> 5] as number) |= 1 << slot;
 }
 
-export function addAll(target: NoteSet, source: NoteSet): void {
-  for (let block = source.length - 1; block >= 0; block--) {
-    (target[block] as number) |= source[block] as number;
+export function addAll(target: NoteSet, source: Candidates): void {
+  for (let at = source.length - 2; at >= 0; at -= 2) {
+    (target[source[at] as number] as number) |= source[at + 1] as number;
   }
 }
 
@@ -25,18 +25,30 @@ export function toCandidates(set: ArrayLike<number>): Candidates {
   return candidates;
 }
 
-/** Those in the set, and the others. */
-export function divide(candidates: Candidates, set: ArrayLike<number>): [Candidates, Candidates] {
-  const inside: Candidates = [];
-  const outside: Candidates = [];
-  for (let at = 0, { length } = candidates; at < length; at += 2) {
+function filter(candidates: Candidates, set: ArrayLike<number>, flip: 0 | -1): Candidates {
+  const kept: Candidates = [];
+  for (let at = 0, size = 0, { length } = candidates; at < length; at += 2) {
     const block = candidates[at] as number;
-    const bits = candidates[at + 1] as number;
-    const shared = bits & (set[block] ?? 0);
-    if (shared !== 0) inside.push(block, shared);
-    if (shared !== bits) outside.push(block, bits ^ shared);
+    // A block past the end of the set reads as undefined, which counts as no bits.
+    const bits = (candidates[at + 1] as number) & ((set[block] as number) ^ flip);
+    if (bits === 0) continue;
+    kept[size++] = block;
+    kept[size++] = bits;
   }
-  return [inside, outside];
+  return kept;
+}
+
+export const within = (candidates: Candidates, set: ArrayLike<number>): Candidates =>
+  filter(candidates, set, 0);
+
+export const without = (candidates: Candidates, set: ArrayLike<number>): Candidates =>
+  filter(candidates, set, -1);
+
+export function intersects(candidates: Candidates, set: NoteSet | null): boolean {
+  for (let at = 0; set && at < candidates.length; at += 2) {
+    if ((candidates[at + 1] as number) & (set[candidates[at] as number] as number)) return true;
+  }
+  return false;
 }
 
 export function slotsOf(candidates: Candidates, limit: number): number[] {

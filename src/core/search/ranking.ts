@@ -1,4 +1,4 @@
-import { divide, slotsOf, type Candidates } from './note-set';
+import { slotsOf, within, without, type Candidates } from './note-set';
 
 export interface Step {
   readonly score: number;
@@ -23,6 +23,8 @@ export interface Path<S> {
 
 interface Branch<S> {
   readonly notes: Candidates;
+  /** Still to be taken out of `notes`. Most branches never get their turn. */
+  readonly except: ArrayLike<number> | null;
   readonly ladder: number;
   readonly step: number;
   readonly score: number;
@@ -53,12 +55,13 @@ export function best<S extends Step>(
     step: number,
     score: number,
     path: Path<S> | null,
+    except: ArrayLike<number> | null = null,
   ): void {
     if (notes.length === 0) return;
     const current = ladders[ladder];
     const next = current?.steps[step];
     if (current && !next) {
-      if (!current.required) enqueue(notes, ladder + 1, 0, score, path);
+      if (!current.required) enqueue(notes, ladder + 1, 0, score, path, except);
       return;
     }
     const bound =
@@ -69,7 +72,7 @@ export function best<S extends Step>(
       if ((queue[middle] as Branch<S>).bound <= bound + 1e-9) low = middle + 1;
       else high = middle;
     }
-    const branch = { notes, ladder, step, score, bound, path };
+    const branch = { notes, except, ladder, step, score, bound, path };
     if (low === queue.length) queue.push(branch);
     else queue.splice(low, 0, branch);
   }
@@ -77,19 +80,21 @@ export function best<S extends Step>(
   const found: { slot: number; path: Path<S> | null }[] = [];
   enqueue(candidates, 0, 0, 0, null);
   while (found.length < limit && queue.length > 0) {
-    const { notes, ladder, step, score, path } = queue.pop() as Branch<S>;
+    const branch = queue.pop() as Branch<S>;
+    const { ladder, score, path } = branch;
+    const notes = branch.except ? without(branch.notes, branch.except) : branch.notes;
+    if (notes.length === 0) continue;
     const current = ladders[ladder];
     if (!current) {
       for (const slot of slotsOf(notes, limit - found.length)) found.push({ slot, path });
       continue;
     }
-    const here = current.steps[step] as S;
+    const here = current.steps[branch.step] as S;
     const set = here.notes();
-    if (set) {
-      const [on, below] = divide(notes, set);
-      enqueue(below, ladder, step + 1, score, path);
-      enqueue(on, ladder + 1, 0, score + current.weight * here.score, { step: here, before: path });
-    } else enqueue(notes, ladder, step + 1, score, path);
+    const on = set ? within(notes, set) : [];
+    enqueue(notes, ladder, branch.step + 1, score, path, on.length > 0 ? set : null);
+    if (on.length === 0) continue;
+    enqueue(on, ladder + 1, 0, score + current.weight * here.score, { step: here, before: path });
   }
   return found;
 }

@@ -2,8 +2,6 @@ import { append } from './collections';
 import { isArabic, withoutArticle, withoutPreposition } from './morphology';
 import { isRomanized, romanizedHeads, skeletonOf } from './names';
 import { readingOf } from './synonyms';
-import { corrections } from './typos';
-import { WordList } from './word-list';
 
 const LETTERS_ONLY = /^\D{2,24}$/;
 /** No ending reaches into a word's first two letters, and hardly one into its third. */
@@ -21,19 +19,13 @@ const latinForms = (word: string): string[] =>
  * only when a query comes near it. Secrets never come here.
  */
 export class SavedWords {
-  private readonly bare = new WordList();
   private readonly byHead = new Map<string, string[]>();
   private readonly arabicBySkeleton = new Map<string, string[]>();
 
   readonly add = (word: string): void => {
-    if (!LETTERS_ONLY.test(word)) return;
+    if (!isArabic(word)) return append(this.byHead, word.slice(0, HEAD), word);
     const bare = withoutArticle(word);
-    this.bare.add(bare);
     append(this.byHead, bare.slice(0, HEAD), word);
-    if (!isArabic(word)) {
-      if (JOINED_ARTICLE.test(word)) append(this.byHead, word.slice(2, 2 + HEAD), word);
-      return;
-    }
     if (word.length >= SHORTEST_NAME) append(this.arabicBySkeleton, skeletonOf(bare), bare);
     const rest = bare === word ? withoutPreposition(word) : word;
     if (rest !== word) append(this.byHead, rest.slice(0, HEAD), word);
@@ -68,7 +60,9 @@ export class SavedWords {
         if (latinForms(word).some(isSame)) spellings.push(word);
       };
       if (skeleton.length > 1) {
-        romanizedHeads(bare).forEach((head) => this.byHead.get(head)?.forEach(addIfSame));
+        const heads = romanizedHeads(bare);
+        for (const head of Array.from(heads)) heads.add(`al${head[0]}`).add(`el${head[0]}`);
+        heads.forEach((head) => this.byHead.get(head)?.forEach(addIfSame));
       }
     } else {
       for (const latin of latinForms(name)) {
@@ -78,9 +72,5 @@ export class SavedWords {
       }
     }
     return spellings.filter((word) => !readingOf(word).ordinary);
-  }
-
-  correctionsOf(typed: string, unfinished: boolean): string[] {
-    return corrections(typed, this.bare, unfinished);
   }
 }

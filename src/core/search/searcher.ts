@@ -1,9 +1,17 @@
 import type { Note } from '../notes/note';
 import { remembering } from './collections';
 import type { Corpus } from './corpus';
-import { hitFor, type Explanation, type Hit } from './hit';
+import { describe, type Explanation, type Hit } from './hit';
 import { literalMatches, Match, matchesOf } from './matching';
-import { addAll, divide, emptySet, sizeOf, toCandidates, type Candidates } from './note-set';
+import {
+  addAll,
+  emptySet,
+  intersects,
+  sizeOf,
+  toCandidates,
+  within,
+  type Candidates,
+} from './note-set';
 import { onOtherLayouts, parseQuery, shortened, type QueryWord } from './query';
 import { best, type Ladder, type Path, type Step } from './ranking';
 import { readingOf } from './synonyms';
@@ -103,14 +111,15 @@ export class Searcher {
       .map((word) => {
         const matches = this.matches(word, true).filter((match) => match.notes());
         const notes = emptySet(this.corpus.notes.length);
-        for (const match of matches) addAll(notes, match.notes() ?? notes);
-        addAll(anyWord, notes);
-        const count = sizeOf(divide(this.everything, notes)[0]);
+        for (const match of matches) addAll(notes, within(this.everything, match.notes() ?? []));
+        const found = toCandidates(notes);
+        addAll(anyWord, found);
+        const count = sizeOf(found);
         const rarity = Math.log(1 + total / (count + 1)) / Math.log(1 + total);
         const steps = matches.map((match) => match.raisedBy(FOUND));
         return { steps, weight: 0.3 + rarity, required: false };
       });
-    return this.hits(divide(this.everything, anyWord)[0], ladders, BREVITY.partial, limit);
+    return this.hits(toCandidates(anyWord), ladders, BREVITY.partial, limit);
   }
 
   /** Guesses are made only for a word that finds nothing by itself. */
@@ -120,9 +129,7 @@ export class Searcher {
     const known = this.remembered(`${typed} ${word.word} ${context}`);
     const sure = (known[0] ??= matchesOf(this.corpus, word, false));
     if (!mayGuess || minor) return sure;
-    const { live } = this.corpus;
-    const finds = (match: Match): boolean =>
-      match.notes()?.some((bits, block) => bits & (live[block] as number)) ?? false;
+    const finds = (match: Match): boolean => intersects(this.everything, match.notes());
     return (known[1] ??= sure.some(finds) ? sure : matchesOf(this.corpus, word, true));
   }
 
@@ -135,8 +142,10 @@ export class Searcher {
   ): Hit[] {
     const { corpus, byBrevity, byPin } = this;
     const all = [...ladders, { steps: byBrevity, weight: brevity, required: false }, byPin];
-    return best(candidates, all, limit).map(({ slot, path }) =>
-      hitFor(corpus, corpus.notes[slot] as Note, () => matchesOn(path), meant),
-    );
+    return best(candidates, all, limit).map(({ slot, path }) => {
+      const note = corpus.notes[slot] as Note;
+      const details = () => describe(corpus, note, matchesOn(path), meant);
+      return { id: note.id, title: note.title, details };
+    });
   }
 }

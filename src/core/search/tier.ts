@@ -1,8 +1,10 @@
 import { normalize } from './normalize';
-import { addAll, addSlot, type NoteSet } from './note-set';
+import { addAll, addSlot, toCandidates, type Candidates, type NoteSet } from './note-set';
 import { WordList } from './word-list';
 
 const END = 0;
+/** Common words are among the first to be met. Once asked for, their notes are kept as sets. */
+const COMMON_WORDS = 500;
 /** Longer texts seldom repeat, and are not worth looking up. */
 const LONGEST_SHARED = 48;
 
@@ -21,7 +23,7 @@ export class Tier {
   private linked = 2;
   private readonly firstText: number[] = [];
   private readonly firstSlot: number[] = [];
-  private readonly commonWords = new Map<number, NoteSet>();
+  private readonly commonWords = new Map<number, Candidates>();
   private commonAsOf = 0;
 
   constructor(
@@ -30,7 +32,8 @@ export class Tier {
   ) {}
 
   add(original: string, slot: number): void {
-    const id = this.textIds.get(original) ?? this.addText(original);
+    const shared = original.length > LONGEST_SHARED ? undefined : this.textIds.get(original);
+    const id = shared ?? this.addText(original);
     const { links, linked, firstSlot } = this;
     links[linked] = slot;
     links[linked + 1] = firstSlot[id] as number;
@@ -98,26 +101,29 @@ export class Tier {
     return ids;
   }
 
-  /** `ids` are positions in `words`. The notes of a common word are kept as a set. */
+  /** `ids` are positions in `words`. */
   mark(ids: readonly number[], notes: NoteSet): void {
     const { commonWords } = this;
     if (this.commonAsOf !== this.linked) commonWords.clear();
     this.commonAsOf = this.linked;
     for (let at = 0; at < ids.length; at++) {
       const id = ids[at] as number;
-      const common = commonWords.get(id);
-      if (common) addAll(notes, common);
-      else if (this.markTextsWith(id, notes) > 2 * notes.length) {
+      if (id >= COMMON_WORDS) {
+        this.markTextsWith(id, notes);
+        continue;
+      }
+      let common = commonWords.get(id);
+      if (!common) {
         const own = new Int32Array(notes.length);
         this.markTextsWith(id, own);
-        commonWords.set(id, own);
+        commonWords.set(id, (common = toCandidates(own)));
       }
+      addAll(notes, common);
     }
   }
 
-  /** Marks the notes with a text that holds the word and is accepted, and counts them. */
-  markTextsWith(wordId: number, notes: NoteSet, accepts?: (text: string) => boolean): number {
-    let count = 0;
+  /** Marks the notes with a text that holds the word and is accepted. */
+  markTextsWith(wordId: number, notes: NoteSet, accepts?: (text: string) => boolean): void {
     const { links, texts, firstSlot } = this;
     for (let link = this.firstText[wordId] as number; link !== END;) {
       const id = links[link] as number;
@@ -126,10 +132,8 @@ export class Tier {
       for (let next = firstSlot[id] as number; next !== END; next = links[next + 1] as number) {
         const slot = links[next] as number;
         (notes[slot >> 5] as number) |= 1 << slot;
-        count++;
       }
     }
-    return count;
   }
 
   /** For queries made only of punctuation, which normalised text has lost. */

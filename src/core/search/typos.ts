@@ -1,6 +1,8 @@
+import { isArabic, withoutArticle } from './morphology';
 import type { WordList } from './word-list';
 
 const SHORTEST_WORD = 4;
+const LONGEST_WORD = 24;
 const SHORTEST_START = 5;
 
 /** One letter added, dropped, changed, or swapped with its neighbour. */
@@ -18,17 +20,24 @@ function isOneSlipFrom(typed: string, word: string, unfinished: boolean): boolea
   );
 }
 
-/** The words that `typed` may be a slip for; with `unfinished`, also the start of. */
-export function corrections(typed: string, words: WordList, unfinished: boolean): string[] {
-  if (typed.length < SHORTEST_WORD) return [];
+/** The words that `typed` may be a slip for, or with `unfinished` the start of. No articles. */
+export function corrections(typed: string, list: WordList, unfinished: boolean): string[] {
+  if (typed.length < SHORTEST_WORD || typed.length > LONGEST_WORD) return [];
   const open = unfinished && typed.length >= SHORTEST_START;
   // One slip leaves the start or the end whole. The letter between them allows for a swap.
   const middle = typed.length >> 1;
-  return words
-    .containing(` ${typed.slice(0, middle)}`)
-    .concat(words.containing(typed.slice(middle + 1) + (open ? '' : ' ')))
-    .filter(
-      (word) =>
-        (open || Math.abs(word.length - typed.length) < 2) && isOneSlipFrom(typed, word, open),
-    );
+  const end = typed.slice(middle + 1);
+  const swapped = typed.charAt(0) + typed.charAt(2);
+  const parts = [
+    typed.slice(0, middle),
+    ...(end.length > 1 ? [end] : [`${typed.slice(2)} `, swapped]),
+  ];
+  const candidates = parts.reduce<string[]>((all, part) => all.concat(list.containing(part)), []);
+  const shortest = typed.length - 1;
+  return (isArabic(typed) ? candidates.map(withoutArticle) : candidates).filter(
+    (word) =>
+      word.length >= shortest &&
+      (open || word.length <= shortest + 2) &&
+      isOneSlipFrom(typed, word, open),
+  );
 }

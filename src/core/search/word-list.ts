@@ -4,12 +4,15 @@ const REMEMBERED_PARTS = 128;
 export class WordList {
   readonly words: string[] = [];
   private joined = ' ';
+  private joinedWords = 0;
+  private length = 0;
   /** Where the space before each word stands in `joined`, and last the closing one. */
   private readonly starts = [0];
   private readonly answers = new Map<string, readonly number[]>();
 
   add(word: string): void {
     this.words.push(word);
+    this.starts.push((this.length += word.length + 1));
   }
 
   /** The words that contain `part`. A space at either end of it stands for the word's edge. */
@@ -18,7 +21,7 @@ export class WordList {
   }
 
   idsContaining(part: string): readonly number[] {
-    if (this.words.length >= this.starts.length) this.catchUp();
+    if (this.words.length > this.joinedWords) this.catchUp();
     let ids = this.answers.get(part);
     if (!ids) {
       ids = this.narrowed(part) ?? this.scan(part);
@@ -29,21 +32,21 @@ export class WordList {
   }
 
   private catchUp(): void {
-    const { words, starts } = this;
-    const added = words.slice(starts.length - 1);
-    let start = this.joined.length - 1;
-    for (let at = 0; at < added.length; at++) {
-      starts.push((start += (added[at] as string).length + 1));
-    }
-    this.joined += `${added.join(' ')} `;
+    this.joined += `${this.words.slice(this.joinedWords).join(' ')} `;
+    this.joinedWords = this.words.length;
     this.answers.clear();
   }
 
   /** One more keystroke can only take words away from those that the last one found. */
   private narrowed(part: string): number[] | undefined {
     const { words } = this;
-    const before = this.answers.get(part.slice(0, -1));
-    if (!before || before.length * 64 > words.length || part.endsWith(' ')) return undefined;
+    // Looking for a space first would stop at every word, so a longer start is found as a part.
+    const before =
+      part.startsWith(' ') && part.length > 3
+        ? this.idsContaining(part.slice(1))
+        : this.answers.get(part.slice(0, -1));
+    if (!before || part.endsWith(' ')) return undefined;
+    if (part.length <= 3 && before.length * 32 > words.length) return undefined;
     const start = part.startsWith(' ') && part.slice(1);
     return before.filter((id) =>
       start ? (words[id] as string).startsWith(start) : (words[id] as string).includes(part),
