@@ -1,6 +1,5 @@
 /** All the ways in which one word of a query can match, from the best down. */
 import { CodeTier } from './code-tier';
-import { once } from './collections';
 import type { Corpus } from './corpus';
 import { isArabic, withoutArticle } from './morphology';
 import { emptySet, type NoteSet } from './note-set';
@@ -91,23 +90,17 @@ function inEveryTier({ tiers, notes }: Corpus, ways: readonly Way[], typed: stri
   return matches;
 }
 
-function terms(corpus: Corpus, keys: () => readonly string[], loosely = false): Way['patterns'] {
-  const resolved = once(() => anyTerm(corpus.words, keys(), loosely));
-  return (tier) => resolved()(tier);
-}
-
 function asTyped({ word, minor, accompanied }: QueryWord): [whole: Way, ...partly: Way[]] {
   const definite = `ال${word}`;
   const whole: Way = {
     quality: QUALITY.whole,
     patterns: (tier) => anyWord(tier, tier.idsOf([word])),
   };
+  const starts = (each: string): boolean => each.startsWith(word) || each.startsWith(definite);
   const start: Way = {
     quality: QUALITY.start,
     patterns(tier) {
-      if (word.length > 1) {
-        return containing(tier, word, (each) => each.startsWith(word) || each.startsWith(definite));
-      }
+      if (word.length > 1) return containing(tier, word, (each) => each !== word && starts(each));
       const ids = tier.words.idsContaining(` ${word}`);
       const afterArticle = isArabic(word) ? tier.words.idsContaining(` ${definite}`) : [];
       return anyWord(tier, ids.concat(afterArticle), word);
@@ -117,17 +110,20 @@ function asTyped({ word, minor, accompanied }: QueryWord): [whole: Way, ...partl
   // One letter beside other words is an initial, or the start of the next word.
   if (minor || (accompanied && word.length === 1 && !isNumber)) return [whole, start];
   const bare = withoutArticle(word);
-  const anywhere = (tier: Tier | CodeTier): Pattern[] =>
-    containing(tier, bare.length >= SHORTEST_COMPLETED ? bare : word).concat(
-      isNumber ? otherPhoneForm(tier, word) : [],
-    );
+  const part = bare.length >= SHORTEST_COMPLETED ? bare : word;
+  const asPhone = (tier: Tier | CodeTier): Pattern[] =>
+    isNumber ? otherPhoneForm(tier, word) : [];
   return [
     { ...whole, inCodes: (tier) => containing(tier, word, (code) => code === word) },
     start,
     {
       quality: QUALITY.inside,
-      patterns: (tier) => anywhere(tier).concat(spacedOut(tier, word)),
-      inCodes: anywhere,
+      patterns: (tier) =>
+        containing(tier, part, (each) => !starts(each)).concat(
+          asPhone(tier),
+          spacedOut(tier, word),
+        ),
+      inCodes: (tier) => containing(tier, part).concat(asPhone(tier)),
     },
   ];
 }
@@ -140,9 +136,12 @@ export function matchesOf(corpus: Corpus, query: QueryWord, guessing: boolean): 
   const { word, typed, unfinished, accompanied } = query;
   const [whole, ...partly] = asTyped(query);
   const ways = [whole, ...partly];
+  const terms = (keys: () => readonly string[], loosely = false): Way['patterns'] => {
+    let resolved: Way['patterns'] | undefined;
+    return (tier) => (resolved ??= anyTerm(corpus.words, keys(), loosely, word))(tier);
+  };
   const translate = (quality: number, keys: () => readonly string[], from = typed): void => {
-    const loosely = quality === QUALITY.relative;
-    const patterns = terms(corpus, () => synonymsOf(keys()), loosely);
+    const patterns = terms(() => synonymsOf(keys()));
     ways.push({ quality, patterns, reason: 'synonym', typed: from });
   };
 
@@ -154,21 +153,21 @@ export function matchesOf(corpus: Corpus, query: QueryWord, guessing: boolean): 
 
   const { sure, possible, known, ordinary } = readingOf(word);
   const bare = withoutArticle(word);
-  ways.splice(1, 0, { quality: QUALITY.form, patterns: terms(corpus, () => sure) });
+  ways.splice(1, 0, { quality: QUALITY.form, patterns: terms(() => sure) });
   translate(QUALITY.synonym, () => sure);
   if (unfinished && bare.length >= SHORTEST_COMPLETED && (guessing || !known)) {
     translate(QUALITY.completion, () => completionsOf(bare));
   }
   if (guessing || accompanied) {
-    const keys = (): string[] => synonymsOf(relativesOf(word)).concat(possible);
-    ways.push({
-      quality: QUALITY.relative,
-      patterns: terms(corpus, keys, true),
-      reason: 'synonym',
-    });
+    // Alone, a feminine ending may make another word. Beside a noun, it is mostly agreement.
+    const fits = (key: string): boolean =>
+      accompanied || (key !== `${bare}ه` && `${key}ه` !== bare);
+    const keys = (): string[] =>
+      synonymsOf(relativesOf(word).filter(fits)).concat(possible.filter(fits));
+    ways.push({ quality: QUALITY.relative, patterns: terms(keys, accompanied), reason: 'synonym' });
   }
   if (guessing || !ordinary) {
-    const patterns = terms(corpus, () => corpus.words.spellingsOf(word));
+    const patterns = terms(() => corpus.words.spellingsOf(word));
     ways.push({ quality: QUALITY.name, patterns, reason: 'name' });
   }
   if (guessing && !known && !/\d/.test(word)) {
@@ -177,7 +176,7 @@ export function matchesOf(corpus: Corpus, query: QueryWord, guessing: boolean): 
       [title, label, value]
         .flatMap(({ words }) => corrections(bare, words, unfinished))
         .concat(synonymsOf(corrections(bare, vocabularyWords(), false)));
-    ways.push({ quality: QUALITY.typo, patterns: terms(corpus, keys), reason: 'typo' });
+    ways.push({ quality: QUALITY.typo, patterns: terms(keys), reason: 'typo' });
   }
   return inEveryTier(corpus, ways, typed);
 }

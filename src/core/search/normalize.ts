@@ -1,7 +1,7 @@
 import { toLatinDigits } from '../characters';
 
 /** Everything but ASCII and the Arabic letters that need no folding. */
-const FOLDED = /ئو|[\ud800-\udbff][\udc00-\udfff]|[^\0-&(-\x7fءابت-غف-وي]/g;
+const FOLDED = /(?:ئ|ي\u0654)و|[\ud800-\udbff][\udc00-\udfff]|[^\0-&(-\x7fءابت-غف-وي]/g;
 const GAPS = /[\0-/:-`{-\x7f]{2,}|[\0-\x1f!-/:-`{-\x7f]/g; // eslint-disable-line no-control-regex
 const ALL_GAPS = /[\0-/:-`{-\x7f]+/g;
 const ONLY_DIGITS = /^\d*$/;
@@ -40,7 +40,10 @@ const PLAIN_LETTERS: Readonly<Record<string, string>> = {
 };
 
 // A hamza before waw is written on either seat: مسئول, مسؤول.
-const folds = new Map([['ئو', 'وو']]);
+const folds = new Map([
+  ['ئو', 'وو'],
+  ['ي\u0654و', 'وو'],
+]);
 
 function fold(character: string): string {
   let folded = folds.get(character);

@@ -78,22 +78,25 @@ function phrase(tier: Tier, choices: readonly (readonly string[])[]): Pattern {
   };
 }
 
-/** Looks the vocabulary's keys up among the saved words once, for use in every tier. */
+/** Looks keys up among the saved words once, for use in every tier. `typed` is matched already. */
 export function anyTerm(
   saved: SavedWords,
   keys: readonly string[],
   loosely: boolean,
+  typed: string,
 ): (tier: Tier) => Pattern[] {
   const words: string[] = [];
   const phrases: (readonly string[])[][] = [];
   for (const key of keys) {
     const firstEnd = key.indexOf(JOINER);
-    if (firstEnd < 0) words.push(...saved.formsOf(key, loosely));
-    else if (saved.formsOf(key.slice(0, firstEnd), true).length > 0) {
+    if (firstEnd < 0) {
+      for (const word of saved.formsOf(key, loosely)) if (word !== typed) words.push(word);
+    } else if (saved.formsOf(key.slice(0, firstEnd), true).length > 0) {
       const choices = key.split(JOINER).map((word) => saved.formsOf(word, true));
       if (choices.every((forms) => forms.length > 0)) phrases.push(choices);
     }
   }
+  if (words.length + phrases.length === 0) return () => [];
   return (tier) => {
     const inTier = (word: string): boolean => tier.has(word);
     const patterns = anyWord(tier, tier.idsOf(words));

@@ -89,12 +89,23 @@ export function best<S extends Step>(
       for (const slot of slotsOf(notes, limit - found.length)) found.push({ slot, path });
       continue;
     }
-    const here = current.steps[branch.step] as S;
-    const set = here.notes();
-    const on = set ? within(notes, set) : [];
-    enqueue(notes, ladder, branch.step + 1, score, path, on.length > 0 ? set : null);
-    if (on.length === 0) continue;
-    enqueue(on, ladder + 1, 0, score + current.weight * here.score, { step: here, before: path });
+    const { steps, weight } = current;
+    const rest = score + (mostFrom[ladder + 1] as number);
+    const rival = queue[queue.length - 1]?.bound ?? -Infinity;
+    // Steps that hold none of these notes are passed without queueing, while no rival is ahead.
+    for (let at = branch.step; ; at++) {
+      const step = steps[at];
+      if (!step || (at > branch.step && rest + weight * step.score < rival)) {
+        enqueue(notes, ladder, at, score, path);
+        break;
+      }
+      const set = step.notes();
+      const on = set && within(notes, set);
+      if (!on?.length) continue;
+      enqueue(notes, ladder, at + 1, score, path, set);
+      enqueue(on, ladder + 1, 0, score + weight * step.score, { step, before: path });
+      break;
+    }
   }
   return found;
 }

@@ -1,4 +1,4 @@
-import { append, once, remembering } from './collections';
+import { once, remembering } from './collections';
 import {
   closeForms,
   formsAfterPreposition,
@@ -11,6 +11,7 @@ import { foldLetters } from './normalize';
 import { NAME_GROUPS, WORD_GROUPS } from './vocabulary/groups';
 import { WordList } from './word-list';
 
+const SEPARATOR = ' | ';
 /** Joins the words of a phrase in its key. */
 export const JOINER = '_';
 
@@ -23,21 +24,33 @@ function keyOf(term: string): string {
   return (content.length > 1 ? content : words).map(withoutArticle).join(JOINER);
 }
 
-/** Read at the first search, in one pass over one string. */
+/** Read at the first search. */
 const vocabulary = once(() => {
   const lines = foldLetters(WORD_GROUPS.concat(NAME_GROUPS).join('\n')).split('\n');
-  const groups = lines.map((line) => line.split(' | ').map(keyOf));
-  const groupsByKey = new Map<string, number[]>();
-  groups.forEach((keys, group) => keys.forEach((key) => append(groupsByKey, key, group)));
+  // Most terms are in one group only, and are spared an array.
+  const groupsByKey = new Map<string, number | number[]>();
   const words = new WordList();
-  const phrases = new Map<string, string[]>();
-  groupsByKey.forEach((_, key) => {
-    const firstEnd = key.indexOf(JOINER);
-    if (firstEnd < 0) words.add(key);
-    else append(phrases, key.slice(0, firstEnd), key);
+  const phrases = new Map<string, string>();
+  const groups = lines.map((line, group) => {
+    const keys = line.split(SEPARATOR).map(keyOf);
+    for (let at = 0; at < keys.length; at++) {
+      const key = keys[at] as string;
+      const others = groupsByKey.get(key);
+      groupsByKey.set(key, others === undefined ? group : [group].concat(others));
+      if (others !== undefined) continue;
+      const firstEnd = key.indexOf(JOINER);
+      if (firstEnd < 0) words.add(key);
+      else {
+        const first = key.slice(0, firstEnd);
+        phrases.set(first, `${key} ${phrases.get(first) ?? ''}`);
+      }
+    }
+    return keys;
   });
   return { groups, groupsByKey, words, phrases };
 });
+
+const groupsOf = (key: string): number[] => [vocabulary().groupsByKey.get(key) ?? []].flat();
 
 export const vocabularyWords = (): WordList => vocabulary().words;
 
@@ -45,10 +58,10 @@ const isKnown = (key: string): boolean => vocabulary().groupsByKey.has(key);
 
 /** Every term that shares a group with one of the keys. Groups do not chain. */
 export function synonymsOf(keys: readonly string[]): string[] {
-  const { groups, groupsByKey } = vocabulary();
+  const { groups } = vocabulary();
   const synonyms = new Set<string>();
   for (const key of keys) {
-    groupsByKey.get(key)?.forEach((id) => groups[id]?.forEach((term) => synonyms.add(term)));
+    groupsOf(key).forEach((id) => groups[id]?.forEach((term) => synonyms.add(term)));
   }
   return Array.from(synonyms);
 }
@@ -66,7 +79,7 @@ export const readingOf = remembering(5000, (word): Reading => {
   const close = closeForms(word);
   const known = close.find(isKnown);
   const possible = close.concat(looseForms(word), known ? [] : formsAfterPreposition(word));
-  const groups = known === undefined ? [] : (vocabulary().groupsByKey.get(known) ?? []);
+  const groups = known === undefined ? [] : groupsOf(known);
   return {
     sure: known === undefined ? possible : close,
     possible,
@@ -92,6 +105,6 @@ export const completionsOf = (start: string): string[] =>
 
 export const phrasesStartingWith = remembering(200, (word): string[][] =>
   Array.from(new Set(readingOf(word).possible))
-    .flatMap((form) => vocabulary().phrases.get(form) ?? [])
+    .flatMap((form) => vocabulary().phrases.get(form)?.trimEnd().split(' ') ?? [])
     .map((key) => key.split(JOINER)),
 );

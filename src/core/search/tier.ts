@@ -3,6 +3,8 @@ import { addAll, addSlot, toCandidates, type Candidates, type NoteSet } from './
 import { WordList } from './word-list';
 
 const END = 0;
+/** Digits, or anything that is neither ASCII nor an Arabic letter and might turn into one. */
+const MAY_HOLD_NUMBER = /[^\s!-/:-~\u0600-\u065f]/;
 /** Common words are among the first to be met. Once asked for, their notes are kept as sets. */
 const COMMON_WORDS = 500;
 /** Longer texts seldom repeat, and are not worth looking up. */
@@ -14,13 +16,16 @@ const LONGEST_SHARED = 48;
  */
 export class Tier {
   private readonly originals: string[] = [];
-  private readonly texts: string[] = [];
+  /** Normalised, where that has been needed. */
+  private readonly texts: (string | undefined)[] = [];
   private readonly textIds = new Map<string, number>();
+  /** Also by each way in which a word was written, so that no spelling is normalised twice. */
   private readonly wordIds = new Map<string, number>();
   readonly words = new WordList();
   // Lists are chained through `links` as (item, next link), which spares an array for each.
-  private links = new Int32Array(1024);
-  private linked = 2;
+  private room = 1024;
+  private links = new Int32Array(this.room);
+  private linked = END;
   private readonly firstText: number[] = [];
   private readonly firstSlot: number[] = [];
   private readonly commonWords = new Map<number, Candidates>();
@@ -34,58 +39,64 @@ export class Tier {
   add(original: string, slot: number): void {
     const shared = original.length > LONGEST_SHARED ? undefined : this.textIds.get(original);
     const id = shared ?? this.addText(original);
-    const { links, linked, firstSlot } = this;
-    links[linked] = slot;
-    links[linked + 1] = firstSlot[id] as number;
-    firstSlot[id] = linked;
-    if ((this.linked = linked + 2) + 2 > links.length) this.grow(2);
+    this.firstSlot[id] = this.link(slot, this.firstSlot[id] as number);
   }
 
-  private grow(room: number): void {
-    const links = new Int32Array((this.linked + room) * 1.5);
-    links.set(this.links);
-    this.links = links;
+  private link(item: number, next: number): number {
+    const at = (this.linked += 2);
+    if (at === this.room) {
+      const grown = new Int32Array((this.room += 2 * (at >> 2)));
+      grown.set(this.links);
+      this.links = grown;
+    }
+    const { links } = this;
+    links[at] = item;
+    links[at + 1] = next;
+    return at;
   }
 
   private addText(original: string): number {
-    const normalized = normalize(original);
+    // Gaps between digits close, so text with numbers cannot be normalised word by word.
+    const normalized = MAY_HOLD_NUMBER.test(original) ? normalize(original) : undefined;
     const id = this.texts.push(normalized) - 1;
     this.originals.push(original);
     this.firstSlot.push(END);
     if (original.length <= LONGEST_SHARED) this.textIds.set(original, id);
-    if (normalized === '') return id;
-
-    const words = normalized.split(' ');
-    const room = 2 * words.length + 2;
-    if (this.linked + room > this.links.length) this.grow(room);
-    const { links, wordIds, firstText } = this;
-    let { linked } = this;
-    for (let at = 0, { length } = words; at < length; at++) {
-      const word = words[at] as string;
-      const wordId = wordIds.get(word) ?? this.addWord(word);
-      const next = firstText[wordId] as number;
-      if (next !== END && links[next] === id) continue;
-      links[linked] = id;
-      links[linked + 1] = next;
-      firstText[wordId] = linked;
-      linked += 2;
-    }
-    this.linked = linked;
+    this.addWords((normalized ?? original).split(' '), id, normalized !== undefined);
     return id;
   }
 
-  private addWord(word: string): number {
-    const id = this.firstText.push(END) - 1;
-    this.wordIds.set(word, id);
+  private addWords(words: readonly string[], textId: number, normalized: boolean): void {
+    const { wordIds, firstText } = this;
+    for (let at = 0, { length } = words; at < length; at++) {
+      const word = words[at] as string;
+      const id = wordIds.get(word);
+      if (id !== undefined) firstText[id] = this.link(textId, firstText[id] as number);
+      else if (word === '') continue;
+      else if (normalized) this.addWord(word, textId);
+      else {
+        const plain = normalize(word);
+        this.addWords(plain.split(' '), textId, true);
+        const single = wordIds.get(plain);
+        if (single !== undefined) wordIds.set(word, single);
+      }
+    }
+  }
+
+  private addWord(word: string, textId: number): void {
+    this.wordIds.set(word, this.firstText.push(this.link(textId, END)) - 1);
     this.words.add(word);
     this.onNewWord(word);
-    return id;
+  }
+
+  private textAt(id: number): string {
+    return (this.texts[id] ??= normalize(this.originals[id] as string));
   }
 
   /** With a space at each end. */
   normalized(original: string): string {
     const id = this.textIds.get(original);
-    return ` ${id === undefined ? normalize(original) : this.texts[id]} `;
+    return ` ${id === undefined ? normalize(original) : this.textAt(id)} `;
   }
 
   has(word: string): boolean {
@@ -124,11 +135,11 @@ export class Tier {
 
   /** Marks the notes with a text that holds the word and is accepted. */
   markTextsWith(wordId: number, notes: NoteSet, accepts?: (text: string) => boolean): void {
-    const { links, texts, firstSlot } = this;
+    const { links, firstSlot } = this;
     for (let link = this.firstText[wordId] as number; link !== END;) {
       const id = links[link] as number;
       link = links[link + 1] as number;
-      if (accepts && !accepts(texts[id] as string)) continue;
+      if (accepts && !accepts(this.textAt(id))) continue;
       for (let next = firstSlot[id] as number; next !== END; next = links[next + 1] as number) {
         const slot = links[next] as number;
         (notes[slot >> 5] as number) |= 1 << slot;
