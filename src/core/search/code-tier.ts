@@ -2,14 +2,11 @@ import { compact } from './normalize';
 import type { NoteSet } from './note-set';
 import { WordList } from './word-list';
 
-/**
- * Numbers, phones and secrets. They hardly ever repeat and have no synonyms, so they are only
- * scanned, without their gaps. No guess is ever made from them, which keeps secrets out of hints.
- */
+/** Values that hardly ever repeat, such as numbers, secrets and links: scanned, without gaps. */
 export class CodeTier {
   readonly rank = 1;
   readonly words = new WordList();
-  private readonly originals: string[] = [];
+  readonly originals: string[] = [];
   private readonly slots: number[] = [];
 
   add(original: string, slot: number): void {

@@ -22,6 +22,7 @@ export class Corpus {
     title: new Tier(3, this.words.add),
     label: new Tier(2, this.words.add),
     value: new Tier(1, this.words.add),
+    link: new CodeTier(),
     code: new CodeTier(),
   } as const;
   readonly notes: (Note | null)[] = [];
@@ -34,7 +35,8 @@ export class Corpus {
   add(note: Note): void {
     const slot = this.notes.push(note) - 1;
     this.slots.set(note.id, slot);
-    forEachPassage(note, (text, tier) => this.tiers[tier].add(text, slot));
+    const { tiers } = this;
+    forEachPassage(note, (text, tier) => tiers[tier].add(text, slot));
     include(this.live, slot);
     if (note.pinned) include(this.pinned, slot);
     const length = this.tiers.title.normalized(note.title).split(' ').filter(isContent).length;

@@ -13,6 +13,7 @@ const CAR = {
     field('Policy', '0042 7781', 'number'),
     field('Plate', 'أ ب ج 1234'),
     field('Owner', '+966 55 000 1111', 'phone'),
+    field('Site', 'https://accounts.Google.com/carpet', 'url'),
     field('App password', 'Tiger-Lily9', 'secret'),
   ],
 };
@@ -38,6 +39,8 @@ test.each([
   ['whi', 'value', 'Colour', ['Whi']],
   ['٤٢٧٧', 'value', 'Policy', ['42 77']],
   ['0550001111', 'value', 'Owner', ['55 000 1111']],
+  ['جوجل', 'value', 'Site', ['Google']],
+  ['google.com', 'value', 'Site', ['Google', 'com']],
   ['ابج', 'value', 'Plate', ['أ ب ج']],
 ])('%s matches in the %s and copies %s', (query, place, id, highlights) => {
   const details = detailsOf(CAR, query);
@@ -64,7 +67,7 @@ describe('a secret', () => {
     },
   );
 
-  test.each(['tigre', 'نمر', 'تايجر'])('is not guessed from %s', (query) => {
+  test.each(['tigre', 'tigerlilly9', 'تايجر'])('is not guessed from %s', (query) => {
     expect(indexOf(CAR).search(query).hits).toEqual([]);
   });
 });

@@ -1,9 +1,11 @@
 /** All the ways in which one word of a query can match, from the best down. */
 import { CodeTier } from './code-tier';
+import { once } from './collections';
 import type { Corpus } from './corpus';
 import { isArabic, withoutArticle } from './morphology';
 import { emptySet, type NoteSet } from './note-set';
 import {
+  anyNameInLink,
   anyTerm,
   anyWord,
   containing,
@@ -41,7 +43,9 @@ interface Way {
   readonly patterns: (tier: Tier) => Pattern[];
   readonly reason?: Reason;
   readonly typed?: string;
+  /** Only what was typed is looked for among numbers and secrets, so no guess hints at one. */
   readonly inCodes?: (tier: CodeTier) => Pattern[];
+  readonly inLinks?: (tier: CodeTier) => Pattern[];
 }
 
 /** One way of matching, in one tier. Nothing is looked up until it is asked for. */
@@ -62,7 +66,8 @@ export class Match implements Step {
   notes(): NoteSet | null {
     if (this.found !== undefined) return this.found;
     const { tier, way } = this;
-    this.patterns = tier instanceof CodeTier ? (way.inCodes?.(tier) ?? []) : way.patterns(tier);
+    this.patterns =
+      tier instanceof CodeTier ? ((way.inCodes ?? way.inLinks)?.(tier) ?? []) : way.patterns(tier);
     if (this.patterns.length === 0) return (this.found = null);
     const notes = emptySet(this.slots);
     for (const pattern of this.patterns) pattern.mark(notes);
@@ -85,6 +90,7 @@ function inEveryTier({ tiers, notes }: Corpus, ways: readonly Way[], typed: stri
   ways.forEach((way) => add(tiers.label, way));
   ways.forEach((way) => {
     add(tiers.value, way);
+    if (way.inCodes ?? way.inLinks) add(tiers.link, way);
     if (way.inCodes) add(tiers.code, way);
   });
   return matches;
@@ -154,7 +160,17 @@ export function matchesOf(corpus: Corpus, query: QueryWord, guessing: boolean): 
   const { sure, possible, known, ordinary } = readingOf(word);
   const bare = withoutArticle(word);
   ways.splice(1, 0, { quality: QUALITY.form, patterns: terms(() => sure) });
-  translate(QUALITY.synonym, () => sure);
+  const synonyms = once(() => synonymsOf(sure));
+  ways.push({
+    quality: QUALITY.synonym,
+    patterns: terms(synonyms),
+    inLinks: (tier) =>
+      anyNameInLink(
+        tier,
+        synonyms().filter((key) => key !== word),
+      ),
+    reason: 'synonym',
+  });
   if (unfinished && bare.length >= SHORTEST_COMPLETED && (guessing || !known)) {
     translate(QUALITY.completion, () => completionsOf(bare));
   }

@@ -1,13 +1,13 @@
 import { addressLines, type FieldType, type Note } from '../notes/note';
 
 export type Place = 'title' | 'label' | 'value' | 'address' | 'dateLabel' | 'tag' | 'notes';
-export type TierName = 'title' | 'label' | 'value' | 'code';
+export type TierName = 'title' | 'label' | 'value' | 'link' | 'code';
 
 const TIER_OF: Readonly<Record<FieldType, TierName>> = {
   text: 'value',
   multiline: 'value',
-  url: 'value',
-  email: 'value',
+  url: 'link',
+  email: 'link',
   number: 'code',
   phone: 'code',
   secret: 'code',

@@ -51,6 +51,24 @@ export function containing(
   return ids.length === 0 ? [] : [{ mark: (notes) => tier.mark(ids, notes), find }];
 }
 
+const NAME_IN_LINK = /^[a-z]{4,}$/;
+
+/** Any of these as a whole word of a web or mail address: "google" in accounts.google.com. */
+export const anyNameInLink = (tier: CodeTier, keys: readonly string[]): Pattern[] =>
+  keys
+    .filter((key) => NAME_IN_LINK.test(key) && tier.words.idsContaining(key).length > 0)
+    .map((key) => {
+      const whole = new RegExp(`\\b${key}\\b`, 'i');
+      const holdsIt = (id: number): boolean => whole.test(tier.originals[id] as string);
+      return {
+        mark: (notes) => tier.mark(tier.words.idsContaining(key).filter(holdsIt), notes),
+        find(text) {
+          const start = text.search(whole);
+          return start < 0 ? null : { start, end: start + key.length };
+        },
+      };
+    });
+
 /** Neighbouring words, each one of its choices. Function words may stand between them. */
 function phrase(tier: Tier, choices: readonly (readonly string[])[]): Pattern {
   const wordsIn = (normalized: string): string | undefined => {

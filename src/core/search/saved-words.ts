@@ -23,6 +23,7 @@ export class SavedWords {
   private readonly arabicBySkeleton = new Map<string, string[]>();
 
   readonly add = (word: string): void => {
+    if (word < 'a') return;
     if (!isArabic(word)) return append(this.byHead, word.slice(0, HEAD), word);
     const bare = withoutArticle(word);
     append(this.byHead, bare.slice(0, HEAD), word);
