@@ -177,6 +177,23 @@ describe('requests', () => {
     expect(state(a)).toMatchObject({ status: 'idle', hasUnsentEdits: false });
   });
 
+  test('an edit made while an interrupted sync ends is not reported as sent', async () => {
+    let answer;
+    const listed = await remote.list();
+    await add(a, 'One');
+    a.remote.upload = (bytes) =>
+      new Promise((go) => (answer = go)).then(() => remote.upload(bytes));
+    a.remote.remove = () => remote.remove(listed[0].id);
+    const running = a.sync.syncNow();
+    await quiet();
+    a.signIn.next = new Promise(() => {});
+    void a.sync.switchAccount();
+    await add(a, 'Two');
+    answer();
+    await running;
+    expect(state(a).hasUnsentEdits).toBe(true);
+  });
+
   test('a stopped sync makes none', async () => {
     await a.sync.stop();
     await add(a, 'One');

@@ -204,12 +204,13 @@ class World {
     const { drive, ledger, devices } = this;
     for (const { vault, index } of devices) ledger.checkNothingReturned(vault.docs(), index);
     for (const { life } of devices) life.stepsLeft = Infinity;
+    for (const { connectivity } of devices) connectivity.set(true);
     this.diskFullRate = 0;
     await drive.calmDown();
     await this.runTurns();
     await drive.calmDown();
     for (let round = 0, uploads = -1; ; round++) {
-      const isSynced = ({ sync }) => sync.getState().status === 'idle';
+      const isSynced = ({ sync }) => sync.getState().status === 'idle' && !sync.getState().problem;
       if (uploads === drive.uploads && devices.every(isSynced)) break;
       assert(round < CALM_ROUNDS, 'The devices do not converge');
       uploads = drive.uploads;

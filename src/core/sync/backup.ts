@@ -158,8 +158,7 @@ export class Backup {
     if ((await this.fingerprint()) === this.mirror?.fingerprint) this.merged.add(nameOf(file));
   }
 
-  /** A file counts as damaged only after a second download, since a transfer can be at fault. */
-  private async fetch(file: RemoteFile, isSecondTry = false): Promise<void> {
+  private async fetch(file: RemoteFile): Promise<void> {
     const bytes = await this.parts.remote.download(file.id, this.signal);
     try {
       const envelope = readEnvelope(bytes);
@@ -168,7 +167,7 @@ export class Backup {
       else this.unopened.set(nameOf(file), { file, envelope });
     } catch (error) {
       if (!isDamage(error)) throw error;
-      await (isSecondTry ? this.setAsideDamaged(file) : this.fetch(file, true));
+      await this.setAsideDamaged(file);
     }
   }
 

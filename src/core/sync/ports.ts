@@ -23,7 +23,10 @@ export interface RemoteStore {
    * It may lag, lacking a new file or showing one that is gone.
    */
   list(signal?: AbortSignal): Promise<RemoteFile[]>;
-  /** Rejects with `not-found` when the file is gone. */
+  /**
+   * Rejects with `not-found` when the file is gone, and with `corrupted-transfer` when the bytes
+   * lack the listed checksum: a file that does not open is set aside, so it must be as stored.
+   */
   download(id: string, signal?: AbortSignal): Promise<Bytes>;
   /**
    * Creates a new `vault.enc`. Resolves only after checking that Drive stored exactly these bytes,

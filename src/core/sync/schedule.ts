@@ -24,13 +24,11 @@ export class Schedule {
   constructor(
     private readonly parts: ScheduleParts,
     private readonly run: () => void,
-    onEdit: () => void,
   ) {
     const { vault, foreground, connectivity } = parts;
     this.subscriptions = [
       vault.subscribe(({ origin }) => {
         if (origin !== 'local') return;
-        onEdit();
         // Not put off by further edits, so that steady work is still sent.
         this.cancelEditTimer ??= vault.clock.after(AFTER_EDIT, () => this.runNow());
       }),

@@ -30,6 +30,7 @@ export class Sync {
   private readonly keyring: Keyring;
   private readonly queue = createQueue();
   private readonly listeners = new Set<() => void>();
+  private readonly stopWatchingEdits: () => void;
   private activity = AT_REST;
   private state: SyncState;
   private schedule: Schedule | undefined;
@@ -45,12 +46,19 @@ export class Sync {
   ) {
     this.keyring = new Keyring(parts.vault, parts.secrets);
     this.state = stateOf(connection, this.activity);
+    // Also while the schedule rests, or a sync that outlasts it would vouch for an unsent edit.
+    this.stopWatchingEdits = parts.vault.subscribe(({ origin }) => {
+      if (origin !== 'local') return;
+      this.edits++;
+      if (this.connection.account) this.show({ hasUnsentEdits: true });
+    });
   }
 
   /** If sync is on, its first run has begun when this resolves. */
   static async start(parts: SyncParts): Promise<Sync> {
     const sync = new Sync(parts, await readConnection(parts.vault.device));
-    void sync.resume();
+    sync.resume();
+    void sync.runByItself();
     return sync;
   }
 
@@ -146,6 +154,7 @@ export class Sync {
   /** Ends this instance. Resolves when it no longer touches the vault. */
   stop(): Promise<void> {
     this.isStopped = true;
+    this.stopWatchingEdits();
     this.interrupt();
     return this.queue(() => Promise.resolve());
   }
@@ -168,8 +177,9 @@ export class Sync {
     // A connected account keeps its own status when a sign-in comes to nothing.
     const isShown = !this.connection.account && problem !== 'cancelled';
     this.show({ isSigningIn: false, ...(isShown && { problem }) });
-    if (!problem) return this.resume() ?? null;
-    void this.resume();
+    this.resume();
+    if (!problem) return this.syncNow();
+    void this.runByItself();
     return problem;
   }
 
@@ -193,14 +203,9 @@ export class Sync {
     }
   }
 
-  private resume(): Result | undefined {
+  private resume(): void {
     if (!this.connection.account || this.isStopped) return;
-    const onEdit = (): void => {
-      this.edits++;
-      this.show({ hasUnsentEdits: true });
-    };
-    this.schedule ??= new Schedule(this.parts, () => void this.runByItself(), onEdit);
-    return this.runByItself();
+    this.schedule ??= new Schedule(this.parts, () => void this.runByItself());
   }
 
   private async runByItself(): Result {
