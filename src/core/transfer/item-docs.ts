@@ -57,7 +57,8 @@ export async function docsOf(reading: Reading, language: Language, pace: Pace): 
     const nthPart = counter();
     const withId = <T extends { meaning: Meaning; id?: string }>({ meaning, id, ...part }: T) => {
       const label = labelIn(meaning.label, language);
-      if (id && nthPart(`id ${id}`) === 0) return { ...part, id, label };
+      if (id && nthPart(`${'date' in part ? 'date' : 'field'} id ${id}`) === 0)
+        return { ...part, id, label };
       const name = `${nthPart(meaning.key)} ${meaning.key}`;
       const derived = partIds.get(name) ?? derivedShortId(name);
       partIds.set(name, derived);
@@ -73,7 +74,7 @@ export async function docsOf(reading: Reading, language: Language, pace: Pace): 
     if (item.noteId) return item.noteId;
     const likeness = JSON.stringify(
       item.source ?? [item.title.trim(), valueOf(item, 'username'), valueOf(item, 'url')],
-    );
+    ).normalize();
     const id = lookalikeId(likeness, nthItem(likeness));
     if (!item.source) likenesses.set(id, likeness);
     return id;

@@ -112,7 +112,8 @@ export class Item {
   }
 
   private addDate(meaning: Meaning, value: string, order?: DayOrder): void {
-    const day = readDate(value, order);
+    const plain = readDate(value);
+    const day = plain.kind === 'ambiguous' && order ? readDate(value, order) : plain;
     const kind = meaning.kind === 'expiry' ? 'expiry' : 'important';
     // A month stands for its last day only where something runs out.
     if (day.kind === 'day' && (kind === 'expiry' || !day.monthOnly)) {

@@ -58,6 +58,12 @@ const KNOWN = new Map(
   ),
 );
 
+const SPELLINGS = new Map(
+  Object.values(TERMS)
+    .flatMap((entry) => [entry.en, ...('names' in entry ? entry.names : [])])
+    .map((name) => [name.toLowerCase(), name.charAt(0).toUpperCase() + name.slice(1)]),
+);
+
 const phrase = (name: string): string => ` ${wordsOf(name).join(' ')} `;
 
 const TELLING = Object.entries(TELLING_WORDS).map(([kind, names]) => ({
@@ -96,10 +102,12 @@ export const labelled = remembered((name) => {
   if (!name.trim()) return term('value');
   const known = KNOWN.get(key);
   if (!known) return { key, label: name.trim(), ...guess(name) };
-  const spellings = Object.values(known.label);
+  // `PASSWORD` and `password` read as `Password`. Any other spelling is the person's own.
+  const isOneCase = name === name.toUpperCase() || name === name.toLowerCase();
+  const spelling = isOneCase ? SPELLINGS.get(name.trim().toLowerCase()) : undefined;
   return {
     key,
-    label: spellings.find((label) => label.toLowerCase() === name.toLowerCase()) ?? name.trim(),
+    label: spelling ?? name.trim(),
     kind: isAddressPart(known.kind) ? 'text' : known.kind,
   };
 });

@@ -2,6 +2,7 @@
 import type { Language } from '../language';
 import type { DocLookup } from '../merge/absorb';
 import type { Doc } from '../merge/doc';
+import { EMPTY_CONTENT } from '../notes/note';
 import type { Cryptography } from '../ports';
 import { VaultFileError } from '../vault/file-error';
 import { readSnapshot } from '../vault/snapshot';
@@ -12,7 +13,7 @@ import type { Reading, ReadingOptions } from './format';
 import { docsOf, type ItemDocs } from './item-docs';
 import { parseJson } from './json';
 import { checkCount, checkSize, MAX_BYTES } from './limits';
-import { list, object } from './loose';
+import { list, object, objects, type Loose } from './loose';
 import { stepOf } from './progress';
 import { readJson, readText } from './recognise';
 import { ImportError, type ImportFailure, type ImportFormat } from './report';
@@ -33,11 +34,27 @@ export interface ImportedFile extends ItemDocs {
 }
 
 const READ_SHARE = 0.6;
+const NOTE_KEYS = [...Object.keys(EMPTY_CONTENT), 'id', 'createdAt', 'updatedAt', 'deletedAt'];
 
 function backup(format: ImportFormat, docs: readonly Doc[]): ImportedFile {
   checkCount(docs.filter((doc) => doc.edits.length > 0).length);
   return { format, docs, problems: [], likenesses: new Map() };
 }
+
+/** Other apps' files have a list of `notes` too, with text under keys that we would not read. */
+const isSnapshot = (json: Loose): boolean =>
+  Array.isArray(json.notes) &&
+  (['fields', 'addresses', 'dates', 'templates', 'merge'].some((key) => key in json) ||
+    objects(json.notes).every((note) => Object.keys(note).every((key) => NOTE_KEYS.includes(key))));
+
+/** Text that was saved from a chat or a web page may stand in a Markdown code fence. */
+const withoutFence = (text: string): string =>
+  text.startsWith('```')
+    ? text
+        .replace(/^```.*/, '')
+        .trimEnd()
+        .replace(/```$/, '')
+    : text;
 
 async function readAny(bytes: Uint8Array, options: ReadFileOptions): Promise<ImportedFile> {
   const { passphrase, language, encoding } = options;
@@ -55,16 +72,14 @@ async function readAny(bytes: Uint8Array, options: ReadFileOptions): Promise<Imp
   }
   checkSignature(bytes);
   checkIsText(bytes, encoding);
-  const text = decode(bytes, encoding).replace(/^\s*[\r\n]/, '');
+  const text = withoutFence(decode(bytes, encoding));
   if (text.trim() === '') throw new ImportError({ kind: 'empty' });
   if (!/^\s*(?:\{|\[\s*(?:[[{"\]]|$))/.test(text)) {
     return converted(await readText(text, firstStep));
   }
 
   const json = object(await parseJson(text, options));
-  if (!Array.isArray(json.notes) || 'items' in json) {
-    return converted(await readJson(json, firstStep));
-  }
+  if (!isSnapshot(json)) return converted(await readJson(json, firstStep));
   checkCount(list(json.notes).length);
   return backup('secure-notes-json', await readSnapshot(json, options));
 }

@@ -29,7 +29,7 @@ export function checkIsText(bytes: Uint8Array, encoding = 'utf-8'): void {
   if (getBOMEncoding(bytes) || /^utf-?16/i.test(encoding)) return;
   const start = head(bytes);
   /* eslint-disable no-control-regex */
-  if (!/[\0-\x05]/.test(start)) return;
+  if (!/(?:[\0-\x06][^]*?){3}/.test(start)) return;
   const isWide = /^(?:[^\0][\0\x06]){4}|^(?:[\0\x06][^\0]){4}/.test(start);
   /* eslint-enable no-control-regex */
   throw new ImportError(isWide ? { kind: 'wrong-encoding', encoding } : { kind: 'unknown' });

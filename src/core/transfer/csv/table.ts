@@ -66,10 +66,20 @@ export const evenness = ({ header, sample }: Table): number =>
 const merit = (table: Table): number =>
   filled(table.header) < 2 ? 0 : 1 + table.familiar + 2 * evenness(table);
 
+/** A table typed as `a, "b, c"` has a space in its delimiter. */
+function withPadding(table: Table): Table {
+  const { text, header, dialect } = table;
+  if (!header.cells[1]?.startsWith(' ') || dialect.delimiter === '\t') return table;
+  const padded = tableIn(text, `${dialect.delimiter} `);
+  const isSameHeader = padded?.header.cells.length === header.cells.length;
+  return isSameHeader && evenness(padded) >= evenness(table) ? padded : table;
+}
+
 export function findTable(raw: string): Table | undefined {
   const text = withLineFeeds(raw);
   return DELIMITERS.filter((delimiter) => delimiter === ',' || text.includes(delimiter))
     .flatMap((delimiter) => tableIn(text, delimiter) ?? [])
+    .map(withPadding)
     .sort((a, b) => merit(b) - merit(a))[0];
 }
 
@@ -87,6 +97,12 @@ export async function bodyOf(table: Table, pace: Pace, check = checkCount): Prom
     if (!damaged || !text.includes('\\"')) throw error;
     return read('\\');
   });
+  // Where one row lacks the space, two of its cells have run together.
+  const [mark = '', space] = dialect.delimiter;
+  const isRunTogether = ({ cells }: Row): boolean =>
+    cells.length < header.cells.length && cells.some((cell) => cell.includes(mark));
+  const unpadded = space ? rows.slice(skipped).find(isRunTogether) : undefined;
+  if (unpadded) throw new ImportError({ kind: 'damaged', syntax: 'csv', line: unpadded.line });
   // Joined exports and printed reports repeat the header.
   const repeats = (row: Row): boolean =>
     filled(header) > 1 && header.cells.every((cell, index) => cell === row.cells[index]);

@@ -2,8 +2,9 @@
 import Papa from 'papaparse';
 import { cellValue, guardedCell } from '../csv/cells';
 import { bodyOf, hasColumns, type Table } from '../csv/table';
-import type { Format } from '../format';
-import { Item } from '../item';
+import { settleOrder } from '../csv/day-order';
+import type { ColumnOrder, Format } from '../format';
+import { Item, readDate } from '../item';
 import { isDay } from '../../dates/day';
 import type { Language } from '../../language';
 import { checkCount } from '../limits';
@@ -94,32 +95,47 @@ function startItem(cell: CellOf): Item {
   return item;
 }
 
-function addDate(item: Item, meaning: Meaning, cell: CellOf): void {
-  const date = cell('Value');
+function isSameDay(hijri: string, date: string): boolean {
+  const day = readDate(hijri);
+  return day.kind === 'day' && day.date === date;
+}
+
+function addDate(item: Item, meaning: Meaning, cell: CellOf, order?: ColumnOrder): void {
   // A spreadsheet may have saved the day in its own style.
-  if (!isDay(date)) return item.add(meaning, date);
+  const value = cell('Value');
+  const typed = isDay(value) ? undefined : readDate(value, order);
+  if (typed && typed.kind !== 'day') return item.add(meaning, value);
+  const date = typed?.date ?? value;
   const details = cell('Details');
+  const hijri = /hijri:(\d{4}-\d\d-\d\d)/.exec(details)?.[1] ?? null;
   item.dates.push({
     meaning,
     id: cell('Field ID'),
     date,
-    hijri: /hijri:(\d{4}-\d\d-\d\d)/.exec(details)?.[1] ?? null,
+    // Where only the Gregorian day was edited, the Hijri one no longer matches it.
+    hijri: typed?.hijri ?? (hijri && isSameDay(hijri, date) ? hijri : null),
     kind: meaning.kind === 'expiry' ? 'expiry' : 'important',
     yearly: details.includes('yearly'),
     reminders: Array.from(details.matchAll(/remind:(\d+)/g), ([, days]) => Number(days)),
   });
 }
 
-function addPart(item: Item, cell: CellOf): void {
-  const [label, value, type] = [cell('Label'), cell('Value'), cell('Type').trim()];
+function addPart(item: Item, cell: CellOf, order?: ColumnOrder): void {
+  const [label, value, type] = [
+    cell('Label'),
+    cell('Value'),
+    cell('Type')
+      .trim()
+      .replace(/^\w+/, (word) => word.toLowerCase()),
+  ];
   const part = type.slice(ADDRESS.length);
   if (type === 'notes') item.notes += (item.notes && '\n\n') + value;
   else if (type === 'expiry' || type === 'date') {
-    addDate(item, { key: label, label, kind: type }, cell);
+    addDate(item, { key: label, label, kind: type }, cell, order);
   } else if (type.startsWith(ADDRESS) && isAddressPart(part)) {
     item.address = { ...(item.address ?? EMPTY_ADDRESS), [part]: value };
   } else {
-    const kind = FIELD_TYPES.find((known) => known === (type.toLowerCase() || 'text')) ?? 'secret';
+    const kind = FIELD_TYPES.find((known) => known === (type || 'text')) ?? 'secret';
     const meaning = { key: label, label, kind };
     item.fields.push({ meaning, id: cell('Field ID'), value, type: kind });
   }
@@ -133,13 +149,20 @@ export const ownCsv: Format<Table> = {
     const items = new Map<string, Item>();
     // The limit counts notes, and a note has many rows.
     const rows = await bodyOf(table, options, () => undefined);
+    const [index = 0, typeAt = 0] = [places.get('Value'), places.get('Type')];
+    const dates = rows.filter(({ cells }) => /^(?:expiry|date)$/i.test(cells[typeAt] ?? ''));
+    const { order, problem } = await settleOrder(dates, { index, name: 'Value' }, options);
     await mapInSlices(stepOf(options, 0.3, 1), rows, ({ cells }) => {
       const cell: CellOf = (column) => cellValue(cells[places.get(column) ?? -1] ?? '');
       const key = cell('Note ID').trim() || `title ${cell('Title')}`;
       const item = items.get(key) ?? startItem(cell);
       checkCount(items.set(key, item).size);
-      addPart(item, cell);
+      addPart(item, cell, order);
     });
-    return { format: 'secure-notes-csv', items: [...items.values()] };
+    return {
+      format: 'secure-notes-csv',
+      items: [...items.values()],
+      problems: problem && [problem],
+    };
   },
 };

@@ -58,7 +58,11 @@ function addProperty(item: Item, property: Property, meaning: Meaning, version: 
   if (name === 'categories') for (const tag of parts) item.addTag(tag);
   else if (name === 'note') item.addNotes(unescaped(value, version));
   else if (name === 'org') item.add(meaning, parts.filter(Boolean).join(', '));
-  else if (name === 'adr') {
+  else if (name === 'x-android-custom') {
+    // A row of Android's contacts table: its kind, its value, and then codes.
+    const kind = parts[0]?.split('/').at(-1) ?? '';
+    item.add(named(TERMS.get(kind) ?? kind), parts[1]);
+  } else if (name === 'adr') {
     const [box, extended, line1 = '', city = '', region = '', postalCode = '', country = ''] =
       parts;
     const line2 = [extended, box].filter(Boolean).join(', ');
@@ -82,6 +86,9 @@ function itemOf(properties: readonly Property[]): Item {
     unescaped(first('fn'), version).trim() ||
     spelledOut ||
     (partsOf(first('org'), ';', version)[0] ?? '');
+  for (const honorific of [prefix, suffix]) {
+    if (!item.title.includes(honorific ?? '')) item.add(term('honorific'), honorific);
+  }
   item.add(term('firstName'), given);
   item.add(term('middleName'), middle);
   item.add(term('lastName'), last);

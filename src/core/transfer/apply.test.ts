@@ -1,0 +1,248 @@
+import { fakeClock } from '../../../test/fakes/clock';
+import { memoryDatabase } from '../../../test/fakes/database';
+import { linesOf, read, write } from '../../../test/fakes/transfer';
+import { content, field, openTestVault } from '../../../test/fakes/vault';
+import { create, deleteForever, eraseHistory, moveToTrash, update } from '../vault/edits';
+import { applyImport } from './apply';
+import { backupStatus, recordBackup, watchForChanges } from './backup-nudge';
+import { previewImport } from './preview';
+import { undoImport } from './undo';
+
+const DAY = 86_400_000;
+const logins = (...rows) => ['name,url,username,password,note', ...rows].join('\n');
+const BANK = 'Bank,https://bank.test,sam,one,';
+const SHOP = 'Shop,https://shop.test,sam,two,';
+
+const bring = async (vault, input, options = {}) =>
+  applyImport(vault, await read(input, { find: vault.doc, ...options }), options);
+const titled = (vault, title) => vault.live('note').find((note) => note.title === title);
+const passwords = (vault) =>
+  vault
+    .live('note')
+    .flatMap(({ fields }) =>
+      fields.filter(({ type }) => type === 'secret').map(({ value }) => value),
+    );
+const setPassword = (vault, title, value) =>
+  update(vault, [titled(vault, title).id], (note) => ({
+    ...note,
+    fields: note.fields.map((each) => (each.type === 'secret' ? { ...each, value } : each)),
+  }));
+
+/** The titles in each of the preview's lists that has any. */
+async function preview(vault, input, options = {}) {
+  const lists = await previewImport(vault, await read(input, { find: vault.doc, ...options }));
+  const filled = Object.entries(lists).filter(([, entries]) => entries.length > 0);
+  return Object.fromEntries(
+    filled.map(([name, entries]) => [name, entries.map(({ title }) => title)]),
+  );
+}
+
+async function vaultWith(input) {
+  const vault = await openTestVault();
+  await bring(vault, input);
+  vault.clock.advance(1000);
+  return vault;
+}
+
+describe("another app's file", () => {
+  test('is previewed without a change, and arrives dated now', async () => {
+    const vault = await openTestVault();
+    expect(await preview(vault, logins(BANK, SHOP))).toEqual({ new: ['Bank', 'Shop'] });
+    expect(vault.docs()).toEqual([]);
+    expect(await bring(vault, logins(BANK, SHOP))).toMatchObject({ added: 2, changed: 0 });
+    expect(titled(vault, 'Bank')).toMatchObject({
+      createdAt: vault.clock.now(),
+      updatedAt: vault.clock.now(),
+    });
+  });
+
+  test('changes nothing the second time, in either language', async () => {
+    const file = logins(BANK, BANK, ',,,lonely,');
+    const vault = await vaultWith(file);
+    const before = vault.docs();
+    expect(Object.keys(await preview(vault, file, { language: 'ar' }))).toEqual(['same']);
+    await bring(vault, file, { language: 'ar' });
+    expect(vault.docs()).toEqual(before);
+    expect(before).toHaveLength(3);
+  });
+
+  test("brings a new value without undoing the user's additions and removals", async () => {
+    const vault = await vaultWith(logins(BANK));
+    await update(vault, [titled(vault, 'Bank').id], (note) => ({
+      ...note,
+      title: 'My bank',
+      pinned: true,
+      fields: [...note.fields.slice(1), field('Branch', '12')],
+    }));
+    const later = logins(BANK.replace('one', 'three'));
+    expect(await preview(vault, later)).toEqual({ changed: ['Bank'] });
+    await bring(vault, later);
+    expect(titled(vault, 'My bank').pinned).toBe(true);
+    expect(linesOf(titled(vault, 'My bank'))).toEqual([
+      'Username|text|sam',
+      'Password|secret|three',
+      'Branch|text|12',
+    ]);
+  });
+
+  test('never reverts an edit, and says when it has a rival value', async () => {
+    const vault = await vaultWith(logins(BANK));
+    await setPassword(vault, 'Bank', 'mine');
+    expect(await preview(vault, logins(BANK))).toEqual({ same: ['Bank'] });
+    const later = logins(BANK.replace('one', 'three'));
+    expect(await preview(vault, later)).toEqual({ same: ['Bank'], overruled: ['Bank'] });
+    await bring(vault, later);
+    await eraseHistory(vault, [titled(vault, 'Bank').id]);
+    await bring(vault, logins(BANK));
+    expect(passwords(vault)).toEqual(['mine']);
+  });
+
+  test('keeps namesakes apart, in any order and from any file', async () => {
+    const sheet = (...rows) => ['Name,Number,PIN', ...rows].join('\n');
+    const vault = await vaultWith(sheet('Card,A,1'));
+    await bring(vault, sheet('Card,B,2'));
+    await bring(vault, sheet('Card,C,3', 'Card,B,22', 'Card,A,1'));
+    expect(passwords(vault)).toEqual(['1', '22', '3']);
+  });
+
+  test('offers deleted notes back, and brings only those chosen', async () => {
+    const file = logins(BANK, SHOP);
+    const vault = await vaultWith(file);
+    const ids = vault.live('note').map(({ id }) => id);
+    await moveToTrash(vault, ids);
+    await deleteForever(vault, [ids[1]]);
+    await bring(vault, file);
+    expect(await preview(vault, file)).toEqual({ trashed: ['Bank'], purged: ['Shop'] });
+    expect(await bring(vault, file, { bringBack: ids })).toMatchObject({ broughtBack: 2 });
+    expect(await preview(vault, file)).toEqual({ same: ['Bank', 'Shop'] });
+  });
+
+  test('arrives whole or not at all', async () => {
+    const database = memoryDatabase();
+    const vault = await openTestVault({ database });
+    const writes = jest.spyOn(database, 'write').mockRejectedValueOnce(new Error('disk full'));
+    await expect(bring(vault, logins(BANK, SHOP))).rejects.toThrow('disk full');
+    expect(vault.docs()).toEqual([]);
+    expect(writes).toHaveBeenCalledTimes(1);
+  });
+
+  test('is undone without a trace in the trash, and imports again', async () => {
+    const vault = await vaultWith(logins(BANK));
+    const later = logins(`${BANK.replace('one', 'three')}memo`, SHOP);
+    for (let round = 0; round < 2; round++) {
+      expect(await preview(vault, later)).toEqual({ changed: ['Bank'], new: ['Shop'] });
+      const receipt = await bring(vault, later);
+      expect(passwords(vault)).toEqual(['three', 'two']);
+      await undoImport(vault, receipt);
+      expect([passwords(vault), vault.summaries.size, titled(vault, 'Bank').notes]).toEqual([
+        ['one'],
+        1,
+        '',
+      ]);
+    }
+  });
+
+  test('is undone around edits made since', async () => {
+    const vault = await vaultWith(logins(BANK));
+    const receipt = await bring(vault, logins(BANK.replace('one', 'three'), SHOP));
+    await setPassword(vault, 'Bank', 'mine');
+    await setPassword(vault, 'Shop', 'also mine');
+    expect(await undoImport(vault, receipt)).toBe(1);
+    expect(passwords(vault)).toEqual(['mine', 'also mine']);
+  });
+});
+
+describe.each(['json', 'csv'])('our own %s file', (format) => {
+  async function backedUp() {
+    const vault = await openTestVault();
+    const id = await create(
+      vault,
+      'note',
+      content('Safe', { fields: [field('Code', 'one', 'secret')] }),
+    );
+    const backup = await write(vault.docs(), format);
+    vault.clock.advance(1000);
+    return { vault, id, backup };
+  }
+
+  test('restores once, and leaves later edits alone', async () => {
+    const { vault, backup } = await backedUp();
+    await setPassword(vault, 'Safe', 'two');
+    const before = vault.docs();
+    expect(await preview(vault, backup)).toEqual({ same: ['Safe'] });
+    await bring(vault, backup);
+    expect(vault.docs()).toEqual(before);
+  });
+
+  test('brings a value that was edited in the file', async () => {
+    const { vault, backup } = await backedUp();
+    await bring(
+      vault,
+      Buffer.from(backup)
+        .toString()
+        .replace(/\bone\b/, 'edited'),
+    );
+    expect(passwords(vault)).toEqual(['edited']);
+  });
+
+  test.each(['trashed', 'purged'])('brings a %s note back for every device', async (state) => {
+    const { vault, id, backup } = await backedUp();
+    await moveToTrash(vault, [id]);
+    if (state === 'purged') await deleteForever(vault, [id]);
+    const otherDevice = vault.docs();
+    expect(await preview(vault, backup)).toEqual({ [state]: ['Safe'] });
+    await bring(vault, backup, { bringBack: [id] });
+    await vault.commit([], () => otherDevice);
+    await bring(vault, backup, { bringBack: [id] });
+    expect(passwords(vault)).toEqual(['one']);
+  });
+
+  test('is undone into the trash, never purged, and restores again', async () => {
+    const { backup } = await backedUp();
+    const vault = await openTestVault();
+    await undoImport(vault, await bring(vault, backup));
+    expect([passwords(vault), vault.summaries.size]).toEqual([[], 1]);
+    expect(await preview(vault, backup)).toEqual({ new: ['Safe'] });
+    await bring(vault, backup);
+    expect(passwords(vault)).toEqual(['one']);
+  });
+
+  test('has its changes undone, and brings them again', async () => {
+    const { vault: source, backup } = await backedUp();
+    const vault = await vaultWith(backup);
+    await setPassword(source, 'Safe', 'two');
+    const later = await write(source.docs(), format);
+    await undoImport(vault, await bring(vault, later));
+    expect(passwords(vault)).toEqual(['one']);
+    await bring(vault, later);
+    expect(passwords(vault)).toEqual(['two']);
+  });
+});
+
+test('a backup never purges a note that is here', async () => {
+  const [vault, other] = [await vaultWith(logins(BANK)), await openTestVault()];
+  await other.commit([], () => vault.docs());
+  const ids = [titled(other, 'Bank').id];
+  await moveToTrash(other, ids);
+  await deleteForever(other, ids);
+  await bring(vault, await write(other.docs(), 'json'));
+  expect(passwords(vault)).toEqual(['one']);
+});
+
+test('a backup is asked for 30 days after the first change that none holds', async () => {
+  const vault = await openTestVault({ clock: fakeClock() });
+  const after = async (days) => {
+    await new Promise(setImmediate);
+    await vault.device.settled();
+    vault.clock.advance(days * DAY);
+    return backupStatus(vault);
+  };
+  watchForChanges(vault);
+  await bring(vault, logins(BANK));
+  expect(await after(29)).toEqual({ lastBackupAt: null, isDue: false });
+  await setPassword(vault, 'Bank', 'two');
+  expect((await after(2)).isDue).toBe(true);
+  await recordBackup(vault);
+  const lastBackupAt = vault.clock.now();
+  expect(await after(90)).toEqual({ lastBackupAt, isDue: false });
+});

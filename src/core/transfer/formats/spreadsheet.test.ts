@@ -1,0 +1,104 @@
+import { readFileSync } from 'node:fs';
+import Papa from 'papaparse';
+import { failureOf, linesOf, read } from '../../../../test/fakes/transfer';
+
+const clean = readFileSync('test/fixtures/import/sheet-en.csv', 'utf8');
+const rows = Papa.parse(clean.trim()).data;
+const utf16 = (text) => Buffer.from(`\ufeff${text}`, 'utf16le');
+const datesOf = ({ notes }) => notes.flatMap(linesOf);
+
+test('a row is a note and a column is a field', async () => {
+  const { format, notes, problems } = await read(clean);
+  expect([format, problems]).toEqual(['spreadsheet', []]);
+  expect(notes[0]).toMatchObject({ title: 'Passport', notes: 'In the safe, top shelf' });
+  expect(notes[0].dates[1]).toMatchObject({ date: '1990-05-17', yearly: true });
+  expect(linesOf(notes[1])).toEqual([
+    'Number|text|0042 7781',
+    'Password|secret|s3;cr,et',
+    'PIN|secret|0042',
+    'Phone|phone|+966 55 000 1111',
+    'Expiry date|expiry|2030-12-31',
+  ]);
+});
+
+test('Arabic headers, digits and Hijri dates are understood', async () => {
+  const { notes } = await read(readFileSync('test/fixtures/import/sheet-ar.csv'));
+  expect(linesOf(notes[0])).toEqual([
+    'رقم الوثيقة|text|٢٤٥٦',
+    'تاريخ الإنتهاء|expiry|2029-03-25',
+    'تاريخ الميلاد|important|1990-12-31',
+  ]);
+  expect(notes[1].fields[1]).toMatchObject({ type: 'secret', value: 'سرّي١' });
+  expect(notes[1].dates).toMatchObject([{ kind: 'expiry', hijri: '1450-02-17' }]);
+});
+
+test.each([
+  ['semicolons', Papa.unparse(rows, { delimiter: ';' })],
+  ['tabs', Papa.unparse(rows, { delimiter: '\t' })],
+  ["Excel's sep line", `sep=;\n${Papa.unparse(rows, { delimiter: ';' })}`],
+  ['a space after each comma', Papa.unparse(rows, { delimiter: ', ', quotes: true })],
+  ['a code fence', `\`\`\`csv\n${clean}\`\`\`\n`],
+  ['a byte-order mark', `\ufeff${clean}`],
+  ['UTF-16', utf16(clean)],
+  ['big-endian UTF-16', utf16(clean).swap16()],
+  ['CRLF', clean.replaceAll('\n', '\r\n')],
+  ['CR', clean.replaceAll('\n', '\r')],
+  ['capitals', clean.replace(/.*/, (header) => header.toUpperCase())],
+  ['a title', `My passwords,,,,,,,\n\nExported, 2026\n${clean}`],
+  ['a title in brackets', `[Family papers]\n${clean}`],
+  ['empty rows', Papa.unparse(rows.flatMap((row) => [row, [''], row.map(() => '')]))],
+  ['a repeated header', Papa.unparse([...rows.slice(0, 2), rows[0], ...rows.slice(2)])],
+])('%s gives the same notes as a clean file', async (_, variant) => {
+  expect((await read(variant)).docs).toEqual((await read(clean)).docs);
+});
+
+test('one date settles the order for its whole column, and only for that', async () => {
+  const file = await read('Name,Expiry,Birthday\na,03/04/2029,03/04/1990\nb,25/04/2029,04/25/1990');
+  expect(datesOf(file).slice(0, 2)).toEqual([
+    'Expiry|expiry|2029-04-03',
+    'Birthday|important|1990-03-04',
+  ]);
+  expect(file.problems).toEqual([]);
+});
+
+test('a column that stays ambiguous is kept as text until the order is given', async () => {
+  const csv = 'Name,Expiry\na,05/05/2029\nb,03/04/2029';
+  const open = await read(csv);
+  expect(datesOf(open)).toEqual(['Expiry|expiry|2029-05-05', 'Expiry|text|03/04/2029']);
+  expect(open.problems).toEqual([
+    { kind: 'ambiguous-dates', column: 'Expiry', line: 3, example: '03/04/2029' },
+  ]);
+  expect(datesOf(await read(csv, { dayOrder: 'mdy' }))[1]).toBe('Expiry|expiry|2029-03-04');
+  expect(datesOf(await read(csv, { dayOrder: { Expiry: 'dmy' } }))[1]).toBe(
+    'Expiry|expiry|2029-04-03',
+  );
+});
+
+test('a value that is no date stays as text, and says so', async () => {
+  const file = await read('Name,Expiry\na,31/02/2029');
+  expect(datesOf(file)).toEqual(['Expiry|text|31/02/2029']);
+  expect(file.problems).toEqual([{ kind: 'date-as-text', title: 'a', name: 'Expiry' }]);
+});
+
+test('a legacy code page is refused until it is named', async () => {
+  const bytes = Buffer.from('Name,PIN\n\xd3\xc7\xd1\xc9,12', 'latin1');
+  expect(await failureOf(bytes)).toEqual({ kind: 'wrong-encoding', encoding: 'utf-8' });
+  expect((await read(bytes, { encoding: 'Windows-1256' })).notes[0].title).toBe('سارة');
+  expect(await failureOf(bytes, { encoding: 'x' })).toEqual({
+    kind: 'unknown-encoding',
+    encoding: 'x',
+  });
+});
+
+test('a secret never becomes a title', async () => {
+  expect((await read('Password,PIN\nhunter2,12')).notes[0].title).toBe('Untitled');
+});
+
+test('quoted cells are read whole across a long file', async () => {
+  const long = Array.from({ length: 3000 }, (_, n) => [
+    `n${n}`,
+    `"a"\n${'b'.repeat(n === 7 ? 200_000 : 50)}`,
+  ]);
+  const { notes } = await read(Papa.unparse([['Title', 'Notes'], ...long]));
+  expect(notes.map(({ title, notes }) => [title, notes])).toEqual(long);
+});

@@ -1,0 +1,128 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import fc from 'fast-check';
+import { strToU8, zipSync } from 'fflate';
+import { failureOf, read, write } from '../../../test/fakes/transfer';
+import { MAX_BYTES } from './limits';
+
+const bytes = (text) => Buffer.from(text, 'latin1');
+const unreadable = (file) => ({ kind: 'unreadable', file });
+const keePass = (inner) => `<KeePassFile><Root>${inner}</Root></KeePassFile>`;
+const fixtures = readdirSync('test/fixtures/import').map((name) =>
+  readFileSync(`test/fixtures/import/${name}`),
+);
+
+/** A ZIP whose directory states another size for its one file. */
+function zipStating(size) {
+  const zip = Buffer.from(zipSync({ 'export.data': new Uint8Array(100_000) }, { level: 0 }));
+  zip.writeUInt32LE(size, zip.indexOf('PK\x01\x02') + 24);
+  return zip;
+}
+
+test.each([
+  ['nothing', ' \n', { kind: 'empty' }],
+  ['prose', 'Dear Sam,\nthanks for the keys.\nSee you soon, I hope, Jo', { kind: 'unknown' }],
+  ['a picture', bytes('\x89PNG\r\n\x1a\n\0\0\0\rIHDR'), { kind: 'unknown' }],
+  ['a web page', '<html><body>a,b\nc,d</body></html>', { kind: 'unknown' }],
+  ["another app's notes", { notes: [{ title: 'a', content: 'b' }] }, { kind: 'unknown' }],
+  [
+    'a table without a header',
+    'Bank,sam@x.test,hunter2\nShop,jo@x.test,abc',
+    { kind: 'no-header' },
+  ],
+  [
+    'UTF-16 without its mark',
+    Buffer.from('Name,PIN\na,1', 'utf16le'),
+    { kind: 'wrong-encoding', encoding: 'utf-8' },
+  ],
+  ['a KeePass database', bytes('\x03\xd9\xa2\x9a\x67\xfb\x4b\xb5'), unreadable('keepass-database')],
+  [
+    'encrypted Bitwarden',
+    { encrypted: true, passwordProtected: true, data: '2.x' },
+    unreadable('bitwarden-encrypted'),
+  ],
+  [
+    'PGP Proton Pass',
+    zipSync({ 'Proton Pass/data.pgp': strToU8('x') }),
+    unreadable('pgp-encrypted'),
+  ],
+  ['an Excel workbook', zipSync({ 'xl/workbook.xml': strToU8('x') }), unreadable('workbook')],
+  [
+    'a ZIP with a password',
+    zipSync({ 'a.csv': strToU8('x') }).fill(1, 6, 7),
+    unreadable('zip-encrypted'),
+  ],
+  ['an open quote', 'Name,PIN\na,"1\n2"\nb,"3\nc,4', { kind: 'damaged', syntax: 'csv', line: 4 }],
+  ['half a JSON file', '{"items":[', { kind: 'damaged', syntax: 'json' }],
+  ['half an XML file', '<KeePassFile><Root><Group>', { kind: 'damaged', syntax: 'xml' }],
+  ['half a vCard', 'BEGIN:VCARD\nFN:Sam', { kind: 'damaged', syntax: 'vcard', line: 1 }],
+  ['a ZIP that understates its size', zipStating(10), { kind: 'damaged', syntax: 'zip' }],
+  ['a ZIP of too much', zipStating(MAX_BYTES + 1), { kind: 'too-large', limit: MAX_BYTES }],
+  ['deep JSON', '['.repeat(65), { kind: 'too-deep', limit: 64 }],
+  [
+    'deep XML',
+    keePass('<Group>'.repeat(70) + '</Group>'.repeat(70)),
+    { kind: 'too-deep', limit: 64 },
+  ],
+  [
+    'too many rows',
+    `Name,PIN\n${'a,1\n'.repeat(100_001)}`,
+    { kind: 'too-many-items', limit: 100_000 },
+  ],
+  [
+    'an XML entity',
+    `<!DOCTYPE KeePassFile [<!ENTITY a "b">]>${keePass('&a;')}`,
+    { kind: 'xml-entities' },
+  ],
+])('%s is refused for what it is', async (_, input, failure) => {
+  expect(await failureOf(input)).toEqual(failure);
+});
+
+test('a file over the size limit is refused', async () => {
+  expect(await failureOf(new Uint8Array(MAX_BYTES + 1))).toEqual({
+    kind: 'too-large',
+    limit: MAX_BYTES,
+  });
+});
+
+test('brackets inside JSON strings are not nesting', async () => {
+  const name = `\\"${'['.repeat(100)}\\`;
+  expect((await read({ encrypted: false, items: [{ name }] })).notes[0].title).toBe(name);
+});
+
+test('an encrypted backup asks for its passphrase', async () => {
+  const backup = await write([], 'encrypted', { passphrase: 'open sesame' });
+  expect(await failureOf(backup)).toEqual({ kind: 'passphrase-needed' });
+  expect(await failureOf(backup, { passphrase: 'other' })).toEqual({ kind: 'wrong-passphrase' });
+});
+
+test('progress only rises, and ends at 1', async () => {
+  const heard = [];
+  await read(fixtures[0], { onProgress: (fraction) => heard.push(fraction) });
+  expect(heard).toEqual([...heard].sort((a, b) => a - b));
+  expect([heard.length > 2, heard.at(-1)]).toEqual([true, 1]);
+});
+
+test('a truncated or altered file gives a typed error, or notes that export again', async () => {
+  const { docs } = await read(fixtures[0]);
+  const own = [await write(docs, 'json'), await write(docs, 'csv')];
+  const files = [...fixtures, ...own, zipSync({ 'data.json': fixtures[0] })];
+  const byte = fc.oneof(fc.nat(255), fc.constantFrom(...Buffer.from('"{}[]<>,;:\n\\=&0')));
+  const harm = fc.record({
+    file: fc.constantFrom(...files),
+    changes: fc.array(fc.tuple(fc.noBias(fc.nat()), byte), { maxLength: 3 }),
+    cut: fc.option(fc.noBias(fc.nat()), { freq: 2 }),
+  });
+  await fc.assert(
+    fc.asyncProperty(harm, async ({ file, changes, cut }) => {
+      const harmed = Uint8Array.from(file).subarray(
+        0,
+        cut === null ? undefined : cut % file.length,
+      );
+      for (const [at, value] of changes) harmed[at % file.length] = value;
+      if (await failureOf(harmed)) return;
+      const { docs, notes } = await read(harmed);
+      expect((await read(await write(docs, 'json'))).notes).toEqual(notes);
+    }),
+    { seed: 6, numRuns: 1500 },
+  );
+});
