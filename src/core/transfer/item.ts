@@ -20,7 +20,8 @@ type Remark = { kind: 'left-out'; what: LeftOut } | { kind: 'date-as-text' };
 
 const DAY_SECONDS = 86_400;
 
-export const withLineFeeds = (value: string): string => value.replace(/\r+\n?/g, '\n');
+/** iPhones have ended lines in CR CR LF. */
+export const withLineFeeds = (value: string): string => value.replace(/\r\r?\n|\r/g, '\n');
 
 /** The UTC day of a Unix time, or the value itself if it is not one. */
 export function dayOfSeconds(seconds: unknown): string {

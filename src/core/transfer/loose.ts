@@ -17,6 +17,16 @@ export const text = (value: unknown): string =>
 
 export const isYes = (value: unknown): boolean => /^(?:1|true|yes|نعم)$/i.test(text(value).trim());
 
+/** Milliseconds since 1970, from Unix time in seconds or milliseconds, or ISO 8601 with a zone. */
+export function time(value: unknown): number {
+  const given = text(value).trim();
+  if (/^\d{9,10}(?:\.\d+)?$/.test(given)) return Math.round(Number(given) * 1000);
+  if (/^\d{12,13}$/.test(given)) return Number(given);
+  const [, day, clock, zone = ''] =
+    /^([\d-]{10})[T ]([\d:.]+) ?(Z|[+-]\d\d:?\d\d)$/.exec(given) ?? [];
+  return day ? Date.parse(`${day}T${clock}${zone.replace(/(\d\d)(\d\d)/, '$1:$2')}`) : NaN;
+}
+
 export function parsedJson(json: string): unknown {
   try {
     return JSON.parse(json);

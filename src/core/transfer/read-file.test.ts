@@ -52,6 +52,7 @@ test.each([
     unreadable('zip-encrypted'),
   ],
   ['an open quote', 'Name,PIN\na,"1\n2"\nb,"3\nc,4', { kind: 'damaged', syntax: 'csv', line: 4 }],
+  ['JSON under a comment', '// mine\n{"notes": []}', { kind: 'damaged', syntax: 'json' }],
   ['half a JSON file', '{"items":[', { kind: 'damaged', syntax: 'json' }],
   ['half an XML file', '<KeePassFile><Root><Group>', { kind: 'damaged', syntax: 'xml' }],
   ['half a vCard', 'BEGIN:VCARD\nFN:Sam', { kind: 'damaged', syntax: 'vcard', line: 1 }],

@@ -33,6 +33,8 @@ export interface ImportedFile extends ItemDocs {
   readonly format: ImportFormat;
 }
 
+/** Not a title in brackets above a table. A comment makes JSON damaged, not something else. */
+const JSON_START = /^\s*(?:\/[/*].*[\r\n]+)?(?:\{|\[\s*(?:[[{"\]]|$))/;
 const READ_SHARE = 0.6;
 const NOTE_KEYS = [...Object.keys(EMPTY_CONTENT), 'id', 'createdAt', 'updatedAt', 'deletedAt'];
 
@@ -74,7 +76,7 @@ async function readAny(bytes: Uint8Array, options: ReadFileOptions): Promise<Imp
   checkIsText(bytes, encoding);
   const text = withoutFence(decode(bytes, encoding));
   if (text.trim() === '') throw new ImportError({ kind: 'empty' });
-  if (!/^\s*(?:\{|\[\s*(?:[[{"\]]|$))/.test(text)) {
+  if (!JSON_START.test(text)) {
     return converted(await readText(text, firstStep));
   }
 

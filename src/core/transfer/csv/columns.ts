@@ -1,7 +1,7 @@
 /** Reads a table in which a row is an item and a column is one of its parts. */
 import type { ReadingOptions } from '../format';
 import { Item, readDate } from '../item';
-import { isYes } from '../loose';
+import { isYes, time } from '../loose';
 import { isDateKind, term, type Meaning } from '../meanings';
 import { mapInSlices, stepOf } from '../progress';
 import type { ImportProblem } from '../report';
@@ -27,21 +27,14 @@ export interface TablePlan {
   readonly finish?: (item: Item, cell: CellOf) => void;
 }
 
-/** Unix time in seconds or milliseconds, or ISO 8601 in UTC. */
-function timeIn(cell: string): number {
-  if (/^\d{9,10}$/.test(cell)) return Number(cell) * 1000;
-  if (/^\d{12,13}$/.test(cell)) return Number(cell);
-  return /^\d{4}-\d\d-\d\dT.*Z$/.test(cell) ? Date.parse(cell) : NaN;
-}
-
 function applyRole(item: Item, role: Role, cell: string, app: string): void {
   if (role === 'title') item.title = cell;
   else if (role === 'notes') item.addNotes(cell);
   else if (role === 'folder') item.addTag(cell);
   else if (role === 'tags') for (const tag of cell.split(/[,;،؛\n]/)) item.addTag(tag);
   else if (role === 'pinned') item.pinned = isYes(cell);
-  else if (role === 'created') item.createdAt = timeIn(cell);
-  else if (role === 'updated') item.updatedAt = timeIn(cell);
+  else if (role === 'created') item.createdAt = time(cell);
+  else if (role === 'updated') item.updatedAt = time(cell);
   else if (role === 'id' && cell) item.source = [app, cell];
 }
 

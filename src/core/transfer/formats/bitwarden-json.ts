@@ -2,7 +2,7 @@
 import { isObject } from '../../merge/shape';
 import { readEach, type Format } from '../format';
 import { Item } from '../item';
-import { list, object, objects, text, type Loose } from '../loose';
+import { isYes, list, object, objects, text, time, type Loose } from '../loose';
 import { custom, named, term } from '../meanings';
 import { ImportError } from '../report';
 
@@ -30,10 +30,10 @@ function addDetails(item: Item, type: string, details: Loose): void {
 function itemOf(entry: Loose, folders: ReadonlyMap<unknown, unknown>): Item {
   const item = new Item('bitwarden', entry.id);
   item.title = text(entry.name);
-  item.pinned = entry.favorite === true;
+  item.pinned = isYes(entry.favorite);
   item.trashed = Boolean(entry.deletedDate);
-  item.createdAt = Date.parse(text(entry.creationDate));
-  item.updatedAt = Date.parse(text(entry.revisionDate));
+  item.createdAt = time(entry.creationDate);
+  item.updatedAt = time(entry.revisionDate);
   item.addNotes(entry.notes);
   for (const id of [entry.folderId, ...list(entry.collectionIds)]) {
     if (id) item.addTag(folders.get(id));
@@ -42,8 +42,8 @@ function itemOf(entry: Loose, folders: ReadonlyMap<unknown, unknown>): Item {
     if (isObject(details) && !NOT_DETAILS.includes(type)) addDetails(item, type, details);
   }
   for (const { name, value, type } of objects(entry.fields)) {
-    if (type === LINKED_FIELD) item.leaveOut('link', name);
-    else item.add(custom(text(name), type === HIDDEN_FIELD ? 'secret' : undefined), value);
+    if (Number(type) === LINKED_FIELD) item.leaveOut('link', name);
+    else item.add(custom(text(name), Number(type) === HIDDEN_FIELD ? 'secret' : undefined), value);
   }
   for (const { fileName } of objects(entry.attachments)) item.leaveOut('attachment', fileName);
   if (list(entry.passwordHistory).length > 0) item.leaveOut('history');

@@ -1,7 +1,7 @@
 import { readEach, type Format } from '../format';
 import { dayOfSeconds, Item } from '../item';
 import { MAX_DEPTH } from '../limits';
-import { isYes, list, object, objects, text, type Loose } from '../loose';
+import { isYes, list, object, objects, text, time, type Loose } from '../loose';
 import { custom, named, type ValueKind } from '../meanings';
 
 const KINDS = new Map<string, ValueKind>([
@@ -47,8 +47,8 @@ function itemOf(entry: Loose, folders: ReadonlyMap<unknown, Loose>): Item {
   item.title = text(entry.title);
   item.pinned = Number(entry.favorite) > 0;
   item.trashed = isYes(entry.trashed) || isYes(entry.deleted);
-  item.createdAt = Number(entry.createdAt) * 1000;
-  item.updatedAt = Number(entry.updated_at) * 1000;
+  item.createdAt = time(entry.createdAt);
+  item.updatedAt = time(entry.updated_at);
   item.addNotes(entry.note);
   for (const id of list(entry.folders)) item.addTag(folderPath(id, folders));
   const fields = objects(entry.fields)

@@ -95,11 +95,11 @@ test('1PUX brings each kind of value and names its attachments once', async () =
   expect(file.notes.map(linesOf)).toEqual([
     [
       'hint|secret|red',
-      'mail|email|a@b.test',
+      'Mail|email|a@b.test',
       'Private key|secret|P',
       'Public key|text|U',
       'expires on|expiry|2029-04-30',
-      'issued|important|2016-01-01',
+      'Issued|important|2016-01-01',
     ],
   ]);
   expect(file.notes[0].address).toMatchObject({ line1: '1 Way', city: 'Leeds' });
@@ -241,4 +241,20 @@ test.each([
   const file = await read(csv);
   expect(file).toMatchObject({ format, notes: [{ title: 'T', tags }] });
   expect(linesOf(file.notes[0])).toEqual(lines);
+});
+
+test.each([
+  ['CR', (text) => text.replaceAll('\n', '\r')],
+  ['CR CR LF', (text) => text.replaceAll('\n', '\r\r\n')],
+  ['padded line ends', (text) => text.replaceAll('\n', ' \n')],
+])('a vCard with %s reads the same', async (_, change) => {
+  const card = 'BEGIN:VCARD\nVERSION:2.1\nFN;QUOTED-PRINTABLE:S=\nam=\n\nTEL:1\nEND:VCARD\n';
+  const { notes } = await read(change(card));
+  expect([notes[0].title, ...linesOf(notes[0])]).toEqual(['Sam', 'Phone|phone|1']);
+});
+
+test('a hidden field stays secret when its type is written as text', async () => {
+  const fields = [{ name: 'Pet', value: 'Rex', type: '1' }];
+  const { notes } = await read({ encrypted: false, items: [{ name: 'T', fields }] });
+  expect(linesOf(notes[0])).toEqual(['Pet|secret|Rex']);
 });

@@ -1,7 +1,7 @@
 /** The `export.data` of a 1PUX archive: accounts, their vaults, and items made of sections. */
 import { readEach, type Format } from '../format';
 import { dayOfSeconds, Item } from '../item';
-import { list, object, objects, text, type Loose } from '../loose';
+import { isYes, list, object, objects, text, time, type Loose } from '../loose';
 import { custom, named, term, type Meaning, type ValueKind } from '../meanings';
 
 const KINDS = new Map<string, ValueKind>([
@@ -66,9 +66,9 @@ function itemOf(entry: Loose, vault: unknown): Item {
   const item = new Item('1password', entry.uuid);
   item.title = text(overview.title);
   item.pinned = Number(entry.favIndex) > 0;
-  item.trashed = entry.trashed === true || entry.state === 'trashed' || entry.state === 'deleted';
-  item.createdAt = Number(entry.createdAt) * 1000;
-  item.updatedAt = Number(entry.updatedAt) * 1000;
+  item.trashed = isYes(entry.trashed) || entry.state === 'trashed' || entry.state === 'deleted';
+  item.createdAt = time(entry.createdAt);
+  item.updatedAt = time(entry.updatedAt);
   item.addNotes(details.notesPlain);
   for (const tag of [vault, ...list(overview.tags)]) item.addTag(tag);
 

@@ -8,7 +8,7 @@ import { Item, readDate } from '../item';
 import { isDay } from '../../dates/day';
 import type { Language } from '../../language';
 import { checkCount } from '../limits';
-import { isYes } from '../loose';
+import { isYes, time } from '../loose';
 import { isAddressPart, labelIn, nameKey, term, type Meaning, type Term } from '../meanings';
 import {
   ADDRESS_PARTS,
@@ -88,7 +88,7 @@ function startItem(cell: CellOf): Item {
   item.title = cell('Title');
   item.emoji = cell('Emoji') || null;
   item.pinned = isYes(cell('Pinned'));
-  item.updatedAt = Date.parse(cell('Updated'));
+  item.updatedAt = time(cell('Updated'));
   if (!cell('Tags')) return item;
   const tags = Papa.parse<string[]>(cell('Tags'), { delimiter: ',', newline: '\r\n' }).data;
   for (const tag of tags.flat()) if (tag) item.tags.add(tag);

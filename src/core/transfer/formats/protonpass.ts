@@ -3,7 +3,7 @@ import { isObject } from '../../merge/shape';
 import { appTable } from '../csv/app-table';
 import { readEach, type Format } from '../format';
 import { Item } from '../item';
-import { list, object, objects, parsedJson, text, type Loose } from '../loose';
+import { isYes, list, object, objects, parsedJson, text, time, type Loose } from '../loose';
 import { custom, named, term, type ValueKind } from '../meanings';
 import { ImportError } from '../report';
 
@@ -42,10 +42,10 @@ function itemOf(entry: Loose, vault: unknown): Item {
   const { name, note } = object(data.metadata);
   const item = new Item('protonpass', entry.itemId);
   item.title = text(name);
-  item.pinned = entry.pinned === true;
-  item.trashed = entry.state === TRASHED;
-  item.createdAt = Number(entry.createTime) * 1000;
-  item.updatedAt = Number(entry.modifyTime) * 1000;
+  item.pinned = isYes(entry.pinned);
+  item.trashed = Number(entry.state) === TRASHED;
+  item.createdAt = time(entry.createTime);
+  item.updatedAt = time(entry.modifyTime);
   item.addNotes(note);
   item.addTag(vault);
   item.add(term('email'), entry.aliasEmail);

@@ -24,6 +24,8 @@ function titleColumn({ keys, header }: Table): number {
 
 export const spreadsheet: Format<Table> = {
   recognises(table) {
+    // JSON with something before it.
+    if (table.header.cells.some((name) => name.includes('":'))) return false;
     if (table.header.cells.filter(isFilled).length < 2) {
       return roleOf(table.header.cells[0] ?? '') === 'title' && evenness(table) === 1;
     }

@@ -32,7 +32,7 @@ export function* unfolded(vcards: string): Generator<Line> {
   let quoted = false;
   let binary = false;
   for (const [index, line] of withLineFeeds(vcards).split('\n').entries()) {
-    const last = pieces.at(-1) ?? '';
+    const last = pieces.at(-1)?.trimEnd() ?? '';
     if (quoted && last.endsWith('=') && !/^end:vcard/i.test(line)) {
       pieces.splice(-1, 1, last.slice(0, -1), line);
     } else if (number > 0 && /^[ \t]/.test(line)) pieces.push(line.slice(1));
@@ -73,7 +73,7 @@ const withNamedTypes = (line: string): string =>
 /** Undefined for a line that is not a property. */
 export function propertyOf(line: string, encoding?: string): Property | undefined {
   try {
-    const [name, parameters, , raw] = ICAL.parse.property(withNamedTypes(line), RAW);
+    const [name, parameters, , raw] = ICAL.parse.property(withNamedTypes(line.trimEnd()), RAW);
     const value = isQuotedPrintable(line)
       ? unquoted(text(raw), text(parameters.charset), encoding)
       : text(raw);
