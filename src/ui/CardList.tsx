@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { useScrolling } from './Screen';
+import { Divider, SectionTitle } from './Section';
+import { useTheme } from './theme';
+import { radius, space } from './tokens';
+
+interface CardListProps<T> extends Omit<FlatListProps<T>, 'data' | 'renderItem'> {
+  items: readonly T[];
+  renderRow: (item: T, index: number) => ReactElement;
+  /** Neighbours with the same title share a card. An empty title shows no heading. */
+  groupOf?: (item: T) => string;
+  ref?: Ref<FlatList<T>>;
+}
+
+/** A virtualised list that looks like a column of `Section`s. Its cost does not grow with `items`. */
+export function CardList<T>({ items, renderRow, groupOf, ...rest }: CardListProps<T>): ReactNode {
+  const { colors } = useTheme();
+  const groupAt = (index: number): string | undefined => {
+    const item = items[index];
+    return item === undefined ? undefined : (groupOf?.(item) ?? '');
+  };
+  return (
+    <FlatList
+      {...useScrolling()}
+      data={items}
+      initialNumToRender={12}
+      maxToRenderPerBatch={6}
+      windowSize={5}
+      renderItem={({ item, index }) => {
+        const group = groupAt(index);
+        const first = group !== groupAt(index - 1);
+        const last = group !== groupAt(index + 1);
+        return (
+          <View style={first && [styles.group, index > 0 && styles.apart]}>
+            {first && group ? <SectionTitle>{group}</SectionTitle> : null}
+            <View
+              style={[
+                { backgroundColor: colors.card, overflow: 'hidden' },
+                first && styles.first,
+                last && styles.last,
+              ]}
+            >
+              {!first && <Divider />}
+              {renderRow(item, index)}
+            </View>
+          </View>
+        );
+      }}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: space.s },
+  apart: { paddingTop: space.xl },
+  first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+});

@@ -1,0 +1,32 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTheme } from './theme';
+import type { ColorName } from './tokens';
+
+/** Import each from `lucide-react-native/icons/NAME`, so that only those in use are bundled. */
+export type IconShape = LucideIcon;
+
+interface IconProps {
+  shape: IconShape;
+  size?: number;
+  color?: ColorName;
+  /** For arrows and chevrons, which point the other way in Arabic. */
+  mirrored?: boolean;
+  filled?: boolean;
+}
+
+export function Icon({
+  shape: Shape,
+  size = 20,
+  color = 'secondary',
+  mirrored,
+  filled,
+}: IconProps): ReactNode {
+  const { colors, direction } = useTheme();
+  return (
+    <View aria-hidden style={mirrored && direction === 'rtl' && { transform: [{ scaleX: -1 }] }}>
+      <Shape size={size} color={colors[color]} fill={filled ? colors[color] : 'none'} />
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+/**
+ * On phones an overlay is drawn in the app's own tree, not in a native modal: iOS presents nothing
+ * while a modal is closing, and a modal would stand above the lock screen.
+ */
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+
+export interface OverlayProps {
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+type Layers = Readonly<Record<string, ReactNode>>;
+const LayersContext = createContext<Dispatch<SetStateAction<Layers>>>(() => undefined);
+
+export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+  const [layers, setLayers] = useState<Layers>({});
+  const shown = Object.entries(layers);
+  return (
+    <LayersContext value={setLayers}>
+      <View style={styles.app} aria-hidden={shown.length > 0}>
+        {children}
+      </View>
+      {shown.map(([id, layer], index) => (
+        <View key={id} style={StyleSheet.absoluteFill} aria-hidden={index < shown.length - 1}>
+          {layer}
+        </View>
+      ))}
+    </LayersContext>
+  );
+}
+
+export function Overlay({ onClose, children }: OverlayProps): ReactNode {
+  const id = useId();
+  const setLayers = useContext(LayersContext);
+  useLayoutEffect(
+    () => setLayers((layers) => ({ ...layers, [id]: children })),
+    [children, id, setLayers],
+  );
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () =>
+      setLayers((layers) =>
+        Object.fromEntries(Object.entries(layers).filter(([key]) => key !== id)),
+      );
+  }, [id, setLayers]);
+  useEffect(() => {
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => back.remove();
+  }, [onClose]);
+  return null;
+}
+
+const styles = StyleSheet.create({ app: { flex: 1 } });

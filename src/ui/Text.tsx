@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { directionOf, displaySegments, type Range } from '../core/display';
+import { textDirection } from './direction';
+import { useTheme, type Direction } from './theme';
+import { fonts, type, type ColorName } from './tokens';
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof type;
+  color?: ColorName;
+  mono?: boolean;
+  centered?: boolean;
+  /** The interface's direction, unless given. */
+  direction?: Direction;
+  /** Makes it a heading of this level for screen readers. */
+  level?: 1 | 2;
+}
+
+/** The app's own words. */
+export function Text({
+  variant = 'body',
+  color = 'text',
+  mono,
+  centered,
+  direction,
+  level,
+  style,
+  ...rest
+}: TextProps): ReactNode {
+  const theme = useTheme();
+  const placed = textDirection(direction ?? theme.direction, theme.direction);
+  return (
+    <NativeText
+      {...(level && { role: 'heading', 'aria-level': level })}
+      {...rest}
+      {...placed}
+      style={[
+        type[variant],
+        placed.style,
+        { color: theme.colors[color], fontFamily: mono ? fonts.mono : fonts.text },
+        centered && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}
+
+interface UserTextProps extends Omit<TextProps, 'children'> {
+  children: string;
+  highlights?: readonly Range[];
+}
+
+/** Anything that the user typed or imported: in its own direction, whatever the interface's. */
+export function UserText({ children, highlights, ...rest }: UserTextProps): ReactNode {
+  const { colors } = useTheme();
+  const highlight = {
+    backgroundColor: colors.accentTint,
+    color: colors.accent,
+    fontWeight: '700',
+  } as const;
+  return (
+    <Text direction={directionOf(children)} {...rest}>
+      {displaySegments(children, highlights).map(({ text, marked }, index) =>
+        marked ? (
+          <NativeText key={index} style={highlight}>
+            {text}
+          </NativeText>
+        ) : (
+          text
+        ),
+      )}
+    </Text>
+  );
+}

@@ -1,0 +1,119 @@
+import { useId, useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { directionOf } from '../core/display';
+import { Remark } from './Banner';
+import { inputDirection } from './direction';
+import { Icon, type IconShape } from './Icon';
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { fonts, radius, space, TOUCH, type } from './tokens';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  value: string;
+  /** The label is for screen readers only, because something nearby already shows it. */
+  labelHidden?: boolean;
+  /** Looks like a label until it has focus. */
+  quiet?: boolean;
+  mono?: boolean;
+  error?: string;
+  icon?: IconShape;
+  /** Buttons inside the box, at its end. */
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+/** What is typed here stays out of the keyboard's dictionary, spell checkers and autofill. */
+const PRIVATE = {
+  autoCorrect: false,
+  spellCheck: false,
+  autoComplete: 'off',
+  importantForAutofill: 'no',
+  smartInsertDelete: false,
+} as const;
+
+export function TextField({
+  label,
+  labelHidden,
+  quiet,
+  mono,
+  error,
+  icon,
+  trailing,
+  onFocus,
+  onBlur,
+  ...rest
+}: TextFieldProps): ReactNode {
+  const { colors, direction } = useTheme();
+  const [focused, setFocused] = useState(false);
+  const errorId = useId();
+  const placed = inputDirection(rest.value === '' ? direction : directionOf(rest.value), direction);
+  const atRest = quiet ? 'transparent' : colors.outline;
+  const borderColor = error ? colors.danger : focused ? colors.accent : atRest;
+  return (
+    <View style={styles.field}>
+      {!labelHidden && (
+        <Text variant="label" color="secondary" aria-hidden>
+          {label}
+        </Text>
+      )}
+      <View
+        style={[
+          styles.box,
+          { borderColor, backgroundColor: colors.card },
+          focused && { boxShadow: `0 0 0 1px ${borderColor}` },
+        ]}
+      >
+        {icon && (
+          <View style={styles.icon}>
+            <Icon shape={icon} />
+          </View>
+        )}
+        <TextInput
+          aria-label={label}
+          {...(error && { 'aria-invalid': true, 'aria-describedby': errorId })}
+          placeholderTextColor={colors.secondary}
+          {...PRIVATE}
+          {...rest}
+          {...placed}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            placed.style,
+            rest.multiline && styles.lines,
+            {
+              color: quiet ? colors.secondary : colors.text,
+              fontWeight: quiet ? '600' : '400',
+              fontFamily: mono && rest.value !== '' ? fonts.mono : fonts.text,
+            },
+          ]}
+        />
+        {trailing}
+      </View>
+      {error && <Remark id={errorId} message={error} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  box: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: radius.control },
+  icon: { paddingStart: space.m },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH,
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    fontSize: type.body.fontSize,
+    outlineWidth: 0,
+  },
+  lines: { minHeight: 104, paddingTop: space.m, textAlignVertical: 'top' },
+});
