@@ -1,4 +1,6 @@
 /** What the core needs from a device. `src/platform` holds the adapters. */
+import type { Language } from './language';
+import type { Settings } from './settings';
 
 export type Bytes = Uint8Array<ArrayBuffer>;
 
@@ -86,4 +88,27 @@ export interface TextSharing {
 export interface Foreground {
   isActive(): boolean;
   subscribe(listener: (active: boolean) => void): () => void;
+}
+
+/** The device's settings as text, readable before the vault opens. */
+export interface Preferences {
+  read(): string | null;
+  write(text: string): void;
+}
+
+/** Only one browser tab may open the database. A phone runs one copy of the app anyway. */
+export interface Instance {
+  /** False when another tab has the database. */
+  claim(): Promise<boolean>;
+  /** Asks the other tab to let go, and resolves when it has. */
+  takeOver(): Promise<void>;
+  /** `finish` runs before this tab lets go. */
+  beforeHandOver(finish: () => Promise<void>): void;
+}
+
+/** What surrounds the app's own views: the page, or the system's bars and sheets. */
+export interface Appearance {
+  apply(
+    look: Pick<Settings, 'theme'> & { language: Language; ground: string; accent: string },
+  ): void;
 }

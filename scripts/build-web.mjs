@@ -1,0 +1,3 @@
+import { run } from './commands.mjs';
+
+run('expo', ['export', '--platform', 'web', '--output-dir', 'dist/web']);

@@ -1,0 +1,113 @@
+import { useLingui } from '@lingui/react/macro';
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { failureMessage } from '../../locale/failures';
+import { isDirty } from '../../state/drafts';
+import { useOpen, type ScreenProps } from '../../state/navigation';
+import { useServices } from '../../state/services';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { useDialogs } from '../../ui/dialogs';
+import { Screen, Toolbar } from '../../ui/Screen';
+import { toastDone } from '../../ui/toast';
+import { Editing, EditingContext, useEditing, useEditingPart } from './editing';
+import { Form } from './Form';
+
+type Navigation = ScreenProps<'Editor'>['navigation'];
+
+/** Edits a note or a template. */
+export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): ReactNode {
+  const { drafts } = useServices();
+  const id = route.params.draft;
+  const editing = useMemo(() => {
+    const draft = drafts.get(id);
+    return draft && new Editing(drafts, draft);
+  }, [drafts, id]);
+  useEffect(() => {
+    // An address left over from an edit that has ended.
+    if (!editing) navigation.goBack();
+    // One that starts filled in, as from pasted text, is worth keeping at once.
+    else drafts.keep(id);
+  }, [editing, navigation, drafts, id]);
+  return (
+    editing && (
+      <EditingContext value={editing}>
+        <Editor key={id} navigation={navigation} />
+      </EditingContext>
+    )
+  );
+}
+
+/** Asks before anything typed is lost. Returns the function that lets the screen go unasked. */
+function useDiscardGuard(navigation: Navigation): () => void {
+  const { t } = useLingui();
+  const { drafts } = useServices();
+  const dialogs = useDialogs();
+  const editing = useEditing();
+  const saved = useRef(false);
+  const leave = async (): Promise<boolean> => {
+    const confirmed = await dialogs.confirm({
+      title: t`Discard changes?`,
+      message: t`What you typed here will be lost.`,
+      action: t`Discard`,
+      cancel: t`Keep editing`,
+      destructive: true,
+    });
+    if (confirmed) await drafts.discard(editing.draft.id);
+    return confirmed;
+  };
+  usePreventRemove(
+    useEditingPart(({ draft }) => isDirty(draft)),
+    ({ data }) => {
+      if (saved.current) navigation.dispatch(data.action);
+      else void leave().then((confirmed) => confirmed && navigation.dispatch(data.action));
+    },
+  );
+  useEffect(() => () => dialogs.withdraw(editing), [dialogs, editing]);
+  return () => (saved.current = true);
+}
+
+function Editor({ navigation }: { navigation: Navigation }): ReactNode {
+  const { t } = useLingui();
+  const { drafts } = useServices();
+  const editing = useEditing();
+  const open = useOpen();
+  const allowLeaving = useDiscardGuard(navigation);
+  const [status, setStatus] = useState<'editing' | 'saving' | { error: unknown }>('editing');
+  const { opened } = editing.draft;
+
+  const save = async (): Promise<void> => {
+    if (!editing.validate()) return;
+    setStatus('saving');
+    const id = await drafts.save(editing.draft, editing.toSave());
+    allowLeaving();
+    toastDone(t`Saved`);
+    if (id === opened?.id && navigation.getState().index > 1) navigation.goBack();
+    else open(editing.isTemplate ? 'Template' : 'Note', { id });
+  };
+
+  const titles = editing.isTemplate
+    ? { edit: t`Edit template`, add: t`New template` }
+    : { edit: t`Edit note`, add: t`New note` };
+  return (
+    <Screen
+      title={opened ? titles.edit : titles.add}
+      leading={<Button look="plain" label={t`Cancel`} onPress={navigation.goBack} />}
+      actions={
+        <Button
+          look="primary"
+          label={t`Save`}
+          busy={status === 'saving'}
+          onPress={() => void save().catch((error: unknown) => setStatus({ error }))}
+        />
+      }
+    >
+      {typeof status === 'object' && (
+        <Toolbar>
+          <Banner tone="danger" message={failureMessage(status.error)} />
+        </Toolbar>
+      )}
+      <Form />
+    </Screen>
+  );
+}

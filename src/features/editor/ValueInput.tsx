@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import type { Field, FieldType } from '../../core/notes/note';
+import { inputKey } from '../../core/notes/validation';
+import { SecretField } from '../../ui/SecretField';
+import { TextField, type TextFieldProps } from '../../ui/TextField';
+import { useEditing } from './editing';
+import { useInput } from './input';
+import { changeItem } from './parts';
+
+const KEYBOARDS: Record<FieldType, Partial<TextFieldProps>> = {
+  text: {},
+  // iOS's plain number pad has no dash or space. In a browser it is still a text input.
+  number: {
+    mono: true,
+    keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric',
+  },
+  secret: {},
+  url: { keyboardType: Platform.OS === 'web' ? 'default' : 'url' },
+  phone: { keyboardType: 'phone-pad' },
+  // A browser's url and email inputs would trim and rewrite what is typed.
+  email: { keyboardType: Platform.OS === 'web' ? 'default' : 'email-address' },
+  multiline: { multiline: true, autoCapitalize: 'sentences' },
+};
+
+export function ValueInput({ field, name }: { field: Field; name: string }): ReactNode {
+  const editing = useEditing();
+  const Input = field.type === 'secret' ? SecretField : TextField;
+  return (
+    <Input
+      {...useInput(inputKey(field.id, 'value'))}
+      labelHidden
+      label={name}
+      autoCapitalize="none"
+      {...(field.type !== 'secret' && field.value.includes('\n') && { multiline: true })}
+      {...KEYBOARDS[field.type]}
+      value={field.value}
+      onChangeText={(value) => changeItem(editing, 'fields', field.id, { value })}
+    />
+  );
+}

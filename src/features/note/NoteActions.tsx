@@ -1,0 +1,80 @@
+import { useLingui } from '@lingui/react/macro';
+import { useNavigation } from '@react-navigation/native';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import History from 'lucide-react-native/icons/history';
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { isolated } from '../../core/display';
+import type { Note } from '../../core/notes/note';
+import { duplicateOf, templateFrom } from '../../core/templates/copies';
+import { create, moveToTrash, restore } from '../../core/vault/edits';
+import { useEditor, useOpen } from '../../state/navigation';
+import { useServices } from '../../state/services';
+import { useDialogs } from '../../ui/dialogs';
+import { Row } from '../../ui/Row';
+import { Section } from '../../ui/Section';
+import { toastDone, toastFailure } from '../../ui/toast';
+
+export function NoteActions({ note }: { note: Note }): ReactNode {
+  const { t } = useLingui();
+  const { vault } = useServices();
+  const navigation = useNavigation();
+  const dialogs = useDialogs();
+  const open = useOpen();
+  const edit = useEditor();
+
+  const duplicate = async (): Promise<void> => {
+    const original = note.title;
+    const content = { ...duplicateOf(note, vault.random), title: t`${original} (copy)` };
+    open('Note', { id: await create(vault, 'note', content) });
+    toastDone(t`Duplicated`);
+  };
+
+  const remove = async (): Promise<void> => {
+    const title = isolated(note.title);
+    const confirmed = await dialogs.confirm({
+      title: t`Delete this note?`,
+      message: t`“${title}” stays in the trash for 30 days.`,
+      action: t`Delete`,
+      destructive: true,
+    });
+    if (!confirmed) return;
+    await moveToTrash(vault, [note.id]);
+    navigation.goBack();
+    dialogs.offer({
+      message: t`Note deleted`,
+      action: t`Undo`,
+      onAction: () => void restore(vault, [note.id]).catch(toastFailure),
+    });
+  };
+
+  return (
+    <Section>
+      <Row
+        icon={History}
+        title={t`History`}
+        chevron
+        onPress={() => navigation.navigate('History', { id: note.id })}
+      />
+      <Row
+        icon={CopyPlus}
+        title={t`Duplicate`}
+        onPress={() => void duplicate().catch(toastFailure)}
+      />
+      <Row
+        icon={LayoutTemplate}
+        title={t`Save as template`}
+        onPress={() =>
+          edit({ kind: 'template', content: templateFrom(note, vault.random) }, 'above')
+        }
+      />
+      <Row
+        icon={Trash}
+        color="danger"
+        title={t`Delete`}
+        onPress={() => void remove().catch(toastFailure)}
+      />
+    </Section>
+  );
+}

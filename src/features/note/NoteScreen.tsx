@@ -1,0 +1,90 @@
+import { useLingui } from '@lingui/react/macro';
+import FileQuestion from 'lucide-react-native/icons/file-question-mark';
+import Pin from 'lucide-react-native/icons/pin';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import type { Note } from '../../core/notes/note';
+import { update } from '../../core/vault/edits';
+import { useCopy } from '../../state/copy';
+import { useEditor, type ScreenProps } from '../../state/navigation';
+import { useNote } from '../../state/notes';
+import { useServices } from '../../state/services';
+import { Button, IconButton } from '../../ui/Button';
+import { EmptyState, Loading } from '../../ui/EmptyState';
+import { Body, Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { toastFailure } from '../../ui/toast';
+import { ValueRow } from '../../ui/ValueRow';
+import { AddressCard } from './AddressCard';
+import { Conflicts } from './Conflicts';
+import { DatesCard } from './DatesCard';
+import { FieldsCard } from './FieldsCard';
+import { NoteActions } from './NoteActions';
+import { NoteHeading } from './NoteHeading';
+import { useShare } from './share';
+
+export function NoteScreen({ route }: ScreenProps<'Note'>): ReactNode {
+  const { t } = useLingui();
+  const note = useNote(route.params.id);
+  if (note && note.deletedAt === null) return <NoteDetail key={note.id} note={note} />;
+  return (
+    <Screen>
+      {note === undefined ? (
+        <Loading />
+      ) : (
+        <EmptyState
+          icon={FileQuestion}
+          title={t`This note is not here`}
+          message={t`If it was deleted in the last 30 days, it is in Settings, under Trash.`}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function NoteDetail({ note }: { note: Note }): ReactNode {
+  const { t } = useLingui();
+  const { vault } = useServices();
+  const edit = useEditor();
+  const share = useShare(note);
+  const copy = useCopy();
+  const togglePin = (): void =>
+    void update(vault, [note.id], (now) => ({ ...now, pinned: !note.pinned })).catch(toastFailure);
+  const actions = (
+    <>
+      <IconButton
+        icon={Pin}
+        filled={note.pinned}
+        label={note.pinned ? t`Unpin` : t`Pin`}
+        onPress={togglePin}
+      />
+      <IconButton icon={Share} label={t`Share`} onPress={share} />
+      <Button
+        look="plain"
+        label={t`Edit`}
+        onPress={() => edit({ kind: 'note', opened: vault.doc(note.id), content: note }, 'above')}
+      />
+    </>
+  );
+  return (
+    <Screen actions={actions}>
+      <Body>
+        <NoteHeading note={note} />
+        <Conflicts note={note} />
+        <FieldsCard note={note} />
+        <DatesCard note={note} />
+        <AddressCard note={note} />
+        {note.notes !== '' && (
+          <Section>
+            <ValueRow
+              label={t`Additional notes`}
+              value={note.notes}
+              onCopy={() => copy(note.notes)}
+            />
+          </Section>
+        )}
+        <NoteActions note={note} />
+      </Body>
+    </Screen>
+  );
+}

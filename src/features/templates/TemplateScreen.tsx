@@ -1,0 +1,97 @@
+import { useLingui } from '@lingui/react/macro';
+import FileQuestion from 'lucide-react-native/icons/file-question-mark';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { noteFrom, templateFrom } from '../../core/templates/copies';
+import { moveToTrash, restore } from '../../core/vault/edits';
+import { FIELD_TYPE_NAMES } from '../../locale/field-types';
+import { useEditor, type ScreenProps } from '../../state/navigation';
+import { useServices } from '../../state/services';
+import { useTemplates } from '../../state/templates';
+import { Button } from '../../ui/Button';
+import { useDialogs } from '../../ui/dialogs';
+import { EmptyState } from '../../ui/EmptyState';
+import { Heading } from '../../ui/Heading';
+import { Row } from '../../ui/Row';
+import { Body, Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { useTheme } from '../../ui/theme';
+import { toastFailure } from '../../ui/toast';
+
+export function TemplateScreen({ route, navigation }: ScreenProps<'Template'>): ReactNode {
+  const { t } = useLingui();
+  const { vault } = useServices();
+  const dialogs = useDialogs();
+  const edit = useEditor();
+  const template = useTemplates(useTheme().language).find(({ id }) => id === route.params.id);
+  if (!template) {
+    return (
+      <Screen>
+        <EmptyState icon={FileQuestion} title={t`This template is not here`} />
+      </Screen>
+    );
+  }
+  const { id, source, content } = template;
+  const own = source === 'own';
+  const sources = { own: t`My templates`, 'built-in': t`Built-in`, gallery: t`Gallery` };
+
+  const change = (): void =>
+    edit(
+      own
+        ? { kind: 'template', opened: vault.doc(id), content }
+        : { kind: 'template', content: templateFrom(content, vault.random) },
+      'above',
+    );
+
+  const remove = async (): Promise<void> => {
+    await moveToTrash(vault, [id]);
+    navigation.goBack();
+    dialogs.offer({
+      message: t`Template deleted`,
+      action: t`Undo`,
+      onAction: () => void restore(vault, [id]).catch(toastFailure),
+    });
+  };
+
+  return (
+    <Screen actions={<Button look="plain" label={own ? t`Edit` : t`Customize`} onPress={change} />}>
+      <Body>
+        <Heading emoji={content.emoji} title={content.title} details={[sources[source]]} />
+        <Button
+          look="primary"
+          icon={Plus}
+          label={t`Use this template`}
+          onPress={() =>
+            edit({ kind: 'note', content: noteFrom(id, content, vault.random) }, 'above')
+          }
+        />
+        <Section footer={t`Changing a template never changes the notes made from it.`}>
+          {content.fields.map((field) => (
+            <Row
+              key={field.id}
+              userText
+              title={field.label}
+              value={t(FIELD_TYPE_NAMES[field.type])}
+            />
+          ))}
+          {content.dates.map((date) => (
+            <Row key={date.id} userText title={date.label} value={t`Date`} />
+          ))}
+          {content.address && <Row title={t`Address`} />}
+          <Row title={t`Additional notes`} />
+        </Section>
+        {own && (
+          <Section>
+            <Row
+              icon={Trash}
+              color="danger"
+              title={t`Delete`}
+              onPress={() => void remove().catch(toastFailure)}
+            />
+          </Section>
+        )}
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { useLingui } from '@lingui/react/macro';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useMemo, type ComponentType, type ReactNode } from 'react';
+import { Shortcuts } from '../features/shortcuts/Shortcuts';
+import type { Routes } from '../state/navigation';
+import { useServices } from '../state/services';
+import { DialogHost } from '../ui/dialogs';
+import { useTheme } from '../ui/theme';
+import { Home } from './Home';
+import { linking } from './linking';
+import { Panes } from './Panes';
+import { ReminderTaps } from './RemindersWiring';
+import { ScreenFrame } from './ScreenFrame';
+import { SCREENS } from './screens';
+
+export function Navigation(): ReactNode {
+  const { t } = useLingui();
+  const { drafts } = useServices();
+  const { scheme, colors, direction } = useTheme();
+  const navigation = useNavigationContainerRef<Routes>();
+  const theme = useMemo(() => {
+    const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: colors.ground } };
+  }, [scheme, colors]);
+
+  const resumeDraft = (): void => {
+    const draft = drafts.unfinishedId;
+    if (draft) navigation.navigate('Editor', { draft });
+  };
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      direction={direction}
+      linking={linking}
+      // Always the app's name: a note's title would stay in the browser's history.
+      documentTitle={{ formatter: () => t`Secure Notes` }}
+      onReady={resumeDraft}
+    >
+      <DialogHost>
+        <Panes.Navigator
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ route, navigation: own, children }) => (
+            <ScreenFrame routeKey={route.key} navigation={own}>
+              {children}
+            </ScreenFrame>
+          )}
+        >
+          <Panes.Screen name="Home" component={Home} />
+          {Object.entries(SCREENS).map(([name, screen]) => (
+            <Panes.Screen
+              key={name}
+              name={name as keyof Routes}
+              component={screen as ComponentType}
+            />
+          ))}
+        </Panes.Navigator>
+        <Shortcuts />
+        <ReminderTaps />
+      </DialogHost>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,42 @@
+import { useEffect, type ReactNode } from 'react';
+import { ServicesContext, type Services } from '../state/services';
+import { Navigation } from './Navigation';
+import { RemindersWiring } from './RemindersWiring';
+import { preloadScreens } from './screens';
+import { SyncWiring } from './SyncWiring';
+import { useTrashPurge } from './trash-purge';
+
+/** Long enough for the first screen to be drawn. */
+const SETTLE_MILLISECONDS = 150;
+
+/** Work that the first screen does not wait for. */
+function useBackgroundStart({ clock, view, vault, drafts, files, foreground }: Services): void {
+  useEffect(
+    () =>
+      clock.after(SETTLE_MILLISECONDS, () => {
+        files.sweep();
+        // Each of these is tried again, and reported, by the screen that needs it.
+        void preloadScreens().catch(() => undefined);
+        void view
+          .loadAll()
+          .then(() => vault.tidy())
+          .catch(() => undefined);
+      }),
+    [clock, view, vault, files],
+  );
+  useEffect(() => foreground.subscribe(() => void drafts.flush()), [foreground, drafts]);
+}
+
+export function OpenApp({ services }: { services: Services }): ReactNode {
+  useBackgroundStart(services);
+  useTrashPurge(services);
+  return (
+    <ServicesContext value={services}>
+      <SyncWiring>
+        <RemindersWiring>
+          <Navigation />
+        </RemindersWiring>
+      </SyncWiring>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export const RemindersWiring = ({ children }: { children: ReactNode }): ReactNode => children;
+
+export const ReminderTaps = (): ReactNode => null;

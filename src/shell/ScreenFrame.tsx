@@ -1,0 +1,23 @@
+import type { NavigationProp } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ScreenBoundary } from '../features/recovery/ScreenBoundary';
+import type { Routes } from '../state/navigation';
+import { BackContext } from '../ui/Screen';
+import { useTheme } from '../ui/theme';
+
+interface ScreenFrameProps {
+  routeKey: string;
+  navigation: Pick<NavigationProp<Routes>, 'getState' | 'goBack'>;
+  children: ReactNode;
+}
+
+/** Gives a screen its back button, unless the list it came from is still beside it. */
+export function ScreenFrame({ routeKey, navigation, children }: ScreenFrameProps): ReactNode {
+  const { wide } = useTheme();
+  const depth = navigation.getState().routes.findIndex(({ key }) => key === routeKey);
+  return (
+    <BackContext value={depth > (wide ? 1 : 0) ? navigation.goBack : undefined}>
+      <ScreenBoundary>{children}</ScreenBoundary>
+    </BackContext>
+  );
+}

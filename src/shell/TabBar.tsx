@@ -1,0 +1,72 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tabs } from '../state/navigation';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { useTheme } from '../ui/theme';
+import { radius, space } from '../ui/tokens';
+import { Touchable } from '../ui/Touchable';
+
+const TABS = {
+  Notes: { label: msg`Notes`, icon: NotebookText },
+  Search: { label: msg`Search`, icon: Search },
+  Templates: { label: msg`Templates`, icon: LayoutTemplate },
+  Settings: { label: msg`Settings`, icon: Settings },
+};
+
+/** Along the bottom of a phone, and down the side of a wide window. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useLingui();
+  const { colors, wide } = useTheme();
+  const place = wide
+    ? [styles.side, { paddingTop: insets.top + space.m }]
+    : [styles.bottom, { paddingBottom: insets.bottom }];
+  return (
+    <View
+      role="tablist"
+      style={[place, { backgroundColor: colors.card, borderColor: colors.line }]}
+    >
+      {state.routes.map((route, index) => {
+        const { label, icon } = TABS[route.name as keyof Tabs];
+        const selected = index === state.index;
+        const color = selected ? 'accent' : 'secondary';
+        const choose = (): void => {
+          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+          navigation.navigate(route.name);
+        };
+        return (
+          <Touchable
+            key={route.key}
+            solid
+            role="tab"
+            aria-selected={selected}
+            onPress={choose}
+            style={[styles.tab, !wide && styles.share]}
+          >
+            <View style={[styles.pill, selected && { backgroundColor: colors.accentTint }]}>
+              <Icon shape={icon} size={22} color={color} />
+            </View>
+            <Text variant="caption" color={color} centered maxFontSizeMultiplier={1.3}>
+              {t(label)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bottom: { flexDirection: 'row', borderTopWidth: 1 },
+  side: { width: 84, gap: space.s, borderEndWidth: 1 },
+  tab: { alignItems: 'center', paddingVertical: 6, borderRadius: radius.control },
+  share: { flex: 1 },
+  pill: { paddingHorizontal: space.l, paddingVertical: space.xs, borderRadius: radius.round },
+});

@@ -1,0 +1,59 @@
+import { i18n } from '@lingui/core';
+import { I18nProvider } from '@lingui/react';
+import { useLocales } from 'expo-localization';
+import { StatusBar } from 'expo-status-bar';
+import { useLayoutEffect, useMemo, type ReactNode } from 'react';
+import { useColorScheme, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Language } from '../core/language';
+import { activateLanguage } from '../locale/i18n';
+import { appearance } from '../platform/appearance';
+import { useSetting } from '../state/settings';
+import { layoutDirection } from '../ui/direction';
+import { ThemeContext, type Theme } from '../ui/theme';
+import { colorsFor, WIDE } from '../ui/tokens';
+
+function useLanguage(): Language {
+  const [chosen] = useSetting('language');
+  const preferred = useLocales()
+    .map((locale) => locale.languageCode)
+    .find((code) => code === 'ar' || code === 'en');
+  return chosen === 'system' ? (preferred ?? 'en') : chosen;
+}
+
+/** Applies the language, direction and colours that the settings and the system ask for. */
+export function Themed({ children }: { children: ReactNode }): ReactNode {
+  const language = useLanguage();
+  const [choice] = useSetting('theme');
+  const [accent] = useSetting('accent');
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = choice === 'system' ? system : choice;
+  const wide = useWindowDimensions().width >= WIDE;
+  const { left, right } = useSafeAreaInsets();
+  const theme = useMemo((): Theme => {
+    const direction = language === 'ar' ? 'rtl' : 'ltr';
+    return { scheme, colors: colorsFor(scheme, accent), language, direction, wide };
+  }, [scheme, accent, language, wide]);
+  const { ground } = theme.colors;
+
+  useLayoutEffect(() => {
+    activateLanguage(language);
+    appearance.apply({ theme: choice, language, ground, accent: theme.colors.accent });
+  }, [choice, language, ground, theme]);
+
+  const direction = layoutDirection(theme.direction);
+  return (
+    <ThemeContext value={theme}>
+      <I18nProvider i18n={i18n}>
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        <View
+          style={{ flex: 1, backgroundColor: ground, paddingHorizontal: Math.max(left, right) }}
+        >
+          <View {...direction} style={[direction.style, { flex: 1 }]}>
+            {children}
+          </View>
+        </View>
+      </I18nProvider>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,43 @@
+import { Vault } from '../core/vault/vault';
+import { clipboard } from '../platform/clipboard';
+import { clock } from '../platform/clock';
+import { cryptography } from '../platform/cryptography';
+import { files } from '../platform/files';
+import { foreground } from '../platform/foreground';
+import { haptics } from '../platform/haptics';
+import { storage } from '../platform/storage';
+import { textSharing } from '../platform/text-sharing';
+import { Drafts } from '../state/drafts';
+import type { Services } from '../state/services';
+import { VaultView } from '../state/view';
+import { toastCopy } from '../ui/toast';
+
+export async function openServices(): Promise<Services> {
+  const parts = await storage.open();
+  const vault = await Vault.open({ ...parts, clock, random: cryptography }).catch(
+    async (error: unknown) => {
+      await parts.database.close();
+      throw error;
+    },
+  );
+  return {
+    vault,
+    view: new VaultView(vault, foreground),
+    drafts: await Drafts.open(vault),
+    secrets: storage.secrets(vault.device),
+    clock,
+    cryptography,
+    clipboard,
+    haptics,
+    textSharing,
+    files,
+    foreground,
+    reportCopy: toastCopy,
+  };
+}
+
+export async function closeServices({ vault, view, drafts }: Services): Promise<void> {
+  view.stop();
+  await drafts.flush();
+  await vault.close();
+}

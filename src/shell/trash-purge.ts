@@ -1,0 +1,5 @@
+import type { Services } from '../state/services';
+
+export function useTrashPurge(services: Services): void {
+  void services;
+}

@@ -1,0 +1,87 @@
+/** The app's screens. Parameters end up in the browser's address, so they hold only ids. */
+import {
+  CommonActions,
+  useNavigation,
+  type NavigationAction,
+  type NavigatorScreenParams,
+  type Route,
+} from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { createContext, useCallback, useContext } from 'react';
+import type { DraftStart } from './drafts';
+import { useServices } from './services';
+
+export type Tabs = Record<'Notes' | 'Search' | 'Templates' | 'Settings', undefined>;
+
+export type Routes = {
+  Home: NavigatorScreenParams<Tabs> | undefined;
+  Note: { id: string };
+  History: { id: string };
+  Editor: { draft: string };
+  NewNote: undefined;
+  Paste: undefined;
+  Template: { id: string };
+  Upcoming: undefined;
+  Sync: undefined;
+  Import: undefined;
+  Export: { selected?: boolean } | undefined;
+  AppLock: undefined;
+  Trash: undefined;
+  Recovery: undefined;
+  Shortcuts: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation takes its types
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Routes {}
+  }
+}
+
+type Destination = {
+  [Name in keyof Routes]: undefined extends Routes[Name]
+    ? [Name, Routes[Name]?]
+    : [Name, Routes[Name]];
+}[keyof Routes];
+
+/** The screen open in the second pane of a wide window. */
+export const OpenRouteContext = createContext<Route<string> | undefined>(undefined);
+
+/** The name of the screen in the second pane, and its id if it has one. */
+export function useOpenRoute(): { name?: string; id?: string } {
+  const route = useContext(OpenRouteContext);
+  return { name: route?.name, id: (route?.params as { id?: string } | undefined)?.id };
+}
+
+/** Shows a screen directly above the tabs, in place of whatever was open. */
+export function useOpen(): (...destination: Destination) => void {
+  const navigation = useNavigation();
+  return useCallback(
+    (...[name, params]) => {
+      const stack = navigation.getParent() ?? navigation;
+      stack.dispatch(({ routes, ...state }): NavigationAction =>
+        CommonActions.reset({
+          ...state,
+          index: 1,
+          routes: [...routes.slice(0, 1), { name, params }],
+        } as Parameters<typeof CommonActions.reset>[0]),
+      );
+    },
+    [navigation],
+  );
+}
+
+/** Opens the editor: above the current screen, or in place of all that is open. */
+export function useEditor(): (start: DraftStart, place: 'above' | 'instead') => void {
+  const { drafts } = useServices();
+  const navigation = useNavigation();
+  const open = useOpen();
+  return (start, place) => {
+    const params = { draft: drafts.start(start) };
+    if (place === 'above') navigation.navigate('Editor', params);
+    else open('Editor', params);
+  };
+}

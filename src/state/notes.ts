@@ -1,0 +1,33 @@
+import { useEffect } from 'react';
+import { useCell, useValue } from 'tinybase/ui-react';
+import type { Day, Note } from '../core/notes/note';
+import type { NoteSummary } from '../core/notes/summary';
+import type { SortOrder } from '../core/settings';
+import { useServices } from './services';
+
+/** Rises with every change to the vault. */
+export const useRevision = (): number => useValue('revision', useServices().view.store) as number;
+
+/** Whether every note is open. The list is ready before that. */
+export const useAllLoaded = (): boolean => useValue('loaded', useServices().view.store) === true;
+
+/** Turns over at midnight. */
+export const useToday = (): Day => useValue('today', useServices().view.store) as Day;
+
+export function useNoteList(order: SortOrder): readonly NoteSummary[] {
+  useRevision();
+  return useServices().view.list.sorted(order);
+}
+
+/** A note or template, also from the trash. Undefined while it opens; null if there is none. */
+export function useNote(id: string): Note | null | undefined {
+  const { vault, view } = useServices();
+  const tried = useCell('notes', id, 'revision', view.store) !== undefined;
+  useValue('bulkRevision', view.store);
+  const note = vault.note(id);
+  const missing = !note;
+  useEffect(() => {
+    if (missing) void view.load(id);
+  }, [missing, view, id]);
+  return note ?? (tried ? null : undefined);
+}

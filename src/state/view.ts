@@ -1,0 +1,67 @@
+/**
+ * What screens subscribe to. The notes themselves stay in the vault, as immutable objects; this
+ * TinyBase store says which of them changed, and holds the small things that screens share.
+ */
+import { createStore, type Store } from 'tinybase/store';
+import { dayOf, untilMidnight } from '../core/dates/day';
+import { NoteList } from '../core/notes/note-list';
+import type { Foreground } from '../core/ports';
+import type { Vault, VaultChange } from '../core/vault/vault';
+
+/** A larger change counts as a change to every note, which is cheaper than a row for each. */
+const BULK = 50;
+
+export class VaultView {
+  readonly store: Store = createStore();
+  readonly list: NoteList;
+  private revision = 0;
+  private cancelMidnight = (): void => undefined;
+  private readonly subscriptions: (() => void)[];
+
+  constructor(
+    private readonly vault: Vault,
+    foreground: Foreground,
+  ) {
+    this.list = new NoteList(vault.summaries);
+    this.store.setValues({ revision: 0, bulkRevision: 0, loaded: vault.isLoaded });
+    this.turnDay();
+    this.subscriptions = [
+      vault.subscribe((change) => this.show(change)),
+      // Timers stand still while a phone or a laptop sleeps.
+      foreground.subscribe(() => this.turnDay()),
+    ];
+  }
+
+  /** Opens one note ahead of the others. */
+  async load(id: string): Promise<void> {
+    await this.vault.load([id]);
+    this.store.setCell('notes', id, 'revision', ++this.revision);
+  }
+
+  async loadAll(): Promise<void> {
+    await this.vault.loadAll();
+    this.store.setValue('loaded', true);
+  }
+
+  stop(): void {
+    this.cancelMidnight();
+    for (const unsubscribe of this.subscriptions) unsubscribe();
+  }
+
+  private show({ ids }: VaultChange): void {
+    const revision = ++this.revision;
+    this.list.refresh(ids);
+    this.store.transaction(() => {
+      this.store.setValue('revision', revision);
+      if (ids.length > BULK) this.store.setValue('bulkRevision', revision);
+      else for (const id of ids) this.store.setCell('notes', id, 'revision', revision);
+    });
+  }
+
+  private turnDay(): void {
+    const { clock } = this.vault;
+    this.cancelMidnight();
+    this.store.setValue('today', dayOf(clock.now()));
+    this.cancelMidnight = clock.after(untilMidnight(clock.now()), () => this.turnDay());
+  }
+}

@@ -1,0 +1,81 @@
+/** The whole app as a phone runs it, on a real SQLite file. Import it before anything else. */
+import './native-modules';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { toast } from 'burnt';
+import { rmSync } from 'node:fs';
+import { AppState } from 'react-native';
+import { App } from '../../src/shell/App';
+import { OpenApp } from '../../src/shell/OpenApp';
+import { keychain } from '../fakes/expo-secure-store';
+import { sqliteFiles } from '../fakes/expo-sqlite-native';
+
+export const PATIENT = { timeout: 30_000 };
+
+const appStateListeners = new Set();
+AppState.addEventListener = (event, listener) => {
+  if (event === 'change') appStateListeners.add(listener);
+  return { remove: () => appStateListeners.delete(listener) };
+};
+
+/** `background`, `inactive` or `active`. */
+export const becomes = (state) =>
+  act(async () => {
+    AppState.currentState = state;
+    for (const listener of [...appStateListeners]) listener(state);
+  });
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+  sqliteFiles.reset();
+  keychain.entries.clear();
+  toast.mockClear();
+});
+
+afterAll(() => {
+  sqliteFiles.closeAll();
+  rmSync(sqliteFiles.folder, { recursive: true });
+});
+
+/** Resolves when the tabs show, or whatever `until` finds. */
+export async function launch({ settings, until } = {}) {
+  if (settings) keychain.entries.set('settings', { value: JSON.stringify(settings) });
+  render(<App />);
+  await (until?.() ?? screen.findAllByRole('tab', { includeHiddenElements: true }, PATIENT));
+}
+
+/** Ends the app without warning, and starts it again. */
+export async function relaunch(options?) {
+  sqliteFiles.closeAll();
+  screen.unmount();
+  await launch(options);
+}
+
+export const toasts = () => toast.mock.calls.map(([{ title }]) => title);
+
+export const see = (words) => screen.findByText(words, {}, PATIENT);
+
+export async function tap(name, role = 'button') {
+  const [first] = await screen.findAllByRole(role, { name }, PATIENT);
+  await act(async () => fireEvent.press(first));
+}
+
+export async function type(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENT), text);
+}
+
+export async function save() {
+  await tap('Save');
+  await screen.findByRole('button', { name: 'Edit' }, PATIENT);
+}
+
+/** From the Notes tab to the new note's own screen. `values` go by their inputs' labels. */
+export async function createNote(template, title, values = {}) {
+  await tap('New note');
+  await tap(template);
+  await type('Title', title);
+  for (const [label, value] of Object.entries(values)) await type(label, value);
+  await save();
+}
+
+/** The running app's services, for putting notes in place without the screens. */
+export const services = () => screen.UNSAFE_getByType(OpenApp).props.services;

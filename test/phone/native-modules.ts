@@ -1,0 +1,55 @@
+/** Replaces each native module that the app uses with a stateful fake. */
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('../../node_modules/expo-sqlite/build/ExpoSQLite', () =>
+  require('../fakes/expo-sqlite-native'),
+);
+jest.mock('../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
+  registerDatabaseForDevToolsAsync() {},
+  unregisterDatabaseForDevToolsAsync() {},
+}));
+jest.mock('../../modules/secret-clipboard', () => require('../fakes/secret-clipboard'));
+jest.mock('expo-clipboard', () => require('../fakes/expo-clipboard'));
+jest.mock('expo-document-picker', () => require('../fakes/expo-document-picker'));
+jest.mock('expo-file-system', () => require('../fakes/expo-file-system'));
+jest.mock('expo-notifications', () => require('../fakes/expo-notifications'));
+jest.mock('expo-secure-store', () => require('../fakes/expo-secure-store'));
+jest.mock('expo-sharing', () => require('../fakes/expo-sharing'));
+jest.mock('expo-haptics', () => {
+  const tap = jest.fn(async () => {});
+  return {
+    ...jest.requireActual('expo-haptics'),
+    impactAsync: tap,
+    performAndroidHapticsAsync: tap,
+  };
+});
+jest.mock('expo-crypto', () => {
+  const { randomUUID, webcrypto } = require('node:crypto');
+  return { randomUUID, getRandomValues: (bytes) => webcrypto.getRandomValues(bytes) };
+});
+jest.mock('expo-localization', () => {
+  const locales = [{ languageCode: 'en', languageTag: 'en-SA', regionCode: 'SA' }];
+  const calendars = [{ firstWeekday: 1, uses24hourClock: false, timeZone: 'Asia/Riyadh' }];
+  return {
+    useLocales: () => locales,
+    getLocales: () => locales,
+    useCalendars: () => calendars,
+    getCalendars: () => calendars,
+  };
+});
+jest.mock('burnt', () => ({ toast: jest.fn() }));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+
+// react-native-quick-crypto offers Node's interface, so Node's own stands in for it.
+jest.mock('react-native-quick-crypto', () => require('node:crypto').webcrypto);
+const { TurboModuleRegistry } = require('react-native');
+const getModule = TurboModuleRegistry.get;
+TurboModuleRegistry.get = (name) => (name === 'NitroModules' ? {} : getModule(name));
+
+// Hermes has no WebAssembly. The tests' own SQLite needs it, but only to load.
+require('node-sqlite3-wasm');
+delete globalThis.WebAssembly;
