@@ -30,7 +30,7 @@ const wordsOf = (name: string): string[] =>
   withoutDirectionMarks(name)
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/[\u0640\u064b-\u0652]/g, '')
+    .replace(/\u0640|[\u064b-\u0652]/g, '')
     .replace(/[أإآ]/g, 'ا')
     .replace(/ة/g, 'ه')
     .replace(/ى/g, 'ي')

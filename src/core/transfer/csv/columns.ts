@@ -45,12 +45,15 @@ export async function readTable(
 ): Promise<{ items: Item[]; problems: ImportProblem[] }> {
   const rows = await bodyOf(table, options);
   const orders = new Map<number, SettledOrder>();
+  let reaching = rows;
   for (const [index, column] of plan.columns.entries()) {
     if (typeof column === 'string' || !isDateKind(column.kind)) continue;
     const name = table.header.cells[index]?.trim() ?? '';
-    orders.set(index, await settleOrder(rows, { index, name }, options));
+    reaching = reaching.filter(({ cells }) => index < cells.length);
+    orders.set(index, await settleOrder(reaching, { index, name }, options));
   }
   const problems = [...orders.values()].flatMap(({ problem }) => problem ?? []);
+  const places = new Map(table.keys.map((key, index) => [key, index]));
   const { extra = term('value') } = plan;
 
   const items = await mapInSlices(stepOf(options, 0.3, 1), rows, ({ cells }) => {
@@ -64,7 +67,7 @@ export async function readTable(
       const staysText = problem && readDate(value).kind === 'ambiguous';
       item.add(staysText ? { ...column, kind: 'text' } : column, value, order);
     });
-    plan.finish?.(item, (key) => cells[table.keys.indexOf(key)] ?? '');
+    plan.finish?.(item, (key) => cells[places.get(key) ?? -1] ?? '');
     return item;
   });
 

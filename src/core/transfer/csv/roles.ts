@@ -11,6 +11,3 @@ const BY_NAME = new Map(
 );
 
 export const roleOf = (name: string): Role | undefined => BY_NAME.get(nameKey(name));
-
-/** The names of a title column, best first. */
-export const TITLE_KEYS = ROLES.title.map(nameKey);

@@ -104,7 +104,8 @@ export async function bodyOf(table: Table, pace: Pace, check = checkCount): Prom
   const unpadded = space ? rows.slice(skipped).find(isRunTogether) : undefined;
   if (unpadded) throw new ImportError({ kind: 'damaged', syntax: 'csv', line: unpadded.line });
   // Joined exports and printed reports repeat the header.
+  const isWide = filled(header) > 1;
   const repeats = (row: Row): boolean =>
-    filled(header) > 1 && header.cells.every((cell, index) => cell === row.cells[index]);
+    isWide && header.cells.every((cell, index) => cell === row.cells[index]);
   return rows.slice(skipped).filter((row) => !repeats(row));
 }

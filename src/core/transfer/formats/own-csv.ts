@@ -35,6 +35,8 @@ const COLUMNS = [
 type CellOf = (column: (typeof COLUMNS)[number]) => string;
 type Part = [label: string, value: string, type: string, details?: string, id?: string];
 
+/** The limit counts notes. No export within the size limit has this many rows for each of them. */
+const ROWS_PER_NOTE = 20;
 const ADDRESS = 'address:';
 
 const lines = (rows: readonly (readonly string[])[]): string =>
@@ -147,8 +149,7 @@ export const ownCsv: Format<Table> = {
   async read(table, options) {
     const places = new Map(COLUMNS.map((name) => [name, table.keys.indexOf(nameKey(name))]));
     const items = new Map<string, Item>();
-    // The limit counts notes, and a note has many rows.
-    const rows = await bodyOf(table, options, () => undefined);
+    const rows = await bodyOf(table, options, (count) => checkCount(count / ROWS_PER_NOTE));
     const [index = 0, typeAt = 0] = [places.get('Value'), places.get('Type')];
     const dates = rows.filter(({ cells }) => /^(?:expiry|date)$/i.test(cells[typeAt] ?? ''));
     const { order, problem } = await settleOrder(dates, { index, name: 'Value' }, options);

@@ -102,3 +102,16 @@ test('quoted cells are read whole across a long file', async () => {
   const { notes } = await read(Papa.unparse([['Title', 'Notes'], ...long]));
   expect(notes.map(({ title, notes }) => [title, notes])).toEqual(long);
 });
+
+test.each([
+  ['Document,Name,PIN', 'a'],
+  ['Bank,Account,PIN', 'a'],
+  ['Owner,Name,PIN', 'b'],
+  ['#,Service,PIN', 'b'],
+  ['Username,Site,Password', 'b'],
+  ['العنوان,الهاتف,ملاحظات', 'a'],
+  ['العنوان,Title,PIN', 'b'],
+  ['الهاتف,العنوان,الاسم', 'c'],
+])('under %s the title is column %s', async (header, title) => {
+  expect((await read(`${header}\na,b,c`)).notes[0].title).toBe(title);
+});

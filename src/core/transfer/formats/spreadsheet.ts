@@ -1,6 +1,6 @@
 /** Anyone's own table: a row is a note, and a column is a field under the name they gave it. */
 import { readTable, type Column } from '../csv/columns';
-import { roleOf, TITLE_KEYS } from '../csv/roles';
+import { roleOf } from '../csv/roles';
 import { isFilled } from '../csv/rows';
 import { evenness, isValueLike, type Table } from '../csv/table';
 import type { Format } from '../format';
@@ -12,14 +12,24 @@ const TITLE_OR_ADDRESS = nameKey('العنوان');
 
 const COUNTER = /^(?:#|no\.?|م|ت)?$/i;
 
+/** Others, such as Account or Site, name a note only where nothing else does. */
+const NAMES = ['name', 'itemname', nameKey('الاسم')];
+
 function titleColumn({ keys, header }: Table): number {
-  if (keys[0] === TITLE_OR_ADDRESS) return 0;
-  const best = TITLE_KEYS.find((key) => key !== TITLE_OR_ADDRESS && keys.includes(key));
-  if (best) return keys.indexOf(best);
+  if (keys.includes('title')) return keys.indexOf('title');
+  const first = header.cells.findIndex(
+    (name) => !COUNTER.test(name.trim()) && (roleOf(name) ?? 'title') === 'title',
+  );
+  const firstName = header.cells[first] ?? '';
+  if (roleOf(firstName)) return first;
+  const named = keys.findIndex((key) => NAMES.includes(key));
+  if (named >= 0) return named;
   // A user name or a number stays a field, so that it can be copied.
-  const first = header.cells.findIndex((name) => !COUNTER.test(name.trim()) && !roleOf(name));
-  const meaning = labelled(header.cells[first] ?? '');
-  return meaning.kind === 'text' && !/user|login|number|رقم|مستخدم/.test(meaning.key) ? first : -1;
+  const { kind, key } = labelled(firstName);
+  if (kind === 'text' && !/user|login|number|^id$|رقم|مستخدم/.test(key)) return first;
+  return header.cells.findIndex(
+    (name, at) => roleOf(name) === 'title' && keys[at] !== TITLE_OR_ADDRESS,
+  );
 }
 
 export const spreadsheet: Format<Table> = {
