@@ -1,11 +1,12 @@
 import { checkDepth } from './limits';
-import { parsedJson } from './loose';
 import type { Pace } from './progress';
 import { ImportError } from './report';
 import { PIF_SEPARATOR } from './signatures';
 import { forEachInSlices } from '../slices';
 
 const STRIDE = 2000;
+/** Where exports keep their items: `{"items": [{…}]}`. */
+const ITEM_DEPTH = 3;
 
 function endOfString(json: string, opening: number): number {
   for (let at = json.indexOf('"', opening + 1); at >= 0; at = json.indexOf('"', at + 1)) {
@@ -16,23 +17,55 @@ function endOfString(json: string, opening: number): number {
   return json.length;
 }
 
-/** Refuses deep nesting before a parser spends memory on it. Yields where it may pause. */
-function* checkNesting(json: string): Generator<void> {
+/** The start and end of each array or object at the items' depth. Refuses deep nesting on the way. */
+function* itemSpans(json: string): Generator<[start: number, end: number] | undefined> {
   const marks = /["[\]{}]/g;
+  let start = 0;
   for (let depth = 0, seen = 1; marks.test(json); seen += 1) {
-    const mark = json[marks.lastIndex - 1];
-    if (mark === '"') marks.lastIndex = endOfString(json, marks.lastIndex - 1);
-    else checkDepth((depth += mark === '[' || mark === '{' ? 1 : -1));
+    const at = marks.lastIndex - 1;
+    const mark = json[at];
+    if (mark === '"') marks.lastIndex = endOfString(json, at);
+    else if (mark === '[' || mark === '{') {
+      checkDepth((depth += 1));
+      if (depth === ITEM_DEPTH) start = at;
+    } else if (depth-- === ITEM_DEPTH) yield [start, at + 1];
+    // A chance to pause inside a large item.
     if (seen % STRIDE === 0) yield;
   }
 }
 
-export async function parseJson(json: string, { clock }: Pace): Promise<unknown> {
-  await forEachInSlices(clock, checkNesting(json), () => undefined);
-  const parsed = parsedJson(json);
-  if (parsed !== undefined) return parsed;
-  if (json.includes(PIF_SEPARATOR)) {
-    throw new ImportError({ kind: 'unreadable', file: '1password-1pif' });
+const isContainer = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null;
+
+/** Parses the items one at a time, then the rest with `[n]` standing for the nth item. */
+async function parseInSlices(json: string, { clock }: Pace): Promise<unknown> {
+  const items: unknown[] = [];
+  const outline: string[] = [];
+  let done = 0;
+  await forEachInSlices(clock, itemSpans(json), (span) => {
+    if (!span) return;
+    outline.push(json.slice(done, span[0]), `[${items.length}]`);
+    items.push(JSON.parse(json.slice(...span)));
+    done = span[1];
+  });
+  const root: unknown = JSON.parse(outline.join('') + json.slice(done));
+  for (const list of isContainer(root) ? Object.values(root).filter(isContainer) : []) {
+    await forEachInSlices(clock, Object.keys(list), (key) => {
+      const standIn = list[key];
+      if (Array.isArray(standIn)) list[key] = items[standIn[0]];
+    });
   }
-  throw new ImportError({ kind: 'damaged', syntax: 'json' });
+  return root;
+}
+
+export async function parseJson(json: string, pace: Pace): Promise<unknown> {
+  try {
+    return await parseInSlices(json, pace);
+  } catch (error) {
+    if (error instanceof ImportError) throw error;
+    if (json.includes(PIF_SEPARATOR)) {
+      throw new ImportError({ kind: 'unreadable', file: '1password-1pif' });
+    }
+    throw new ImportError({ kind: 'damaged', syntax: 'json' });
+  }
 }

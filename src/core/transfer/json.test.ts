@@ -1,0 +1,19 @@
+import fc from 'fast-check';
+import { fakeClock } from '../../../test/fakes/clock';
+import { parseJson } from './json';
+import { parsedJson } from './loose';
+
+test('parsing in slices agrees with JSON.parse, on whole and on damaged text', async () => {
+  const gap = fc.option(fc.noBias(fc.nat()), { freq: 2 });
+  const nested = fc.dictionary(fc.string(), fc.array(fc.jsonValue({ maxDepth: 3 })));
+  await fc.assert(
+    fc.asyncProperty(fc.oneof(nested, fc.jsonValue()), gap, async (value, at) => {
+      const whole = JSON.stringify(value);
+      const cut = at === null ? whole.length : at % whole.length;
+      const json = whole.slice(0, cut) + whole.slice(cut + 1);
+      const parsed = await parseJson(json, { clock: fakeClock() }).catch(() => undefined);
+      expect(JSON.stringify(parsed)).toBe(JSON.stringify(parsedJson(json)));
+    }),
+    { seed: 6, numRuns: 500 },
+  );
+});
