@@ -47,7 +47,7 @@ export async function openBackup(
   cryptography: Cryptography,
 ): Promise<BackupContent> {
   const { clock } = vault;
-  const json = await unpack(await decrypt(envelope, key, cryptography), clock, 'merge');
+  const json = await unpack(await decrypt(envelope, key, { clock, cryptography }), clock, 'merge');
   const docs = await readSnapshot(json, { clock, find: vault.doc, trustMerge: true });
   const earlier = (json as { earlierKeys?: unknown }).earlierKeys ?? [];
   if (!Array.isArray(earlier) || !earlier.every(isKey)) throw new VaultFileError('damaged');

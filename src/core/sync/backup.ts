@@ -3,11 +3,10 @@
  * ever updated: a device creates a new one, and only then deletes those that it wholly includes.
  */
 import type { Cryptography } from '../ports';
-import { encrypt, readEnvelope, type Envelope } from '../vault/envelope';
+import { encrypt, readEnvelope, type Envelope, type VaultFileParts } from '../vault/envelope';
 import { VaultFileError } from '../vault/file-error';
 import { SnapshotPacker } from '../vault/snapshot-packer';
 import type { Vault } from '../vault/vault';
-import type { VaultFileParts } from '../vault/vault-file';
 import { deriveKey, newKey, type VaultKey } from '../vault/vault-key';
 import { keyFor, mergeBackup, openBackup } from './backup-file';
 import { SyncError } from './errors';
@@ -196,7 +195,7 @@ export class Backup {
   }
 
   private async sendOut(key: VaultKey, included: readonly RemoteFile[]): Promise<void> {
-    const { vault, remote, cryptography } = this.parts;
+    const { vault, remote } = this.parts;
     const docs = vault.docs();
     const fingerprint = await fingerprintOf(docs, this.keyring.all, this.fileParts);
     const [only, another] = included.map(nameOf);
@@ -204,7 +203,7 @@ export class Backup {
 
     // Keeping one of several files instead would let two devices each delete the other's choice.
     const packed = await this.packer.pack(docs, this.keyring.all.slice(1));
-    const created = await remote.upload(await encrypt(packed, key, cryptography), this.signal);
+    const created = await remote.upload(await encrypt(packed, key, this.fileParts), this.signal);
     this.merged.add(nameOf(created));
     await this.setMirror(created, fingerprint);
     for (const { id } of included) {

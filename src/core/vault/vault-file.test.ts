@@ -19,7 +19,7 @@ const docs = [note('n')];
 const bytesOf = (json) => Buffer.from(JSON.stringify(json));
 const open = (bytes, passphrase = 'أسرتي2019') => openVaultFile(bytes, passphrase, parts);
 const sealPacked = async (packed) =>
-  encrypt(new Uint8Array(packed), await newKey('أسرتي2019', 1, cryptography), cryptography);
+  encrypt(new Uint8Array(packed), await newKey('أسرتي2019', 1, cryptography), parts);
 
 let file;
 beforeAll(async () => {
@@ -91,6 +91,12 @@ test('blocks of any size join into a stream that zlib and our reader both accept
     expect(JSON.parse(gunzipSync(packed).toString())).toEqual({ a: items.flat(), b: [] });
     expect(await unpack(packed, clock)).toEqual({ a: items.flat(), b: [] });
   }
+});
+
+test('a file of many pieces opens again', async () => {
+  const notes = Buffer.from(seededRandom().randomBytes(200_000)).toString('base64');
+  const large = [newDoc({ id: 'n', kind: 'note' }, content('Large', { notes }), author)];
+  expect(await open(await sealVaultFile(large, 'أسرتي2019', parts))).toEqual(large);
 });
 
 test('packing again after a change gives the changed snapshot', async () => {

@@ -1,16 +1,12 @@
 /** vault.enc, which is also the encrypted backup. Failures reject with a `VaultFileError`. */
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import type { Doc } from '../merge/doc';
-import type { Bytes, Cryptography } from '../ports';
-import { decrypt, encrypt, readEnvelope } from './envelope';
+import type { Bytes } from '../ports';
+import { decrypt, encrypt, readEnvelope, type VaultFileParts } from './envelope';
 import { unpack } from './packed-json';
 import { readSnapshot, type ReadOptions } from './snapshot';
 import { SnapshotPacker } from './snapshot-packer';
 import { deriveKey, newKey } from './vault-key';
-
-export interface VaultFileParts extends Pick<ReadOptions, 'clock'> {
-  cryptography: Cryptography;
-}
 
 const GLANCE_BYTES = 1024;
 
@@ -32,7 +28,7 @@ export async function sealVaultFile(
   parts: VaultFileParts,
 ): Promise<Bytes> {
   const key = await newKey(passphrase, 1, parts.cryptography);
-  return encrypt(await new SnapshotPacker(parts.clock).pack(docs, []), key, parts.cryptography);
+  return encrypt(await new SnapshotPacker(parts.clock).pack(docs, []), key, parts);
 }
 
 /** The docs to merge. See `readSnapshot` for the options. */
@@ -44,6 +40,6 @@ export async function openVaultFile(
   const { clock, cryptography, trustMerge } = options;
   const envelope = readEnvelope(bytes);
   const key = await deriveKey(passphrase, envelope, cryptography);
-  const packed = await decrypt(envelope, key, cryptography);
+  const packed = await decrypt(envelope, key, options);
   return readSnapshot(await unpack(packed, clock, trustMerge ? 'merge' : undefined), options);
 }
