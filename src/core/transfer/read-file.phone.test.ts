@@ -1,5 +1,16 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { read, write } from '../../../test/fakes/transfer';
+
+// Beside Node's own Buffer, @exodus/bytes takes Expo's UTF-8-only TextDecoder for a whole one.
+// This flag marks a Buffer as a polyfill, the only kind that a phone has.
+Buffer.TYPED_ARRAY_SUPPORT = true;
+const { read, write } = require('../../../test/fakes/transfer');
+
+test.each([
+  ['UTF-16', Buffer.from('\ufeffName,PIN\nسارة,1', 'utf16le'), undefined],
+  ['Windows-1256', Buffer.from('Name,PIN\n\xd3\xc7\xd1\xc9,1', 'latin1'), 'windows-1256'],
+])('%s is decoded on a phone', async (_, bytes, encoding) => {
+  expect((await read(new Uint8Array(bytes), { encoding })).notes[0].title).toBe('سارة');
+});
 
 test.each(readdirSync('test/fixtures/import'))(
   '%s goes in and out again on a phone',

@@ -86,6 +86,13 @@ export function findTable(raw: string): Table | undefined {
 export const hasColumns = ({ keys }: Table, names: readonly string[]): boolean =>
   names.every((name) => keys.includes(nameKey(name)));
 
+/** For `a, b,"c, d"`, where only the cells without quotes are padded. */
+function withoutPadding(row: Row): Row {
+  const isPadded = row.cells.slice(1).every((cell) => /^ |^$|[,;"\n]/.test(cell));
+  const cells = row.cells.map((cell, index) => (index > 0 ? cell.replace(/^ /, '') : cell));
+  return isPadded ? { ...row, cells } : row;
+}
+
 /** The rows below the header. `check` hears their running count, to refuse a file early. */
 export async function bodyOf(table: Table, pace: Pace, check = checkCount): Promise<Row[]> {
   const { text, dialect, above, header } = table;
@@ -107,5 +114,6 @@ export async function bodyOf(table: Table, pace: Pace, check = checkCount): Prom
   const isWide = filled(header) > 1;
   const repeats = (row: Row): boolean =>
     isWide && header.cells.every((cell, index) => cell === row.cells[index]);
-  return rows.slice(skipped).filter((row) => !repeats(row));
+  const body = rows.slice(skipped).filter((row) => !repeats(row));
+  return !space && header.cells[1]?.startsWith(' ') ? body.map(withoutPadding) : body;
 }

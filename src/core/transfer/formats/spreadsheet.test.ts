@@ -37,6 +37,10 @@ test.each([
   ['tabs', Papa.unparse(rows, { delimiter: '\t' })],
   ["Excel's sep line", `sep=;\n${Papa.unparse(rows, { delimiter: ';' })}`],
   ['a space after each comma', Papa.unparse(rows, { delimiter: ', ', quotes: true })],
+  [
+    'a space before each unquoted cell',
+    clean.replace(/("[^"]*")|,(?!")/g, (_, quoted) => quoted ?? ', '),
+  ],
   ['a code fence', `\`\`\`csv\n${clean}\`\`\`\n`],
   ['a byte-order mark', `\ufeff${clean}`],
   ['UTF-16', utf16(clean)],
