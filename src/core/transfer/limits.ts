@@ -1,7 +1,7 @@
 import { ImportError } from './report';
 
 export const MAX_BYTES = 100 * 1024 * 1024;
-export const MAX_ITEMS = 100_000;
+const MAX_ITEMS = 100_000;
 export const MAX_DEPTH = 64;
 
 /** A file picker can call this with a file's size, before it reads the file. */

@@ -1,5 +1,5 @@
 import { XMLParser, XMLValidator, type EntityDecoderOptions } from 'fast-xml-parser';
-import { MAX_DEPTH } from './limits';
+import { checkDepth, MAX_DEPTH } from './limits';
 import { object, type Loose } from './loose';
 import { ImportError } from './report';
 
@@ -31,6 +31,23 @@ export function checkNoEntities(xml: string): void {
 
 export function checkWellFormed(xml: string): void {
   if (XMLValidator.validate(xml) !== true) throw damagedXml();
+}
+
+/** The start and end of each outermost element of this name, which has no attributes. */
+export function* elementSpans(xml: string, name: string): Generator<[start: number, end: number]> {
+  const marks = new RegExp(`</?${name}\\s*>|<!--|<!\\[CDATA\\[`, 'g');
+  let [depth, start] = [0, 0];
+  for (let mark = marks.exec(xml); mark; mark = marks.exec(xml)) {
+    if (mark[0].startsWith('<!')) {
+      const end = xml.indexOf(mark[0] === '<!--' ? '-->' : ']]>', marks.lastIndex);
+      if (end < 0) throw damagedXml();
+      marks.lastIndex = end;
+    } else if (!mark[0].startsWith('</')) {
+      if (depth === 0) start = mark.index;
+      checkDepth((depth += 1));
+    } else if ((depth -= 1) === 0) yield [start, marks.lastIndex];
+  }
+  if (depth !== 0) throw damagedXml();
 }
 
 /** Elements named in `unparsed` come back as their raw content. Attributes start with `@`. */

@@ -13,7 +13,7 @@ import { bodyOf, type Table } from './table';
 export type Column = Role | Meaning;
 
 /** A row's cell under the column with this `nameKey`. */
-export type CellOf = (key: string) => string;
+type CellOf = (key: string) => string;
 
 export interface TablePlan {
   /** Names the app in the ids of its items. */

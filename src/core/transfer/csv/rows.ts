@@ -29,7 +29,7 @@ function lineCount(cells: readonly string[]): number {
 }
 
 /** The rows that hold anything. `text` has line feeds only. */
-export function* rowsOf(text: string, dialect: Dialect): Generator<Row> {
+function* rowsOf(text: string, dialect: Dialect): Generator<Row> {
   let line = 1;
   let size = WINDOW;
   for (let start = 0; start < text.length;) {

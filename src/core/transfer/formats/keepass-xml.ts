@@ -1,10 +1,13 @@
 /** KeePass 2 and KeePassXC. The groups are parsed first, then the entries one at a time. */
 import { fromBase64 } from '@exodus/bytes/base64.js';
+import { forEachInSlices } from '../../slices';
 import { readEach, type Format } from '../format';
 import { dayOfSeconds, Item } from '../item';
+import { checkCount } from '../limits';
 import { isYes, list, object, objects, text, type Loose } from '../loose';
 import { custom, named, term } from '../meanings';
-import { checkNoEntities, checkWellFormed, damagedXml, xmlReader } from '../xml';
+import type { Pace } from '../progress';
+import { checkNoEntities, checkWellFormed, damagedXml, elementSpans, xmlReader } from '../xml';
 
 const SECONDS_FROM_YEAR_1_TO_1970 = 62_135_596_800;
 const STANDARD_ORDER = ['UserName', 'Password', 'URL'];
@@ -12,7 +15,8 @@ const NAMED_KEY = /^(?:UserName|Password|URL|otp|TOTP Seed|TimeOtp-Secret-Base32
 const REFERENCE = /\{REF:[TUPANI]@[TUPANIO]:/i;
 
 interface Placed {
-  readonly xml: string;
+  /** Its place among the file's entries. */
+  readonly index: number;
   readonly path: string;
   readonly trashed: boolean;
 }
@@ -66,11 +70,24 @@ function itemOf(entry: Loose, { path, trashed }: Placed): Item {
 /** The root group's name is the database's, and makes no tag. */
 function* entriesIn(group: Loose, bin: string, path: string[], inBin: boolean): Generator<Placed> {
   const trashed = inBin || (bin !== '' && content(group.UUID) === bin);
-  for (const entry of list(group.Entry))
-    yield { xml: content(entry), path: path.join('/'), trashed };
+  for (const entry of list(group.Entry).filter(Boolean))
+    yield { index: Number(content(entry)), path: path.join('/'), trashed };
   for (const child of objects(group.Group)) {
     yield* entriesIn(child, bin, [...path, content(child.Name)], trashed);
   }
+}
+
+/** The entries, and the rest of the file with each entry's number in its place. */
+async function takeApart(xml: string, { clock }: Pace) {
+  const pieces: string[] = [];
+  const rest: string[] = [];
+  let done = 0;
+  await forEachInSlices(clock, elementSpans(xml, 'Entry'), ([start, end]) => {
+    rest.push(xml.slice(done, start), `<Entry>${pieces.length}</Entry>`);
+    checkCount(pieces.push(xml.slice(start, end)));
+    done = end;
+  });
+  return { pieces, outline: (rest.join('') + xml.slice(done)).trimStart() };
 }
 
 export const keePassXml: Format<string> = {
@@ -78,8 +95,9 @@ export const keePassXml: Format<string> = {
 
   async read(xml, options) {
     checkNoEntities(xml);
-    if (!xml.trimEnd().endsWith('</KeePassFile>')) throw damagedXml();
-    const { Meta, Root } = object(xmlReader(['Entry', 'Binaries', 'CustomIcons'])(xml).KeePassFile);
+    const { outline, pieces } = await takeApart(xml, options);
+    checkWellFormed(outline);
+    const { Meta, Root } = object(xmlReader(['Binaries', 'CustomIcons'])(outline).KeePassFile);
     if (Root === undefined) throw damagedXml();
     const bin = content(object(Meta).RecycleBinUUID).replace(/^A+=*$/, '');
     const entries = objects(object(Root).Group).flatMap((root) => [
@@ -87,7 +105,7 @@ export const keePassXml: Format<string> = {
     ]);
     const readEntry = xmlReader(['History', 'AutoType']);
     return readEach('keepass-xml', entries, options, (placed) => {
-      const entry = `<Entry>${placed.xml}</Entry>`;
+      const entry = pieces[placed.index] ?? '';
       checkWellFormed(entry);
       return itemOf(object(readEntry(entry).Entry), placed);
     });
