@@ -61,8 +61,8 @@ export default tseslint.config(
         {
           // Sentences start with a capital; keys, routes in code and style values do not.
           ignore: ['^(?![A-Z][a-z])'],
-          ignoreFunctions: ['Error', '*.navigate', '*.push', '*.replace', '*.popTo'],
-          ignoreNames: ['name', 'screen', 'fontFamily', 'key'],
+          ignoreFunctions: ['Error', 'open', 'onOpen', '*.navigate', '*.push', '*.replace', '*.popTo'],
+          ignoreNames: ['name', 'screen', 'initialRouteName', 'fontFamily', 'key', 'LANGUAGES'],
           useTsTypes: true,
         },
       ],

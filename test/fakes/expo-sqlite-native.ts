@@ -25,7 +25,7 @@ class NativeDatabase {
   }
   initAsync = async () => {};
   execAsync = async (sql) => this.raw.exec(sql);
-  closeAsync = async () => this.raw.close();
+  closeAsync = async () => this.raw.isOpen && this.raw.close();
   prepareAsync = async (statement, sql) => Object.assign(statement, { sql });
 }
 

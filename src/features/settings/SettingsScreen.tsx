@@ -20,7 +20,6 @@ import { EraseEverything } from './EraseEverything';
 import { ReminderSettings } from './ReminderSettings';
 
 /** Each language is named in itself, so that its speakers can find it. */
-// eslint-disable-next-line lingui/no-unlocalized-strings
 const LANGUAGES = [
   { value: 'ar', title: 'العربية' },
   { value: 'en', title: 'English' },
