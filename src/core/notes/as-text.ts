@@ -1,26 +1,11 @@
 /** A note as "Label: value" lines, for the share sheet. Paste to fill reads the same form back. */
 import names from '../dates/names.json';
-import type { Bilingual, Language } from '../language';
+import type { Language } from '../language';
 import { guessEntry, roleOf, showsSecret } from '../paste/entry';
 import { NOTES_HEADING, quoted, writeLine } from '../paste/line';
-import {
-  ADDRESS_PARTS,
-  type AddressPart,
-  type Field,
-  type ImportantDate,
-  type NoteContent,
-} from './note';
-
-export const ADDRESS_LABELS: Readonly<Record<AddressPart, Bilingual>> = {
-  buildingNumber: { en: 'Building number', ar: 'رقم المبنى' },
-  line1: { en: 'Street', ar: 'الشارع' },
-  line2: { en: 'Unit or floor', ar: 'الوحدة أو الطابق' },
-  district: { en: 'District', ar: 'الحي' },
-  city: { en: 'City', ar: 'المدينة' },
-  region: { en: 'Region', ar: 'المنطقة' },
-  postalCode: { en: 'Postal code', ar: 'الرمز البريدي' },
-  country: { en: 'Country', ar: 'الدولة' },
-};
+import { isSecret } from '../values/otp-link';
+import { ADDRESS_LABELS } from './address-labels';
+import { ADDRESS_PARTS, type Field, type ImportantDate, type NoteContent } from './note';
 
 /** Plain text may come back as a link or a secret, but never as an address or a date. */
 function fieldLine({ label, type, value }: Field): string {
@@ -43,9 +28,7 @@ export function noteAsText(
   note: NoteContent,
   { language, withSecrets }: { language: Language; withSecrets: boolean },
 ): string {
-  const fields = note.fields.filter(
-    ({ type, value }) => value && (withSecrets || type !== 'secret'),
-  );
+  const fields = note.fields.filter((field) => field.value && (withSecrets || !isSecret(field)));
   const address = ADDRESS_PARTS.map((part) => ({
     role: null,
     label: ADDRESS_LABELS[part][language],

@@ -24,29 +24,55 @@ export function hasTag({ tags }: Pick<NoteSummary, 'tags'>, name: string): boole
   return tags.some((tag) => tag === name || keyOf(tag) === key);
 }
 
-/**
- * The live notes' tags, most used first. Two devices may spell one tag differently; it is listed
- * once, in its commonest spelling.
- */
-export function listTags(summaries: Iterable<Pick<NoteSummary, 'tags' | 'trashedAt'>>): TagCount[] {
-  const spellings = new Map<string, { key: string; uses: number }>();
-  const counts = new Map<string, number>();
-  for (const { tags, trashedAt } of summaries) {
-    if (trashedAt !== null) continue;
+type Tagged = Pick<NoteSummary, 'tags' | 'trashedAt'>;
+
+/** The tags of the live notes. An edit recounts only its own note. */
+export class TagCounts {
+  private readonly spellings = new Map<string, { key: string; uses: number }>();
+  private readonly counts = new Map<string, number>();
+  private listed: TagCount[] | undefined;
+
+  constructor(notes: Iterable<Tagged>) {
+    for (const note of notes) this.count(note, 1);
+  }
+
+  replace(before: Tagged | undefined, after: Tagged | undefined): void {
+    if (before) this.count(before, -1);
+    if (after) this.count(after, 1);
+  }
+
+  /**
+   * Most used first, and the same array until a tagged note changes. Two devices may spell one tag
+   * differently; it is listed once, in its commonest spelling.
+   */
+  list(): TagCount[] {
+    const seen = new Set<string>();
+    return (this.listed ??= [...this.spellings]
+      .sort(([nameA, a], [nameB, b]) => b.uses - a.uses || (nameA < nameB ? -1 : 1))
+      .filter(([, { key, uses }]) => uses > 0 && !seen.has(key) && seen.add(key))
+      .map(([name, { key }]) => ({ name, count: this.counts.get(key) ?? 0 }))
+      .sort((a, b) => b.count - a.count));
+  }
+
+  /** Like `hasTag` on each, without folding every note's tags again. */
+  having<T extends Pick<NoteSummary, 'tags'>>(notes: readonly T[], name: string): T[] {
+    const key = keyOf(name);
+    return notes.filter(({ tags }) => tags.some((tag) => this.spellings.get(tag)?.key === key));
+  }
+
+  private count({ tags, trashedAt }: Tagged, step: 1 | -1): void {
+    if (trashedAt !== null || tags.length === 0) return;
     const keys = tags.map((name) => {
-      const { key, uses } = spellings.get(name) ?? { key: keyOf(name), uses: 0 };
-      spellings.set(name, { key, uses: uses + 1 });
+      const { key, uses } = this.spellings.get(name) ?? { key: keyOf(name), uses: 0 };
+      this.spellings.set(name, { key, uses: uses + step });
       return key;
     });
-    for (const key of new Set(keys)) counts.set(key, (counts.get(key) ?? 0) + 1);
+    for (const key of new Set(keys)) this.counts.set(key, (this.counts.get(key) ?? 0) + step);
+    this.listed = undefined;
   }
-  const listed = new Set<string>();
-  return [...spellings]
-    .sort(([nameA, a], [nameB, b]) => b.uses - a.uses || (nameA < nameB ? -1 : 1))
-    .filter(([, { key }]) => !listed.has(key) && listed.add(key))
-    .map(([name, { key }]) => ({ name, count: counts.get(key) ?? 0 }))
-    .sort((a, b) => b.count - a.count);
 }
+
+export const listTags = (notes: Iterable<Tagged>): TagCount[] => new TagCounts(notes).list();
 
 /** What to store for a typed tag: a known tag's spelling if it is one. Null if it is blank. */
 export function cleanTag(typed: string, known: readonly string[]): string | null {

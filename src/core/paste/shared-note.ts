@@ -1,6 +1,6 @@
 /** Reads text that `noteAsText` wrote, keeping every character. */
 import type { DayOrder } from '../dates/parse';
-import { ADDRESS_LABELS } from '../notes/as-text';
+import { ADDRESS_LABELS } from '../notes/address-labels';
 import { guessEntry, markedEntry, showsSecret, type Entry } from './entry';
 import type { Pasted } from './fill';
 import { CONTINUATION, quoted, splitLine, splitNotes, unquoted, writeLine } from './line';

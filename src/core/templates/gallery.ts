@@ -22,7 +22,7 @@ export const GALLERY_TEMPLATES: readonly BundledTemplate[] = [
   },
   {
     id: 'residence-permit',
-    emoji: '🛃',
+    emoji: '🏙️',
     name: { en: 'Residence permit', ar: 'إقامة' },
     fields: [
       { en: 'Residence number', ar: 'رقم الإقامة', type: 'number' },

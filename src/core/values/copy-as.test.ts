@@ -1,5 +1,7 @@
 import { EMPTY_ADDRESS } from '../notes/note';
-import { addressForms, dateForms, fieldForms } from './copy-as';
+import { addressForms } from './address-forms';
+import { fieldForms } from './copy-as';
+import { dateForms } from './date-forms';
 import { numberedCharacters } from './numbered-characters';
 
 const byId = (forms) => Object.fromEntries(forms.map(({ id, text }) => [id, text]));

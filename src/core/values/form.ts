@@ -17,3 +17,15 @@ export interface Form {
   readonly id: FormId;
   readonly text: string;
 }
+
+/** Leaves out repeats, and `plain`, the text that a tap copies. */
+export function differing(forms: readonly Form[], plain: string): Form[] {
+  const seen = new Set([plain, '']);
+  return forms.filter(({ text }) => !seen.has(text) && seen.add(text));
+}
+
+export const onOneLine = (lines: readonly string[]): string =>
+  lines
+    .map((line) => line.trim())
+    .filter(Boolean)
+    .join(/[\u0621-\u064a]/.test(lines.join('')) ? '، ' : ', ');

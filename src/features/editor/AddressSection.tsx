@@ -3,7 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ADDRESS_LABELS } from '../../core/notes/as-text';
+import { ADDRESS_LABELS } from '../../core/notes/address-labels';
 import { ADDRESS_PARTS, EMPTY_ADDRESS } from '../../core/notes/note';
 import { useDialogs } from '../../ui/dialogs';
 import { Row } from '../../ui/Row';

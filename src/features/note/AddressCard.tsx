@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
-import { ADDRESS_LABELS } from '../../core/notes/as-text';
+import { ADDRESS_LABELS } from '../../core/notes/address-labels';
 import { ADDRESS_PARTS, addressLines, type Note } from '../../core/notes/note';
 import { useCopy } from '../../state/copy';
 import { Row } from '../../ui/Row';

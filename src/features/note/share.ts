@@ -1,10 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { noteAsText } from '../../core/notes/as-text';
 import type { Note } from '../../core/notes/note';
+import { isSecret } from '../../core/values/otp-link';
 import { useCopy } from '../../state/copy';
 import { useServices } from '../../state/services';
+import { recognition } from '../../state/values';
 import { useDialogs } from '../../ui/dialogs';
 import { useTheme } from '../../ui/theme';
 import { toastProblem } from '../../ui/toast';
@@ -28,8 +29,11 @@ export function useShare(note: Note): () => void {
     });
 
   const share = async (): Promise<void> => {
-    const hasSecrets = note.fields.some(({ type, value }) => type === 'secret' && value !== '');
-    const withSecrets = hasSecrets ? await askAboutSecrets() : false;
+    const hasSecrets = note.fields.some((field) => isSecret(field) && field.value !== '');
+    const [{ noteAsText }, withSecrets] = await Promise.all([
+      recognition.load(),
+      hasSecrets && askAboutSecrets(),
+    ]);
     if (withSecrets === undefined) return;
     const text = noteAsText(note, { language, withSecrets });
     if ((await textSharing.share(text)) === 'unavailable') copy(text, { secret: withSecrets });

@@ -1,0 +1,5 @@
+/** These share libraries, so they make one lazy chunk. Reach it through `values.ts` only. */
+export { noteAsText } from '../core/notes/as-text';
+export { noteFromText } from '../core/paste/note-from-text';
+export { fieldForms } from '../core/values/copy-as';
+export { recognise } from '../core/values/recognise';

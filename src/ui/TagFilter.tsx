@@ -1,0 +1,58 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Chip } from './Chip';
+import { space } from './tokens';
+
+/** An import can bring hundreds of tags. */
+const MOST_CHIPS = 30;
+
+interface TagFilterProps {
+  tags: readonly { readonly name: string }[];
+  /** Null for all notes. */
+  chosen: string | null;
+  onChange: (tag: string | null) => void;
+  /** Follows the last chip. */
+  children?: ReactNode;
+}
+
+/** One scrolling line of chips, for a `Toolbar`. Nothing while there are no tags. */
+export function TagFilter({ tags, chosen, onChange, children }: TagFilterProps): ReactNode {
+  const { t } = useLingui();
+  if (tags.length === 0) return null;
+  const names = tags.slice(0, MOST_CHIPS).map(({ name }) => name);
+  if (chosen !== null && !names.includes(chosen)) names.unshift(chosen);
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.content}
+    >
+      <View role="radiogroup" aria-label={t`Filter by tag`} style={styles.chips}>
+        <Chip
+          role="radio"
+          label={t`All`}
+          checked={chosen === null}
+          onPress={() => onChange(null)}
+        />
+        {names.map((name) => (
+          <Chip
+            key={name}
+            role="radio"
+            label={name}
+            checked={name === chosen}
+            onPress={() => onChange(name === chosen ? null : name)}
+          />
+        ))}
+      </View>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.l },
+  content: { gap: space.s, paddingHorizontal: space.l },
+  chips: { flexDirection: 'row', gap: space.s },
+});
