@@ -1,3 +1,88 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
+import type { SyncProblem } from '../../core/sync/errors';
+import { useOpen, useOpenRoute } from '../../state/navigation';
+import { useSync, type RunningSync } from '../../state/sync';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { toastProblem } from '../../ui/toast';
+import { PROBLEMS } from './problems';
 
-export const SyncNotice = (): ReactNode => null;
+/** Waiting mends the others. */
+const NEEDS_USER: readonly SyncProblem[] = [
+  'drive-full',
+  'disk-full',
+  'newer-version',
+  'too-large',
+  'not-configured',
+];
+
+/** Says nothing unless the user has to act. */
+export function SyncNotice(): ReactNode {
+  const { t } = useLingui();
+  const { running, failedToStart, start } = useSync();
+  const isBesideSyncScreen = useOpenRoute().name === 'Sync';
+  if (running) {
+    return (
+      <>
+        {!isBesideSyncScreen && <Paused {...running} />}
+        <WaitingConflicts ids={running.conflictIds} />
+      </>
+    );
+  }
+  if (!failedToStart || isBesideSyncScreen) return null;
+  return (
+    <Banner tone="warning" message={t`Sync could not start`}>
+      <Button look="plain" label={t`Try again`} onPress={start} />
+    </Banner>
+  );
+}
+
+function Paused({ sync, state }: RunningSync): ReactNode {
+  const { t } = useLingui();
+  const open = useOpen();
+  const { account, problem, lock, needsReconnect, isSigningIn } = state;
+  const reconnect = async (): Promise<void> => {
+    const failure = await sync.connect();
+    if (failure && failure !== 'cancelled') toastProblem(t(PROBLEMS[failure]));
+  };
+  const needsUser = problem && problem !== 'cancelled' && NEEDS_USER.includes(problem);
+  if (!account) return null;
+  if (needsReconnect) {
+    return (
+      <Banner tone="warning" message={t`Sync is paused until you sign in again.`}>
+        <Button look="plain" label={t`Reconnect`} busy={isSigningIn} onPress={reconnect} />
+      </Banner>
+    );
+  }
+  if (!needsUser && !lock) return null;
+  const waiting =
+    lock === 'confirm-account' || lock === 'new-backup'
+      ? t`Sync is paused until you finish setting it up.`
+      : t`Sync is paused until you enter its passphrase.`;
+  return (
+    <Banner tone="warning" message={needsUser ? t(PROBLEMS[problem]) : waiting}>
+      <Button look="plain" label={t`Open Sync`} onPress={() => open('Sync')} />
+    </Banner>
+  );
+}
+
+function WaitingConflicts({ ids }: { ids: readonly string[] }): ReactNode {
+  const { t } = useLingui();
+  const open = useOpen();
+  const [id] = ids;
+  const count = ids.length;
+  if (id === undefined) return null;
+  const message = t({
+    message: plural(count, {
+      one: '# note was changed on two devices.',
+      other: '# notes were changed on two devices.',
+    }),
+  });
+  return (
+    <Banner tone="warning" message={message}>
+      <Button look="plain" label={t`Review`} onPress={() => open('Note', { id })} />
+    </Banner>
+  );
+}

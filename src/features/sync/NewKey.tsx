@@ -1,0 +1,93 @@
+/** The three occasions for a new passphrase. */
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactNode } from 'react';
+import type { SyncProblem } from '../../core/sync/errors';
+import type { Sync } from '../../core/sync/sync';
+import { usePassphraseAdvice } from '../../state/passphrase-advice';
+import { Remark } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { NewPassphrase } from '../../ui/NewPassphrase';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { toastDone } from '../../ui/toast';
+
+interface OccasionProps {
+  sync: Sync;
+  onClose: () => void;
+}
+
+export function SetUp({ sync }: { sync: Sync }): ReactNode {
+  const { t } = useLingui();
+  return (
+    <NewKey
+      title={t`Choose a passphrase`}
+      action={t`Turn on sync`}
+      apply={(passphrase) => sync.setUp(passphrase)}
+    />
+  );
+}
+
+export function ChangePassphrase({ sync, onClose }: OccasionProps): ReactNode {
+  const { t } = useLingui();
+  const change = async (passphrase: string): Promise<SyncProblem | null> => {
+    const problem = await sync.changePassphrase(passphrase);
+    if (problem) return problem;
+    toastDone(t`Passphrase changed`);
+    onClose();
+    return null;
+  };
+  return (
+    <NewKey
+      title={t`Choose a new passphrase`}
+      message={t`Your other devices will ask for the new passphrase, and keep their edits until then.`}
+      action={t`Change passphrase`}
+      apply={change}
+      onCancel={onClose}
+    />
+  );
+}
+
+export function StartOver({ sync, onClose }: OccasionProps): ReactNode {
+  const { t } = useLingui();
+  return (
+    <NewKey
+      title={t`New backup`}
+      action={t`Start new backup`}
+      apply={(passphrase) => sync.forgotPassphrase(passphrase)}
+      onCancel={onClose}
+    />
+  );
+}
+
+interface NewKeyProps {
+  title: string;
+  message?: string;
+  action: string;
+  apply: (passphrase: string) => Promise<SyncProblem | null>;
+  onCancel?: () => void;
+}
+
+function NewKey({ title, message, action, apply, onCancel }: NewKeyProps): ReactNode {
+  const { t } = useLingui();
+  const advice = usePassphraseAdvice();
+  const [stage, setStage] = useState<'typing' | 'applying' | 'failed'>('typing');
+  const submit = async (passphrase: string): Promise<void> => {
+    setStage('applying');
+    setStage((await apply(passphrase)) ? 'failed' : 'typing');
+  };
+  return (
+    <Section padded title={title}>
+      <Text>
+        {message ??
+          t`It encrypts your backup, and you enter it once on each device. Nobody can recover it, so keep a copy somewhere safe.`}
+      </Text>
+      <NewPassphrase {...advice} action={action} busy={stage === 'applying'} onSubmit={submit} />
+      {stage === 'failed' && (
+        <Remark message={t`The passphrase was not set. The reason is at the top of this screen.`} />
+      )}
+      {onCancel && stage !== 'applying' && (
+        <Button look="plain" label={t`Cancel`} onPress={onCancel} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,3 @@
+import type { RunningSync } from '../../state/sync';
+
+export type SyncProps = Pick<RunningSync, 'sync' | 'state'>;

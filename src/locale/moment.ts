@@ -1,0 +1,13 @@
+import { dayOf } from '../core/dates/day';
+import { formatDay } from '../core/dates/format';
+import type { Language } from '../core/language';
+
+/** `6 Jan 2027, 9:41 AM`, in the device's time zone. */
+export function formatMoment(at: number, language: Language): string {
+  const day = formatDay(dayOf(at), { calendar: 'gregorian', language, short: true });
+  const time = new Date(at).toLocaleTimeString(`${language}-u-nu-latn`, {
+    hour: 'numeric',
+    minute: '2-digit',
+  });
+  return `${day}${language === 'ar' ? '،' : ','} ${time}`;
+}

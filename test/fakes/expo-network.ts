@@ -1,0 +1,16 @@
+const listeners = new Set();
+let current = { isConnected: true };
+
+export const network = {
+  becomes(state) {
+    current = state;
+    for (const listener of [...listeners]) listener(state);
+  },
+};
+
+export const getNetworkStateAsync = async () => current;
+
+export function addNetworkStateListener(listener) {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+}
