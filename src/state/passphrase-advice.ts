@@ -1,19 +1,32 @@
 import { useEffect, useState } from 'react';
 import type { Strength } from '../core/sync/strength';
-import { onDemand } from './on-demand';
+import { onDemand, type OnDemand } from './on-demand';
+import { useServices } from './services';
+import { generator } from './values';
 
 const strength = onDemand(() => import('../core/sync/strength'));
 
+/** Each is undefined until its word lists have loaded. */
 interface PassphraseAdvice {
-  /** Undefined until its dictionaries have loaded. */
   readonly strengthOf?: (passphrase: string) => Strength;
+  readonly suggest?: () => string;
 }
 
-/** Spread it on `NewPassphrase`. The form works without it, so a failed load is not reported. */
-export function usePassphraseAdvice(): PassphraseAdvice {
-  const [meter, setMeter] = useState(strength.loaded);
+/** The form works without advice, so a failed load is not reported. */
+function useOptional<T>(module: OnDemand<T>): T | undefined {
+  const [loaded, setLoaded] = useState(module.loaded);
   useEffect(() => {
-    strength.load().then(setMeter, () => undefined);
-  }, []);
-  return { strengthOf: meter?.strengthOf };
+    module.load().then(setLoaded, () => undefined);
+  }, [module]);
+  return loaded;
+}
+
+/** Spread it on `NewPassphrase`. */
+export function usePassphraseAdvice(): PassphraseAdvice {
+  const { cryptography } = useServices();
+  const words = useOptional(generator);
+  return {
+    strengthOf: useOptional(strength)?.strengthOf,
+    suggest: words && (() => words.generatePassphrase(cryptography)),
+  };
 }

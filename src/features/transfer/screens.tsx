@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
-
-export const ImportScreen = (): ReactNode => null;
-export const ExportScreen = (): ReactNode => null;
+/** One lazy chunk for both, since they share the file formats. */
+export { ExportScreen } from './ExportScreen';
+export { ImportScreen } from './ImportScreen';

@@ -1,0 +1,129 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Upload from 'lucide-react-native/icons/upload';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { dayOf } from '../../core/dates/day';
+import { formatDay } from '../../core/dates/format';
+import { isolated } from '../../core/display';
+import { useBackupStatus } from '../../state/backup';
+import type { ScreenProps } from '../../state/navigation';
+import { useAllLoaded, useNoteList } from '../../state/notes';
+import { useSelection } from '../../state/selection';
+import { useServices } from '../../state/services';
+import { useSetting } from '../../state/settings';
+import { useSyncIsOn } from '../../state/sync';
+import { useAnnouncement } from '../../ui/announce';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Body, Screen, Toolbar } from '../../ui/Screen';
+import { useTheme } from '../../ui/theme';
+import { useExportFlow, type Exported } from './export-flow';
+import { ExportForm } from './ExportForm';
+import { Working } from './Working';
+
+function LastBackup(): ReactNode {
+  const { t } = useLingui();
+  const { language } = useTheme();
+  const status = useBackupStatus();
+  if (useSyncIsOn() || !status) return null;
+  const { lastBackupAt, isDue } = status;
+  const day =
+    lastBackupAt === null
+      ? undefined
+      : formatDay(dayOf(lastBackupAt), { calendar: 'gregorian', language });
+  return (
+    <Banner
+      tone={isDue ? 'warning' : 'info'}
+      message={day ? t`Last backup: ${day}` : t`No backup has been made on this device yet.`}
+    />
+  );
+}
+
+function DamagedRows(): ReactNode {
+  const { t } = useLingui();
+  useAllLoaded();
+  const count = useServices().vault.damagedIds.length;
+  const message = t`${plural(count, {
+    one: '# note is damaged on this device, and the export lacks it. Keep your earlier backups.',
+    other:
+      '# notes are damaged on this device, and the export lacks them. Keep your earlier backups.',
+  })}`;
+  return count > 0 && <Banner tone="warning" message={message} />;
+}
+
+function Finished({ name, format, onAgain }: Exported & { onAgain: () => void }): ReactNode {
+  const { t } = useLingui();
+  const advice =
+    format === 'encrypted'
+      ? t`Keep it somewhere other than this device. To restore it, choose it in Import.`
+      : t`It is not encrypted, so delete it once you have used it.`;
+  useAnnouncement(advice);
+  return (
+    <Body>
+      <DamagedRows />
+      <EmptyState
+        icon={CircleCheck}
+        title={t`Export finished`}
+        message={`${isolated(name)}\n${advice}`}
+      >
+        <Button label={t`Export again`} onPress={onAgain} />
+      </EmptyState>
+    </Body>
+  );
+}
+
+export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
+  const { t } = useLingui();
+  const { vault } = useServices();
+  const notes = useNoteList(useSetting('sort')[0]);
+  const selection = useSelection();
+  const { running, outcome, start, restart } = useExportFlow();
+  const isEmpty = vault.summaries.size + vault.live('template').length === 0;
+  if (typeof outcome === 'object') {
+    return (
+      <Screen title={t`Export`}>
+        <Finished {...outcome} onAgain={restart} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={t`Export`}>
+      {running && <Working {...running} />}
+      {/* Hidden, not unmounted: a failure or Cancel must not lose the choices. */}
+      <View style={running ? styles.hidden : styles.form}>
+        {outcome === 'failed' && (
+          <Toolbar>
+            <Banner
+              tone="danger"
+              message={t`The file could not be made. Check that this device has free space, then try again.`}
+            />
+          </Toolbar>
+        )}
+        <Body>
+          <DamagedRows />
+          {isEmpty ? (
+            <EmptyState
+              icon={Upload}
+              title={t`Nothing to export yet`}
+              message={t`Add or import a note first.`}
+            />
+          ) : (
+            <>
+              <LastBackup />
+              <ExportForm
+                notes={notes}
+                preselected={route.params?.selected ? selection : undefined}
+                onExport={start}
+              />
+            </>
+          )}
+        </Body>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ form: { flex: 1 }, hidden: { display: 'none' } });

@@ -1,0 +1,78 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { useNavigation, StackActions } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import type { Receipt } from '../../core/transfer/apply';
+import { useAnnouncement } from '../../ui/announce';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Body } from '../../ui/Screen';
+
+interface ImportedProps {
+  receipt: Receipt;
+  error?: string;
+  onUndo: () => void;
+  onAnother: () => void;
+}
+
+export function Imported({ receipt, error, onUndo, onAnother }: ImportedProps): ReactNode {
+  const { t } = useLingui();
+  const navigation = useNavigation();
+  const { added, changed, broughtBack, ownNotes } = receipt;
+  const lines = [
+    added > 0 && t`${plural(added, { one: '# note added.', other: '# notes added.' })}`,
+    changed > 0 && t`${plural(changed, { one: '# note updated.', other: '# notes updated.' })}`,
+    broughtBack > 0 &&
+      t`${plural(broughtBack, { one: '# note brought back.', other: '# notes brought back.' })}`,
+  ];
+  const summary = lines.filter(Boolean).join(' ');
+  useAnnouncement(summary);
+  const showNotes = (): void =>
+    navigation.dispatch(StackActions.popTo('Home', { screen: 'Notes' }));
+  return (
+    <Body>
+      {error && <Banner tone="danger" message={error} />}
+      <EmptyState icon={CircleCheck} title={t`Import finished`} message={summary}>
+        <Button look="primary" label={t`Show notes`} onPress={showNotes} />
+        <Button icon={Undo2} label={t`Undo`} onPress={onUndo} />
+        <Button look="plain" label={t`Choose another file`} onPress={onAnother} />
+      </EmptyState>
+      {!ownNotes && (
+        <Banner
+          message={t`The file is not encrypted. Delete it once you have checked your notes.`}
+        />
+      )}
+    </Body>
+  );
+}
+
+export function Undone(props: {
+  receipt: Receipt;
+  kept: number;
+  onAnother: () => void;
+}): ReactNode {
+  const { receipt, kept, onAnother } = props;
+  const { t } = useLingui();
+  const undone =
+    receipt.ownNotes && receipt.added > 0
+      ? t`The notes that it added are in the trash.`
+      : t`Your notes are as they were.`;
+  const message =
+    kept === 0
+      ? undone
+      : t`${plural(kept, {
+          one: '# note stays, because it has been edited since.',
+          other: '# notes stay, because they have been edited since.',
+        })}`;
+  useAnnouncement(message);
+  return (
+    <Body>
+      <EmptyState icon={Undo2} title={t`Import undone`} message={message}>
+        <Button label={t`Choose another file`} onPress={onAnother} />
+      </EmptyState>
+    </Body>
+  );
+}

@@ -1,0 +1,158 @@
+/** The steps from picking a file to its notes being here. */
+import { t } from '@lingui/core/macro';
+import { useEffect, useRef, useState } from 'react';
+import { applyImport, type Receipt } from '../../core/transfer/apply';
+import type { ColumnOrder } from '../../core/transfer/format';
+import { MAX_BYTES } from '../../core/transfer/limits';
+import { previewImport, type Preview } from '../../core/transfer/preview';
+import { readFile, type ImportedFile } from '../../core/transfer/read-file';
+import { ImportError, type ImportProblem } from '../../core/transfer/report';
+import { undoImport } from '../../core/transfer/undo';
+import { StorageError } from '../../core/vault/errors';
+import { failureMessage } from '../../locale/failures';
+import { useServices } from '../../state/services';
+import { useTheme } from '../../ui/theme';
+import { toastDone, toastProblem } from '../../ui/toast';
+import { encodingSamples, type Encoding, type Sample } from './encodings';
+import { useJob, type Running } from './job';
+import { readingFailure } from './wording/failures';
+
+/** A picked file, and the user's answers about it so far. */
+export interface Source {
+  readonly name: string;
+  readonly bytes: Uint8Array;
+  readonly passphrase?: string;
+  readonly encoding?: Encoding;
+  readonly dayOrder?: Readonly<Record<string, ColumnOrder>>;
+  readonly textColumns?: readonly string[];
+}
+
+export type AmbiguousDates = Extract<ImportProblem, { kind: 'ambiguous-dates' }>;
+
+type Step = { readonly error?: string } & (
+  | { readonly at: 'start'; readonly name?: string }
+  | { readonly at: 'passphrase'; readonly source: Source }
+  | { readonly at: 'encoding'; readonly source: Source; readonly samples: readonly Sample[] }
+  | { readonly at: 'dates'; readonly source: Source; readonly question: AmbiguousDates }
+  | {
+      readonly at: 'preview';
+      readonly name: string;
+      readonly file: ImportedFile;
+      readonly preview: Preview;
+    }
+  | { readonly at: 'done'; readonly receipt: Receipt }
+  | { readonly at: 'undone'; readonly receipt: Receipt; readonly kept: number }
+);
+
+const READ_SHARE = 0.8;
+
+/** The question that would get past this error, or else the start with the reason. */
+function stepAfter(error: unknown, source: Source): Step {
+  const kind = error instanceof ImportError ? error.failure.kind : undefined;
+  const message = error instanceof StorageError ? failureMessage(error) : readingFailure(error);
+  if (kind === 'passphrase-needed') return { at: 'passphrase', source };
+  if (kind === 'wrong-passphrase') return { at: 'passphrase', source, error: message };
+  const samples = kind === 'wrong-encoding' ? encodingSamples(source.bytes) : [];
+  if (samples.length === 0) return { at: 'start', name: source.name, error: message };
+  const refusal = source.encoding && t`Part of the file is not in that encoding. Choose another.`;
+  return { at: 'encoding', source, samples, error: refusal };
+}
+
+const openQuestion = ({ problems }: ImportedFile, { textColumns = [] }: Source) =>
+  problems.find(
+    (problem): problem is AmbiguousDates =>
+      problem.kind === 'ambiguous-dates' && !textColumns.includes(problem.column),
+  );
+
+interface ImportFlow {
+  readonly step: Step;
+  readonly running: Running | undefined;
+  readonly pick: () => void;
+  readonly read: (source: Source) => void;
+  readonly apply: (file: ImportedFile, bringBack: readonly string[]) => void;
+  readonly undo: (receipt: Receipt) => void;
+  readonly restart: () => void;
+}
+
+export function useImportFlow(): ImportFlow {
+  const { vault, files, clock, cryptography } = useServices();
+  const { language } = useTheme();
+  const [step, setStep] = useState<Step>({ at: 'start' });
+  const [running, run] = useJob();
+  const left = useRef(false);
+  useEffect(() => {
+    left.current = false;
+    return () => void (left.current = true);
+  }, []);
+
+  const showWriteFailure = (error: unknown): void => {
+    if (left.current) toastProblem(failureMessage(error));
+    setStep((shown) => ({ ...shown, error: failureMessage(error) }));
+  };
+
+  const read = (source: Source): void =>
+    run(
+      t`Reading the file…`,
+      async ({ onProgress, isCancelled }) => {
+        const { bytes, name, passphrase, encoding, dayOrder } = source;
+        await vault.loadAll();
+        const file = await readFile(bytes, {
+          ...{ clock, cryptography, language, passphrase, encoding, dayOrder },
+          find: vault.doc,
+          onProgress: (fraction) => onProgress(fraction * READ_SHARE),
+        });
+        if (isCancelled()) return;
+        const question = openQuestion(file, source);
+        if (question) return setStep({ at: 'dates', source, question });
+        const preview = await previewImport(vault, file, (fraction) =>
+          onProgress(READ_SHARE + fraction * (1 - READ_SHARE)),
+        );
+        if (!isCancelled()) setStep({ at: 'preview', name, file, preview });
+      },
+      { onFailure: (error) => setStep(stepAfter(error, source)) },
+    );
+
+  const pick = async (): Promise<void> => {
+    const picked = await files.pick(MAX_BYTES);
+    if (picked.status === 'cancelled') return;
+    if (picked.status === 'picked') return read(picked);
+    const error = readingFailure(new ImportError({ kind: 'too-large', limit: MAX_BYTES }));
+    setStep({ at: 'start', name: picked.name, error });
+  };
+
+  const apply: ImportFlow['apply'] = (file, bringBack) =>
+    run(
+      t`Importing…`,
+      async ({ onProgress, isCancelled }) => {
+        const receipt = await applyImport(vault, file, { bringBack, onProgress });
+        setStep({ at: 'done', receipt });
+        if (left.current) toastDone(t`Import finished`);
+        if (!isCancelled()) return;
+        // Cancel came when the transaction could no longer be stopped.
+        await undoImport(vault, receipt).then(
+          (kept) => setStep({ at: 'undone', receipt, kept }),
+          showWriteFailure,
+        );
+      },
+      { kind: 'write', onFailure: showWriteFailure },
+    );
+
+  const undo: ImportFlow['undo'] = (receipt) =>
+    run(
+      t`Undoing the import…`,
+      async ({ onProgress }) =>
+        setStep({ at: 'undone', receipt, kept: await undoImport(vault, receipt, onProgress) }),
+      { kind: 'fixed', onFailure: showWriteFailure },
+    );
+
+  return {
+    step,
+    running,
+    read,
+    apply,
+    undo,
+    pick: () =>
+      void pick().catch((error: unknown) => setStep({ at: 'start', error: readingFailure(error) })),
+    restart: () => setStep({ at: 'start' }),
+  };
+}
