@@ -10,6 +10,7 @@ import { TemplatesScreen } from '../features/templates/TemplatesScreen';
 import { BackupNotice } from '../features/transfer/BackupNotice';
 import { ReminderNotice } from '../features/upcoming/ReminderNotice';
 import type { Tabs as TabRoutes } from '../state/navigation';
+import { useSearchPreparation } from '../state/search';
 import { useTheme } from '../ui/theme';
 import { SearchTab } from './screens';
 import { TabBar } from './TabBar';
@@ -29,6 +30,7 @@ const NotesTab = (): ReactNode => <NotesScreen notices={notices} />;
 
 export function Home(): ReactNode {
   const { wide } = useTheme();
+  useSearchPreparation();
   return (
     <Tabs.Navigator
       backBehavior="history"

@@ -1,0 +1,29 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { isolated } from '../../core/display';
+import type { HitDetails } from '../../core/search/hit';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+
+const PLACES = {
+  title: msg`In the title`,
+  label: msg`In a field name`,
+  value: msg`In a value`,
+  address: msg`In the address`,
+  dateLabel: msg`In a date’s name`,
+  tag: msg`In a tag`,
+  notes: msg`In the additional notes`,
+};
+
+/** Where a result matched and, when that is not what was typed, why. */
+export function MatchRemark({ place, why }: Pick<HitDetails, 'place' | 'why'>): ReactNode {
+  const { t } = useLingui();
+  const arrow = useTheme().direction === 'rtl' ? '←' : '→';
+  const reasons = why.map(({ typed, found }) => `${isolated(typed)} ${arrow} ${isolated(found)}`);
+  return (
+    <Text variant="caption" color="secondary" numberOfLines={2} style={{ fontWeight: '400' }}>
+      {[t(PLACES[place]), ...reasons].join(' · ')}
+    </Text>
+  );
+}

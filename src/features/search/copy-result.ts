@@ -1,0 +1,37 @@
+import { useCallback } from 'react';
+import { formatDay } from '../../core/dates/format';
+import { addressLines, type Day } from '../../core/notes/note';
+import { useCopy } from '../../state/copy';
+import { useServices } from '../../state/services';
+import { useTheme } from '../../ui/theme';
+import type { Result } from './result';
+
+/** A day as a result shows and copies it. */
+export function useDayWording(): (day: Day) => string {
+  const { language } = useTheme();
+  return useCallback((day) => formatDay(day, { calendar: 'gregorian', language }), [language]);
+}
+
+/** Copies the value that a result names, as the note holds it now. */
+export function useCopyResult(): (result: Result) => void {
+  const { vault } = useServices();
+  const copy = useCopy();
+  const worded = useDayWording();
+  return useCallback(
+    (result) => {
+      const note = vault.note(result.id);
+      const target = result.details().copy;
+      if (!note || !target) return;
+      const named = ({ id }: { id: string }): boolean => 'id' in target && id === target.id;
+      const field = note.fields.find(named);
+      const date = note.dates.find(named);
+      if (field) copy(field.value, { secret: field.type === 'secret', source: { noteId: note.id, fieldId: field.id } });
+      else if (date) copy(worded(date.date));
+      else if (target.kind === 'notes') copy(note.notes);
+      else if (target.kind === 'address' && note.address) {
+        copy(addressLines(note.address).join('\n'));
+      }
+    },
+    [vault, copy, worded],
+  );
+}

@@ -1,0 +1,33 @@
+import { useEffect, useState } from 'react';
+import type { Field, Note } from '../core/notes/note';
+import { RECENT_COPIES, type CopySource } from './copy';
+import { updateEntry, useEntry } from './device-entry';
+import { useRevision } from './notes';
+import { useServices } from './services';
+
+interface RecentCopies {
+  /** Latest first. Undefined while their notes open, which waits for no other note. */
+  readonly copies: readonly { note: Note; field: Field }[] | undefined;
+  readonly clear: () => Promise<void>;
+}
+
+export function useRecentCopies(): RecentCopies {
+  const services = useServices();
+  const { vault } = services;
+  const sources = useEntry(RECENT_COPIES);
+  const [opened, setOpened] = useState<CopySource[]>();
+  useRevision();
+  useEffect(() => {
+    if (!sources) return;
+    const show = (): void => setOpened(sources);
+    vault.load(new Set(sources.map(({ noteId }) => noteId))).then(show, show);
+  }, [vault, sources]);
+  return {
+    copies: opened?.flatMap(({ noteId, fieldId }) => {
+      const note = vault.note(noteId);
+      const field = note?.fields.find(({ id }) => id === fieldId);
+      return note?.deletedAt === null && field?.value ? [{ note, field }] : [];
+    }),
+    clear: () => updateEntry(services, RECENT_COPIES, () => []),
+  };
+}
