@@ -24,7 +24,14 @@ export function IndexProgress(props: { findings: Findings; onRetry: () => void }
   const percent = Math.floor(progress * 100);
   const label = t`Still reading your notes…`;
   return (
-    <View role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={styles.progress}>
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.progress}
+    >
       <Text variant="label" color="secondary">
         {label}
       </Text>

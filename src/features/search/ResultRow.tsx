@@ -2,7 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import Copy from 'lucide-react-native/icons/copy';
 import { memo, useMemo, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MASK } from '../../core/characters';
 import type { Highlighted } from '../../core/search/snippet';
+import { isSecret } from '../../core/values/otp-link';
 import { useServices } from '../../state/services';
 import { IconButton } from '../../ui/Button';
 import { EmojiTile } from '../../ui/EmojiTile';
@@ -33,7 +35,7 @@ export const ResultRow = memo(function ResultRow(props: ResultRowProps): ReactNo
   const { colors } = useTheme();
   const worded = useDayWording();
   const note = useServices().vault.note(result.id);
-  const { title, label, snippet, secret, copy, place, why } = useMemo(result.details, [result]);
+  const { title, label, snippet, copy, place, why } = useMemo(result.details, [result]);
 
   const target = (id: string): boolean => !!copy && 'id' in copy && copy.id === id;
   const field = note?.fields.find(({ id }) => target(id));
@@ -41,8 +43,11 @@ export const ResultRow = memo(function ResultRow(props: ResultRowProps): ReactNo
   const name = title.text || t`Untitled`;
   const part = copy?.kind === 'address' ? t`Address` : t`Additional notes`;
   const value = (field ?? date)?.label ?? part;
-  // A match in a tag shows the tag, which has no label.
+  // A match in a tag shows the tag, and not the value that is copied.
   const showsValue = place !== 'tag';
+  // The link behind a one-time code is a secret in a field of any type.
+  const secret = showsValue && !!field && isSecret(field);
+  const standIn = secret ? MASK : showsValue && date && worded(date.date);
   return (
     <View
       ref={ref}
@@ -65,10 +70,10 @@ export const ResultRow = memo(function ResultRow(props: ResultRowProps): ReactNo
               numberOfLines={2}
               mono={secret || (showsValue && field?.type === 'number')}
               accessibilityLabel={secret ? t`Hidden` : undefined}
-              {...words(date && showsValue ? { text: worded(date.date), ranges: [] } : snippet)}
+              {...words(standIn ? { text: standIn, ranges: [] } : snippet)}
             />
           )}
-          {matched && <MatchRemark place={place} why={why} />}
+          {matched && <MatchRemark place={place} why={secret && place === 'value' ? [] : why} />}
         </View>
       </Touchable>
       {copy && (
@@ -86,7 +91,14 @@ export const ResultRow = memo(function ResultRow(props: ResultRowProps): ReactNo
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   marker: { position: 'absolute', start: 0, top: 0, bottom: 0, width: 3, zIndex: 1 },
-  note: { flex: 1, flexDirection: 'row', gap: space.m, padding: space.m, paddingStart: space.l, paddingEnd: 0 },
+  note: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: space.m,
+    padding: space.m,
+    paddingStart: space.l,
+    paddingEnd: 0,
+  },
   words: { flex: 1, justifyContent: 'center' },
   copy: { width: 56, borderRadius: 0 },
 });

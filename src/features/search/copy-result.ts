@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { formatDay } from '../../core/dates/format';
 import { addressLines, type Day } from '../../core/notes/note';
 import { useCopy } from '../../state/copy';
+import { useCopyField } from '../../state/copy-field';
 import { useServices } from '../../state/services';
 import { useTheme } from '../../ui/theme';
 import type { Result } from './result';
@@ -16,6 +17,7 @@ export function useDayWording(): (day: Day) => string {
 export function useCopyResult(): (result: Result) => void {
   const { vault } = useServices();
   const copy = useCopy();
+  const copyField = useCopyField();
   const worded = useDayWording();
   return useCallback(
     (result) => {
@@ -25,13 +27,13 @@ export function useCopyResult(): (result: Result) => void {
       const named = ({ id }: { id: string }): boolean => 'id' in target && id === target.id;
       const field = note.fields.find(named);
       const date = note.dates.find(named);
-      if (field) copy(field.value, { secret: field.type === 'secret', source: { noteId: note.id, fieldId: field.id } });
+      if (field) copyField(note.id, field);
       else if (date) copy(worded(date.date));
       else if (target.kind === 'notes') copy(note.notes);
       else if (target.kind === 'address' && note.address) {
         copy(addressLines(note.address).join('\n'));
       }
     },
-    [vault, copy, worded],
+    [vault, copy, copyField, worded],
   );
 }

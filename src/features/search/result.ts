@@ -1,6 +1,7 @@
 import { MASK } from '../../core/characters';
 import type { Field, Note } from '../../core/notes/note';
 import type { Hit, HitDetails } from '../../core/search/hit';
+import { isSecret } from '../../core/values/otp-link';
 
 /** A row of the Search tab: a hit, or a field that was copied lately. */
 export interface Result extends Hit {
@@ -14,7 +15,7 @@ const SHOWN_LENGTH = 200;
 export const resultOfHit = (hit: Hit): Result => ({ ...hit, key: hit.id });
 
 export function resultOfCopy({ note, field }: { note: Note; field: Field }): Result {
-  const secret = field.type === 'secret';
+  const secret = isSecret(field);
   const plain = (text: string): HitDetails['title'] => ({ text, ranges: [] });
   return {
     key: `${note.id} ${field.id}`,
