@@ -25,10 +25,15 @@ const SETTINGS = `
   PRAGMA synchronous = FULL;
   PRAGMA secure_delete = ON;`;
 
-// The rows of `changed` are tiny. Keeping them in their own index spares each save a page.
+// `changed` is a short list of marks that is only appended to, which an index would make dearer.
 const definition = (table: Table): string =>
-  `CREATE TABLE ${table} (id TEXT PRIMARY KEY, bytes BLOB NOT NULL)
-   ${table === 'changed' ? 'WITHOUT ROWID' : ''};`;
+  `CREATE TABLE ${table} (id TEXT ${table === 'changed' ? '' : 'PRIMARY KEY'}, bytes BLOB NOT NULL);`;
+
+const insertion = (table: Table, values: string): string =>
+  table === 'changed'
+    ? `INSERT INTO changed SELECT * FROM (VALUES ${values})
+       WHERE column1 NOT IN (SELECT id FROM changed)`
+    : `INSERT INTO ${table} VALUES ${values} ON CONFLICT (id) DO UPDATE SET bytes = excluded.bytes`;
 
 const SCHEMA = `
   BEGIN;
@@ -66,11 +71,25 @@ async function apply(connection: Connection, writes: readonly RowWrite[]): Promi
       ROWS_PER_STATEMENT,
     )) {
       await connection.runAsync(
-        `INSERT INTO ${table} (id, bytes) VALUES ${repeated('(?,?)', rows.length)}
-         ON CONFLICT (id) DO UPDATE SET bytes = excluded.bytes`,
+        insertion(table, repeated('(?,?)', rows.length)),
         rows.flatMap(({ id, bytes }): SQLiteBindValue[] => [id, bytes]),
       );
     }
+  }
+}
+
+/** A damaged index hides rows that are whole, so the table itself is then read. */
+async function select<T>(
+  connection: Connection,
+  query: (source: string) => string,
+  table: Table,
+  values: string[] = [],
+): Promise<T[]> {
+  try {
+    return await connection.getAllAsync<T>(query(table), values);
+  } catch (error) {
+    if (storageError(error).problem !== 'damaged') throw error;
+    return connection.getAllAsync<T>(query(`${table} NOT INDEXED`), values);
   }
 }
 
@@ -96,15 +115,20 @@ export async function sqliteDatabase(connection: Connection): Promise<Database> 
   return {
     ids: (table) =>
       run(async () => {
-        const rows = await connection.getAllAsync<{ id: string }>(`SELECT id FROM ${table}`);
+        const rows = await select<{ id: string }>(
+          connection,
+          (from) => `SELECT id FROM ${from}`,
+          table,
+        );
         return rows.map((row) => row.id);
       }),
     read: (table, ids) =>
       run(async () => {
         const rows: Row[] = [];
         for (const batch of batches(ids, ROWS_PER_STATEMENT)) {
-          const query = `SELECT id, bytes FROM ${table} WHERE id IN (${repeated('?', batch.length)})`;
-          rows.push(...(await connection.getAllAsync<Row>(query, batch)));
+          const query = (from: string): string =>
+            `SELECT id, bytes FROM ${from} WHERE id IN (${repeated('?', batch.length)})`;
+          rows.push(...(await select<Row>(connection, query, table, batch)));
         }
         return rows;
       }),

@@ -2,6 +2,7 @@
 import { utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import type { Bytes, Cipher, Random, Row, RowWrite, Table } from '../ports';
+import { packed, unpacked } from './record-packing';
 
 const IV_BYTES = 12;
 
@@ -18,7 +19,8 @@ export class SealedRows {
 
   async seal(table: SealedTable, id: string, value: unknown): Promise<RowWrite> {
     const iv = this.random.randomBytes(IV_BYTES);
-    const plaintext = utf8fromStringLoose(JSON.stringify(value));
+    const json = utf8fromStringLoose(JSON.stringify(value));
+    const plaintext = table === 'records' ? packed(json) : json;
     const ciphertext = await this.cipher.encrypt(iv, plaintext, nameOf(table, id));
     return { table, id, bytes: concatBytes(iv, ciphertext) as Bytes };
   }
@@ -28,7 +30,7 @@ export class SealedRows {
     try {
       const iv = bytes.subarray(0, IV_BYTES);
       const plaintext = await this.cipher.decrypt(iv, bytes.subarray(IV_BYTES), nameOf(table, id));
-      return JSON.parse(utf8toString(plaintext)) as T;
+      return JSON.parse(utf8toString(unpacked(plaintext))) as T;
     } catch {
       return undefined;
     }

@@ -69,7 +69,8 @@ test('a save on a full disk throws, and changes nothing in memory or on disk', a
   connection.raw.exec(`PRAGMA max_page_count = ${page_count}`);
   const heard = jest.fn();
   vault.subscribe(heard);
-  await expect(retitle('n0', 'x'.repeat(20_000))).rejects.toMatchObject({ problem: 'disk-full' });
+  const long = Array.from({ length: 5000 }, (_, n) => n * n).join();
+  await expect(retitle('n0', long)).rejects.toMatchObject({ problem: 'disk-full' });
   expect(heard).not.toHaveBeenCalled();
   expect(vault.note('n0').title).toBe('Note 0');
   await start();
@@ -178,4 +179,17 @@ test('the trash counts from when this device saw the deletion', async () => {
   const deletedAt = vault.clock.now();
   await start({ clock: fakeClock(deletedAt + MINUTE) });
   expect(vault.summaries.get('n0').trashedAt).toBe(deletedAt);
+});
+
+test('notes of every length around the padding and deflating steps open whole', async () => {
+  const lengths = [...Array(40).keys()].flatMap((n) => [810 + n, 1830 + n, 5000 * n]);
+  const textOf = (length) => Array.from({ length }, (_, n) => (n * n) % 10).join('');
+  await vault.commit([], (author) =>
+    lengths.map((length) =>
+      newDoc({ id: `${length}`, kind: 'note' }, content('', { notes: textOf(length) }), author),
+    ),
+  );
+  await start();
+  await vault.loadAll();
+  for (const length of lengths) expect(vault.note(`${length}`).notes).toBe(textOf(length));
 });

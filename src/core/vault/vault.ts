@@ -204,7 +204,9 @@ export class Vault {
   }
 
   private async nameWriter(installId: string): Promise<void> {
-    const known = await this.device.get<{ writer: string; installId: string }>('writer');
+    const known = await this.device
+      .get<{ writer: string; installId: string }>('writer')
+      .catch(() => undefined);
     const nothingOpens = !known && this.list.size + this.records.opened.size === 0;
     if (nothingOpens && this.records.damaged.size > 0) throw new StorageError('key-missing');
     this.writer = known?.installId === installId ? known.writer : newShortId(this.random);

@@ -1,0 +1,25 @@
+/**
+ * A record's plaintext is its JSON or, when that is long, a zero byte and the deflated JSON. Spaces
+ * pad it to a multiple of what a database page holds. That hides its exact length, and lets a save
+ * overwrite the row where it stands, without moving its neighbours.
+ */
+import { deflateSync, inflateSync } from 'fflate';
+import type { Bytes } from '../ports';
+
+const BLOCK_BYTES = 1020;
+/** Most records are shorter, and open faster as they are. */
+const PLAIN_BYTES = 2 * BLOCK_BYTES;
+const DEFLATED = 0;
+const SPACE = 0x20;
+
+export function packed(json: Bytes): Bytes {
+  const [start, content] = json.length > PLAIN_BYTES ? [1, deflateSync(json)] : [0, json];
+  const blocks = Math.ceil((start + content.length) / BLOCK_BYTES);
+  const padded = new Uint8Array(blocks * BLOCK_BYTES).fill(SPACE).fill(DEFLATED, 0, start);
+  padded.set(content, start);
+  return padded;
+}
+
+/** A deflate stream marks its own end (RFC 1951), and JSON may end in spaces. */
+export const unpacked = (bytes: Bytes): Uint8Array =>
+  bytes[0] === DEFLATED ? inflateSync(bytes.subarray(1)) : bytes;
