@@ -1,3 +1,103 @@
+import { useLingui } from '@lingui/react/macro';
+import History from 'lucide-react-native/icons/history';
+import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
+import { dayOf } from '../../core/dates/day';
+import { formatDay } from '../../core/dates/format';
+import { historyOf, withRestored, type EarlierValue } from '../../core/notes/history';
+import { eraseHistory, updateDocs } from '../../core/vault/edits';
+import { partName, partText } from '../../locale/parts';
+import { useCopy } from '../../state/copy';
+import type { ScreenProps } from '../../state/navigation';
+import { useNote } from '../../state/notes';
+import { useServices } from '../../state/services';
+import { useSetting } from '../../state/settings';
+import { Button, IconButton } from '../../ui/Button';
+import { CardList } from '../../ui/CardList';
+import { useDialogs } from '../../ui/dialogs';
+import { EmptyState, Loading } from '../../ui/EmptyState';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { toastDone, toastFailure } from '../../ui/toast';
+import { ValueRow } from '../../ui/ValueRow';
 
-export const HistoryScreen = (): ReactNode => null;
+function EarlierRow({ noteId, earlier }: { noteId: string; earlier: EarlierValue }): ReactNode {
+  const { t } = useLingui();
+  const { vault } = useServices();
+  const copy = useCopy();
+  const label = partName(earlier);
+  const value = partText(earlier, useTheme().language);
+  const restore = (): void =>
+    void updateDocs(vault, [noteId], (doc, author) => withRestored(doc, earlier, author)).then(
+      () => toastDone(t`Restored`),
+      toastFailure,
+    );
+  return (
+    <ValueRow
+      label={label}
+      value={value || '—'}
+      secret={earlier.isSecret && value !== ''}
+      onCopy={() => copy(value, { secret: earlier.isSecret })}
+      actions={<IconButton icon={Undo} mirrored label={t`Restore ${label}`} onPress={restore} />}
+    >
+      {earlier.removed && <Text variant="caption" color="secondary">{t`Removed`}</Text>}
+    </ValueRow>
+  );
+}
+
+export function HistoryScreen({ route }: ScreenProps<'History'>): ReactNode {
+  const { t } = useLingui();
+  const { vault } = useServices();
+  const { language } = useTheme();
+  const dialogs = useDialogs();
+  const calendar = useSetting('calendar')[0] === 'hijri' ? 'hijri' : 'gregorian';
+  const { id } = route.params;
+  const opening = useNote(id) === undefined;
+  const doc = vault.doc(id);
+  const history = doc ? historyOf(doc) : [];
+
+  const erase = async (): Promise<void> => {
+    const confirmed = await dialogs.confirm({
+      title: t`Erase this note’s history?`,
+      message: t`Earlier values and removed fields are erased from all your devices. It cannot be undone.`,
+      action: t`Erase history`,
+      destructive: true,
+    });
+    if (confirmed) await eraseHistory(vault, [id]);
+  };
+
+  const untilOf = ({ until }: EarlierValue): string => {
+    const day = formatDay(dayOf(until), { calendar, language });
+    return t`Until ${day}`;
+  };
+
+  return (
+    <Screen
+      title={t`History`}
+      actions={
+        history.length > 0 && (
+          <Button look="plain" label={t`Erase`} onPress={() => void erase().catch(toastFailure)} />
+        )
+      }
+    >
+      {opening && <Loading />}
+      {!opening && history.length === 0 && (
+        <EmptyState
+          icon={History}
+          title={t`No earlier values`}
+          message={t`When you change a value or remove a field, what it held is kept here.`}
+        />
+      )}
+      {history.length > 0 && (
+        <CardList
+          items={history}
+          // By content, so that a revealed secret never passes its state to another row.
+          keyExtractor={({ key, until }) => `${key}/${until}`}
+          groupOf={untilOf}
+          renderRow={(earlier) => <EarlierRow noteId={id} earlier={earlier} />}
+        />
+      )}
+    </Screen>
+  );
+}

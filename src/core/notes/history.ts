@@ -1,0 +1,62 @@
+/** A note's earlier values, and the last values of the fields and dates that were removed. */
+import { dequal } from 'dequal';
+import { currentRecords, propertyKey, ROOT, type Doc } from '../merge/doc';
+import { withChanges, type Author } from '../merge/edit';
+import { versionsOf, type Version } from '../merge/versions';
+import { readPart, textOf, wasEverSecret, type PartValue } from './parts';
+
+export type EarlierValue = PartValue & {
+  /** Unique within the note. */
+  readonly key: string;
+  /** The latest label of its field or date, and empty for the note's own parts. */
+  readonly label: string;
+  readonly isSecret: boolean;
+  /** Its field or date went with it. */
+  readonly removed: boolean;
+  /** When it was replaced or removed, by the clock of the device that did so. */
+  readonly until: number;
+  readonly version: Version;
+};
+
+const isEmpty = ({ value }: PartValue): boolean => value === '' || value === null;
+
+/** Newest first. */
+export function historyOf(doc: Doc): EarlierValue[] {
+  const records = currentRecords(doc);
+  const properties = versionsOf(doc.edits);
+  const history: EarlierValue[] = [];
+  for (const [key, versions] of properties) {
+    const shown: unknown[] = [];
+    let replacedAt: number | undefined;
+    for (const version of [...versions].reverse()) {
+      const read = readPart(version);
+      if (!read) break;
+      const record = records.get(version.record);
+      const isLast = replacedAt === undefined;
+      const holdsValue = read.part === 'field-value' || read.part === 'date-day';
+      const removed = isLast && holdsValue && version.record !== ROOT && record?.deleted === true;
+      const removedAt = properties.get(propertyKey(version.record, 'deleted'))?.at(-1)?.stamp;
+      const isNew = !isLast && !isEmpty(read) && !shown.some((value) => dequal(value, read.value));
+      if (removed || isNew) {
+        history.push({
+          ...read,
+          key: `${key}/${shown.length}`,
+          label: textOf(record?.label),
+          isSecret: read.part === 'field-value' && wasEverSecret(doc, version.record),
+          removed,
+          until: replacedAt ?? removedAt ?? version.stamp,
+          version,
+        });
+      }
+      shown.push(read.value);
+      replacedAt = version.stamp;
+    }
+  }
+  return history.sort((a, b) => b.until - a.until);
+}
+
+/** Makes it the current value again, with its field if that was removed. A secret comes back masked. */
+export function withRestored(doc: Doc, { version, isSecret }: EarlierValue, author: Author): Doc {
+  const change = { of: version.record, [version.property]: version.value };
+  return withChanges(doc, [isSecret ? { ...change, type: 'secret' } : change], author);
+}
