@@ -3,14 +3,25 @@
  * `addressForms` are light: import them from `core/values/date-forms` and `address-forms`.
  */
 import { useLocales } from 'expo-localization';
+import { useEffect, useState } from 'react';
 import type { DayOrder } from '../core/dates/parse';
 import { dayOrderIn } from '../core/values/region';
-import { onDemand } from './on-demand';
+import { onDemand, type OnDemand } from './on-demand';
 
 export const recognition = onDemand(() => import('./recognition'));
 export const generator = onDemand(() => import('../core/values/generate'));
 export const oneTimeCodes = onDemand(() => import('../core/values/one-time-code'));
+export const noteCodes = onDemand(() => import('../core/values/note-codes'));
 export const qrCodes = onDemand(() => import('../core/values/qr'));
+
+/** Like `useOnDemand`, for an extra whose failure to load must not take its screen down. */
+export function useIfAvailable<T>(module: OnDemand<T>, wanted: boolean): T | undefined {
+  const [, setLoaded] = useState(module.loaded);
+  useEffect(() => {
+    if (wanted) module.load().then(setLoaded, () => undefined);
+  }, [module, wanted]);
+  return wanted ? module.loaded : undefined;
+}
 
 /** The device's country, such as `SA`, and how `03/04/2029` is read there. */
 export function useRegion(): { region: string | null; order: DayOrder | undefined } {

@@ -1,10 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Day } from '../core/notes/note';
 import type { NoteSummary } from '../core/notes/summary';
 import { EmojiTile } from './EmojiTile';
 import { ExpiryBadge } from './ExpiryBadge';
+import { Icon } from './Icon';
 import { Row, type RowProps } from './Row';
 import { UserText } from './Text';
 import { space } from './tokens';
@@ -13,9 +16,11 @@ interface NoteRowProps extends Omit<RowProps, 'title'> {
   note: Pick<NoteSummary, 'title' | 'emoji' | 'expiry'>;
   /** Given, the row shows its expiry badge. */
   today?: Day;
+  /** Given, the row is a checkbox. */
+  selected?: boolean;
 }
 
-export function NoteRow({ note, subtitle, today, ...rest }: NoteRowProps): ReactNode {
+export function NoteRow({ note, subtitle, today, selected, ...rest }: NoteRowProps): ReactNode {
   const { t } = useLingui();
   return (
     <Row
@@ -23,6 +28,17 @@ export function NoteRow({ note, subtitle, today, ...rest }: NoteRowProps): React
       title={note.title || t`Untitled`}
       leading={<EmojiTile emoji={note.emoji} />}
       style={styles.row}
+      {...(selected !== undefined && {
+        role: 'checkbox',
+        'aria-checked': selected,
+        trailing: (
+          <Icon
+            shape={selected ? CircleCheck : Circle}
+            size={24}
+            color={selected ? 'accent' : 'outline'}
+          />
+        ),
+      })}
       {...rest}
     >
       <View style={styles.details}>

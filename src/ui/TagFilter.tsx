@@ -5,7 +5,7 @@ import { Chip } from './Chip';
 import { space } from './tokens';
 
 /** An import can bring hundreds of tags. */
-const MOST_CHIPS = 30;
+export const MOST_CHIPS = 30;
 
 interface TagFilterProps {
   tags: readonly { readonly name: string }[];

@@ -1,14 +1,22 @@
 import { useLingui } from '@lingui/react/macro';
 import Copy from 'lucide-react-native/icons/copy';
-import type { ReactNode } from 'react';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MASK } from '../core/characters';
-import { IconButton } from './Button';
+import { Button, IconButton } from './Button';
 import { useReveal } from './reveal';
 import { RevealButton } from './SecretField';
 import { Text, UserText } from './Text';
 import { radius, space } from './tokens';
 import { Touchable } from './Touchable';
+
+/** Laying out a huge value would hold up the screen, so it is shown in steps. */
+const FIRST_STEP = 1000;
+const NEXT_STEP = 20_000;
+
+const cut = (text: string, length: number): string =>
+  text.length > length ? `${text.slice(0, length).replace(/[\ud800-\udbff]$/, '')}…` : text;
 
 interface ValueRowProps {
   label: string;
@@ -16,6 +24,8 @@ interface ValueRowProps {
   secret?: boolean;
   mono?: boolean;
   onCopy: () => void;
+  /** Opens the value's menu, from a button or a long press. */
+  onMore?: () => void;
   /** Further buttons, before the copy button. */
   actions?: ReactNode;
   /** Further lines, under the value. Not for anything that can be tapped. */
@@ -24,9 +34,10 @@ interface ValueRowProps {
 
 /** A label and its value. A tap anywhere on it copies. */
 export function ValueRow(props: ValueRowProps): ReactNode {
-  const { label, value, secret, mono, onCopy, actions, children } = props;
+  const { label, value, secret, mono, onCopy, onMore, actions, children } = props;
   const { t } = useLingui();
   const [revealed, toggle] = useReveal();
+  const [length, setLength] = useState(FIRST_STEP);
   const masked = secret && !revealed;
   if (value === '') {
     return (
@@ -39,24 +50,42 @@ export function ValueRow(props: ValueRowProps): ReactNode {
     );
   }
   return (
-    <View style={styles.row}>
-      <Touchable accessibilityHint={t`Copies the value`} onPress={onCopy} style={styles.words}>
-        <UserText variant="label" color="secondary">
-          {label}
-        </UserText>
-        <UserText
-          variant="value"
-          mono={secret || mono}
-          accessibilityLabel={masked ? t`Hidden` : undefined}
+    <>
+      <View style={styles.row}>
+        <Touchable
+          accessibilityHint={t`Copies the value`}
+          onPress={onCopy}
+          onLongPress={onMore}
+          style={styles.words}
         >
-          {masked ? MASK : value}
-        </UserText>
-        {children}
-      </Touchable>
-      {secret && <RevealButton name={label} revealed={revealed} onPress={toggle} />}
-      {actions}
-      <IconButton icon={Copy} label={t`Copy ${label}`} onPress={onCopy} />
-    </View>
+          <UserText variant="label" color="secondary">
+            {label}
+          </UserText>
+          <UserText
+            variant="value"
+            mono={secret || mono}
+            accessibilityLabel={masked ? t`Hidden` : undefined}
+          >
+            {masked ? MASK : cut(value, length)}
+          </UserText>
+          {children}
+        </Touchable>
+        {secret && <RevealButton name={label} revealed={revealed} onPress={toggle} />}
+        {actions}
+        {onMore && (
+          <IconButton
+            icon={Ellipsis}
+            color="secondary"
+            label={t`More for ${label}`}
+            onPress={onMore}
+          />
+        )}
+        <IconButton icon={Copy} label={t`Copy ${label}`} onPress={onCopy} />
+      </View>
+      {!masked && value.length > length && (
+        <Button look="plain" label={t`Show more`} onPress={() => setLength(length + NEXT_STEP)} />
+      )}
+    </>
   );
 }
 

@@ -5,6 +5,8 @@ import { update } from '../vault/edits';
 import type { Vault } from '../vault/vault';
 import type { NoteSummary } from './summary';
 
+export const LONGEST_TAG = 60;
+
 export interface TagCount {
   readonly name: string;
   readonly count: number;
@@ -54,6 +56,12 @@ export class TagCounts {
       .sort((a, b) => b.count - a.count));
   }
 
+  /** The listed spelling of this tag. Null if no live note has it. */
+  find(name: string | null): string | null {
+    const key = name === null ? null : keyOf(name);
+    return this.list().find((tag) => this.spellings.get(tag.name)?.key === key)?.name ?? null;
+  }
+
   /** Like `hasTag` on each, without folding every note's tags again. */
   having<T extends Pick<NoteSummary, 'tags'>>(notes: readonly T[], name: string): T[] {
     const key = keyOf(name);
@@ -78,6 +86,12 @@ export const listTags = (notes: Iterable<Tagged>): TagCount[] => new TagCounts(n
 export function cleanTag(typed: string, known: readonly string[]): string | null {
   const name = tidy(typed);
   return name === '' ? null : (known.find((tag) => keyOf(tag) === keyOf(name)) ?? name);
+}
+
+/** The known tags that hold what has been typed so far. */
+export function suggestTags(known: readonly string[], typed: string): string[] {
+  const key = keyOf(typed);
+  return known.filter((tag) => keyOf(tag).includes(key));
 }
 
 const knownTags = (vault: Vault): string[] =>

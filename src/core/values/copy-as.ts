@@ -3,12 +3,11 @@ import { toLatinDigits, withoutDirectionMarks } from '../characters';
 import { parseDate } from '../dates/parse';
 import type { Language } from '../language';
 import type { Field } from '../notes/note';
+import { LONGEST_CODE } from './code';
 import { dateForms } from './date-forms';
 import { differing, onOneLine, type Form } from './form';
 import { isOtpLink } from './otp-link';
 import { recognise } from './recognise';
-
-const LONGEST_CODE = 80;
 
 /** A secret's forms are secrets too: the screen masks them and clears them from the clipboard. */
 export function fieldForms(

@@ -1,6 +1,7 @@
 /** Passwords, passphrases and PINs. The word list is large, so load this on first use. */
 import DICEWARE from '@zxcvbn-ts/language-common/src/diceware.json';
 import type { Random } from '../ports';
+import { meaningOf } from './labels';
 
 /** Without l, I, O, 0 and 1, which are misread, and symbols that forms often refuse. */
 const LETTERS = ['abcdefghijkmnopqrstuvwxyz', 'ABCDEFGHJKLMNPQRSTUVWXYZ'];
@@ -63,3 +64,18 @@ export function generatePassphrase(
 
 export const generatePin = (random: Random, { length }: { length?: number } = {}): string =>
   picks(random, '0123456789', 'pin', length).join('');
+
+export interface Recipe extends Required<PasswordOptions> {
+  readonly kind: keyof typeof LENGTHS;
+}
+
+/** What to offer first for a field with this label. */
+export function recipeFor(label: string): Recipe {
+  const kind = meaningOf(label) === 'pin' ? 'pin' : 'password';
+  return { kind, length: LENGTHS[kind].usual, digits: true, symbols: true };
+}
+
+const GENERATORS = { password: generatePassword, passphrase: generatePassphrase, pin: generatePin };
+
+export const generateSecret = (random: Random, recipe: Recipe): string =>
+  GENERATORS[recipe.kind](random, recipe);

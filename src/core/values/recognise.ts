@@ -1,6 +1,7 @@
 /** What a value is, and whether it looks mistyped. Its libraries are heavy: load it on first use. */
 import { toLatinDigits, withoutDirectionMarks } from '../characters';
 import type { Field } from '../notes/note';
+import { LONGEST_CODE } from './code';
 import { card } from './kinds/card';
 import { egyptianId } from './kinds/egyptian-id';
 import { emiratiId } from './kinds/emirati-id';
@@ -12,7 +13,6 @@ import { vin } from './kinds/vin';
 import { meaningOf, namesSecret } from './labels';
 
 const RECOGNISERS = [iban, emiratiId, egyptianId, saudiId, card, vin, phone];
-const LONGEST_VALUE = 80;
 
 export interface Recognition extends Reading {
   readonly kind: ValueKind;
@@ -23,7 +23,7 @@ export function recognise(
   { label, type, value }: Omit<Field, 'id'>,
   region: string | null = null,
 ): Recognition | null {
-  if (value.length > LONGEST_VALUE || type === 'url' || type === 'email') return null;
+  if (value.length > LONGEST_CODE || type === 'url' || type === 'email') return null;
   if (namesSecret(label)) return null;
   const text = toLatinDigits(withoutDirectionMarks(value)).trim();
   const candidate: Candidate = {

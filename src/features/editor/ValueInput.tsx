@@ -1,12 +1,15 @@
-import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { Field, FieldType } from '../../core/notes/note';
 import { inputKey } from '../../core/notes/validation';
 import { SecretField } from '../../ui/SecretField';
 import { TextField, type TextFieldProps } from '../../ui/TextField';
+import { space } from '../../ui/tokens';
 import { useEditing } from './editing';
+import { GenerateButton } from './GenerateButton';
 import { useInput } from './input';
 import { changeItem } from './parts';
+import { ValueWarning } from './ValueWarning';
 
 const KEYBOARDS: Record<FieldType, Partial<TextFieldProps>> = {
   text: {},
@@ -26,16 +29,34 @@ const KEYBOARDS: Record<FieldType, Partial<TextFieldProps>> = {
 export function ValueInput({ field, name }: { field: Field; name: string }): ReactNode {
   const editing = useEditing();
   const Input = field.type === 'secret' ? SecretField : TextField;
+  const input = useInput(inputKey(field.id, 'value'));
+  const [typing, setTyping] = useState(false);
+  const change = (value: string): void => changeItem(editing, 'fields', field.id, { value });
   return (
-    <Input
-      {...useInput(inputKey(field.id, 'value'))}
-      labelHidden
-      label={name}
-      autoCapitalize="none"
-      {...(field.type !== 'secret' && field.value.includes('\n') && { multiline: true })}
-      {...KEYBOARDS[field.type]}
-      value={field.value}
-      onChangeText={(value) => changeItem(editing, 'fields', field.id, { value })}
-    />
+    <View style={styles.value}>
+      <Input
+        {...input}
+        labelHidden
+        label={name}
+        autoCapitalize="none"
+        {...(field.type !== 'secret' && field.value.includes('\n') && { multiline: true })}
+        {...KEYBOARDS[field.type]}
+        value={field.value}
+        onChangeText={(value) => {
+          setTyping(true);
+          change(value);
+        }}
+        onBlur={(event) => {
+          setTyping(false);
+          input.onBlur?.(event);
+        }}
+        trailing={
+          field.type === 'secret' && <GenerateButton field={field} name={name} onUse={change} />
+        }
+      />
+      {!input.error && <ValueWarning field={field} typing={typing} />}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ value: { gap: space.xs } });

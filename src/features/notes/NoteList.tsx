@@ -9,22 +9,36 @@ import { CardList } from '../../ui/CardList';
 import { NoteRow } from '../../ui/NoteRow';
 import { useTheme } from '../../ui/theme';
 import { space } from '../../ui/tokens';
+import type { Selecting } from './selecting';
 
 interface ItemProps {
   note: NoteSummary;
   subtitle: string;
   current: boolean;
+  selected: boolean | undefined;
   onOpen: ReturnType<typeof useOpen>;
+  onToggle: (id: string) => void;
 }
 
-const Item = memo(function Item({ onOpen, ...row }: ItemProps): ReactNode {
+const Item = memo(function Item({ onOpen, onToggle, ...row }: ItemProps): ReactNode {
+  const { id } = row.note;
   return (
-    <NoteRow {...row} today={useToday()} onPress={() => onOpen('Note', { id: row.note.id })} />
+    <NoteRow
+      {...row}
+      today={useToday()}
+      onPress={() => (row.selected === undefined ? onOpen('Note', { id }) : onToggle(id))}
+      onLongPress={() => onToggle(id)}
+    />
   );
 });
 
-export function NoteList(props: { notes: readonly NoteSummary[]; notices: ReactNode }): ReactNode {
-  const { notes, notices } = props;
+interface NoteListProps {
+  notes: readonly NoteSummary[];
+  header: ReactNode;
+  selecting: Selecting;
+}
+
+export function NoteList({ notes, header, selecting }: NoteListProps): ReactNode {
   const { t } = useLingui();
   const open = useOpen();
   const openId = useOpenRoute().id;
@@ -36,13 +50,15 @@ export function NoteList(props: { notes: readonly NoteSummary[]; notices: ReactN
       items={notes}
       keyExtractor={(note) => note.id}
       groupOf={(note) => (note.pinned ? pinned : others)}
-      ListHeaderComponent={<>{notices}</>}
-      ListHeaderComponentStyle={styles.notices}
+      ListHeaderComponent={<>{header}</>}
+      ListHeaderComponentStyle={styles.header}
       renderRow={(note) => (
         <Item
           note={note}
           subtitle={templates.find(({ id }) => id === note.templateId)?.content.title ?? note.hint}
-          current={note.id === openId}
+          current={selecting.ids ? selecting.ids.has(note.id) : note.id === openId}
+          selected={selecting.ids?.has(note.id)}
+          onToggle={selecting.toggle}
           onOpen={open}
         />
       )}
@@ -50,4 +66,4 @@ export function NoteList(props: { notes: readonly NoteSummary[]; notices: ReactN
   );
 }
 
-const styles = StyleSheet.create({ notices: { gap: space.s, paddingBottom: space.s } });
+const styles = StyleSheet.create({ header: { gap: space.s } });

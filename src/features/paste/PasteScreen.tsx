@@ -1,3 +1,128 @@
-import type { ReactNode } from 'react';
+import { useLingui } from '@lingui/react/macro';
+import { usePreventRemove } from '@react-navigation/native';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import { useRef, useState, type ReactNode } from 'react';
+import { EMPTY_CONTENT } from '../../core/notes/note';
+import type { PasteResult } from '../../core/paste/note-from-text';
+import { useEditor, type ScreenProps } from '../../state/navigation';
+import { useToday } from '../../state/notes';
+import { useOnDemand } from '../../state/on-demand';
+import { useServices } from '../../state/services';
+import { recognition, useRegion } from '../../state/values';
+import { Button } from '../../ui/Button';
+import { useDialogs } from '../../ui/dialogs';
+import { Body, Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { TextField } from '../../ui/TextField';
+import { useTheme } from '../../ui/theme';
+import { Examples } from './Examples';
 
-export const PasteScreen = (): ReactNode => null;
+type Problem = 'empty' | 'too-long' | 'clipboard-empty' | 'clipboard-closed';
+
+/** Asks before typed text is lost. Returns the function that lets the screen go unasked. */
+function useTextGuard(navigation: ScreenProps<'Paste'>['navigation'], text: string): () => void {
+  const { t } = useLingui();
+  const dialogs = useDialogs();
+  const handedOver = useRef(false);
+  const mayLeave = (): Promise<boolean> =>
+    dialogs.confirm({
+      title: t`Discard this text?`,
+      action: t`Discard`,
+      cancel: t`Keep editing`,
+      destructive: true,
+    });
+  usePreventRemove(text.trim() !== '', ({ data }) => {
+    if (handedOver.current) navigation.dispatch(data.action);
+    else void mayLeave().then((confirmed) => confirmed && navigation.dispatch(data.action));
+  });
+  return () => (handedOver.current = true);
+}
+
+export function PasteScreen({ navigation }: ScreenProps<'Paste'>): ReactNode {
+  const { t } = useLingui();
+  const { vault, clipboard } = useServices();
+  const { language } = useTheme();
+  const { order } = useRegion();
+  const today = useToday();
+  const dialogs = useDialogs();
+  const edit = useEditor();
+  const [text, setText] = useState('');
+  const [problem, setProblem] = useState<Problem>();
+  const allowLeaving = useTextGuard(navigation, text);
+  // Fetched while the user looks for the text.
+  useOnDemand(recognition);
+
+  const read = async (pasted: string): Promise<PasteResult> =>
+    (await recognition.load()).noteFromText(pasted, {
+      language,
+      today,
+      order,
+      random: vault.random,
+    });
+
+  const open = async (result: PasteResult): Promise<void> => {
+    if (result.kind !== 'note') return setProblem(result.kind);
+    const doubt = {
+      title: t`Compare with the document`,
+      message: t`A check digit in the code lines is wrong, so a character was probably misread.`,
+      action: t`Continue anyway`,
+      cancel: t`Correct the text`,
+    };
+    if (result.doubtful && !(await dialogs.confirm(doubt))) return;
+    allowLeaving();
+    edit({ kind: 'note', content: result.content, initial: EMPTY_CONTENT }, 'instead');
+  };
+
+  const paste = async (): Promise<void> => {
+    const pasted = await clipboard.read().catch(() => null);
+    if (pasted === null) return setProblem('clipboard-closed');
+    if (pasted.trim() === '') return setProblem('clipboard-empty');
+    const whole = text.trim() === '' ? pasted : `${text}\n${pasted}`;
+    const result = await read(whole);
+    if (result.kind !== 'note') return setProblem(result.kind);
+    setProblem(undefined);
+    setText(whole);
+    // With nothing recognised, the clipboard may not hold what the user thinks: show it first.
+    if (whole === pasted && result.found > 0) await open(result);
+  };
+
+  const problems: Record<Problem, string> = {
+    empty: t`Paste or type some text first.`,
+    'too-long': t`This is too long for one note. Paste a part of it, or import it as a file.`,
+    'clipboard-empty': t`The clipboard has no text. Copy some first.`,
+    'clipboard-closed': t`The clipboard could not be read. Paste into the box instead.`,
+  };
+  const isBlank = text === '';
+  return (
+    <Screen title={t`New note from text`}>
+      <Body>
+        <Section padded>
+          <Button
+            look={isBlank ? 'primary' : 'secondary'}
+            icon={ClipboardPaste}
+            label={t`Paste`}
+            onPress={() => void paste()}
+          />
+          <TextField
+            multiline
+            numberOfLines={6}
+            autoCapitalize="none"
+            label={t`Or type or paste it here`}
+            error={problem && problems[problem]}
+            value={text}
+            onChangeText={(next) => {
+              setText(next);
+              setProblem(undefined);
+            }}
+          />
+          <Button
+            look={isBlank ? 'secondary' : 'primary'}
+            label={t`Continue`}
+            onPress={() => void read(text).then(open)}
+          />
+        </Section>
+        <Examples />
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { useLingui } from '@lingui/react/macro';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactNode } from 'react';
+import type { TagCount } from '../../core/notes/tags';
+import { Chip } from '../../ui/Chip';
+import { useDialogs } from '../../ui/dialogs';
+import { Toolbar } from '../../ui/Screen';
+import { MOST_CHIPS, TagFilter } from '../../ui/TagFilter';
+
+interface TagBarProps {
+  tags: readonly TagCount[];
+  chosen: string | null;
+  onChange: (tag: string | null) => void;
+}
+
+export function TagBar({ tags, chosen, onChange }: TagBarProps): ReactNode {
+  const { t } = useLingui();
+  const dialogs = useDialogs();
+  if (tags.length === 0) return null;
+  const chooseAmongRest = async (): Promise<void> => {
+    const choices = tags
+      .slice(MOST_CHIPS)
+      .map(({ name }) => ({ value: name, title: name, userText: true }));
+    const tag = await dialogs.choose({ title: t`More tags`, choices });
+    if (tag !== undefined) onChange(tag);
+  };
+  return (
+    <Toolbar>
+      <TagFilter tags={tags} chosen={chosen} onChange={onChange}>
+        {tags.length > MOST_CHIPS && (
+          <Chip icon={Ellipsis} label={t`More tags`} onPress={() => void chooseAmongRest()} />
+        )}
+      </TagFilter>
+    </Toolbar>
+  );
+}

@@ -1,0 +1,77 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import Minus from 'lucide-react-native/icons/minus';
+import { useState, type ReactNode } from 'react';
+import { addTag, removeTag, suggestTags } from '../../core/notes/tags';
+import { failureMessage } from '../../locale/failures';
+import { useServices } from '../../state/services';
+import { useTags } from '../../state/tags';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Chip, Chips } from '../../ui/Chip';
+import { Sheet } from '../../ui/Sheet';
+import { MOST_CHIPS } from '../../ui/TagFilter';
+import { TagInput } from '../../ui/TagInput';
+
+interface TagNotesSheetProps {
+  ids: readonly string[];
+  onClose: () => void;
+}
+
+/** Puts tags on several notes, or takes them off. Each change is saved at once. */
+export function TagNotesSheet({ ids, onClose }: TagNotesSheetProps): ReactNode {
+  const { t } = useLingui();
+  const { vault } = useServices();
+  const tags = useTags();
+  const [text, setText] = useState('');
+  const [error, setError] = useState<string>();
+  const count = ids.length;
+  const notes = ids.flatMap((id) => vault.summaries.get(id) ?? []);
+  const known = tags.list().map(({ name }) => name);
+
+  const apply = (change: Promise<void>, then?: () => void): void => {
+    const typed = text;
+    setText('');
+    setError(undefined);
+    change.then(then, (failure: unknown) => {
+      setText(typed);
+      setError(failureMessage(failure));
+    });
+  };
+
+  return (
+    <Sheet
+      title={t`${plural(count, { one: 'Tags of # note', other: 'Tags of # notes' })}`}
+      onClose={onClose}
+    >
+      {error && <Banner tone="danger" message={error} />}
+      <TagInput value={text} onChangeText={setText} onAdd={() => apply(addTag(vault, ids, text))} />
+      {known.length > 0 && (
+        <Chips>
+          {suggestTags(known, text)
+            .slice(0, MOST_CHIPS)
+            .sort()
+            .map((name) => {
+              const having = tags.having(notes, name).length;
+              const onAll = having === notes.length;
+              return (
+                <Chip
+                  key={name}
+                  role="checkbox"
+                  label={name}
+                  checked={onAll}
+                  {...(having > 0 && !onAll && { icon: Minus, 'aria-checked': 'mixed' })}
+                  onPress={() => apply((onAll ? removeTag : addTag)(vault, ids, name))}
+                />
+              );
+            })}
+        </Chips>
+      )}
+      <Button
+        look="primary"
+        label={t`Done`}
+        onPress={() => apply(addTag(vault, ids, text), onClose)}
+      />
+    </Sheet>
+  );
+}
