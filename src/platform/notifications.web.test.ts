@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+import { runInNewContext } from 'node:vm';
+
 const DAY = 86_400_000;
 let notifications;
 let shown;
@@ -17,6 +20,10 @@ beforeEach(() => {
       shown.push(Object.assign(this, { title }));
     }
   };
+  Object.defineProperty(globalThis, 'navigator', {
+    value: { serviceWorker: new EventTarget() },
+    configurable: true,
+  });
   ({ notifications } = require('./notifications.web'));
 });
 
@@ -56,13 +63,43 @@ test('a click that nobody heard goes to the next listener only', async () => {
 test('a browser that refuses the constructor shows it through its service worker', async () => {
   const showNotification = jest.fn();
   const getRegistration = async () => ({ showNotification });
-  Object.defineProperty(globalThis, 'navigator', { value: { serviceWorker: { getRegistration } } });
+  navigator.serviceWorker.getRegistration = getRegistration;
   globalThis.Notification = function () {
     throw new TypeError('Illegal constructor');
   };
   await notifications.schedule(reminder('car', 0));
   await jest.advanceTimersByTimeAsync(0);
   expect(showNotification).toHaveBeenCalledWith('car', expect.objectContaining({ tag: 'car' }));
+});
+
+/** Runs the service worker's script, and clicks a notification that it showed. */
+async function clickInWorker(data, windows) {
+  const openWindow = jest.fn();
+  let click, work;
+  const self = {
+    addEventListener: (name, listener) => name === 'notificationclick' && (click = listener),
+    clients: { matchAll: async () => windows, openWindow },
+    registration: { scope: 'https://notes.example/' },
+  };
+  runInNewContext(readFileSync('public/notification-click.js', 'utf8'), { self, URL });
+  click({ notification: { data, close() {} }, waitUntil: (promise) => (work = promise) });
+  await work;
+  return openWindow.mock.calls.flat();
+}
+
+test('a click in the service worker reaches the open page, or opens the note’s address', async () => {
+  const tapped = jest.fn();
+  notifications.onTap(tapped);
+  const car = reminder('car', 0);
+  const postMessage = (data) =>
+    navigator.serviceWorker.dispatchEvent(Object.assign(new Event('message'), { data }));
+  const page = { focus: jest.fn(), postMessage };
+  postMessage('something else');
+  expect(await clickInWorker(car, [page])).toEqual([]);
+  expect(tapped.mock.calls).toEqual([[car]]);
+  expect(page.focus).toHaveBeenCalled();
+  expect(await clickInWorker(car, [])).toEqual(['https://notes.example/note/car']);
+  expect(await clickInWorker({ noteId: null }, [])).toEqual(['https://notes.example/upcoming']);
 });
 
 test('the permission is the browser’s, where it has notifications', async () => {

@@ -12,16 +12,28 @@ let timer: ReturnType<typeof setTimeout> | undefined;
 
 const isSupported = (): boolean => typeof Notification !== 'undefined';
 
+function reportTap(tapped: LocalNotification): void {
+  if (tapListeners.size === 0) unheardTap = tapped;
+  for (const listener of tapListeners) listener(tapped);
+}
+
+// A click on what the service worker showed reaches public/notification-click.js, which sends this.
+globalThis.navigator?.serviceWorker?.addEventListener(
+  'message',
+  ({ data }: MessageEvent<{ tappedReminder?: LocalNotification } | null>) => {
+    if (data?.tappedReminder) reportTap(data.tappedReminder);
+  },
+);
+
 function show(notification: LocalNotification): void {
   const { id, title, body } = notification;
-  const options = { body, tag: id, dir: 'auto' } as const;
+  const options = { body, tag: id, dir: 'auto', data: notification } as const;
   try {
     const shown = new Notification(title, options);
     shown.onclick = () => {
       window.focus();
       shown.close();
-      if (tapListeners.size === 0) unheardTap = notification;
-      for (const listener of tapListeners) listener(notification);
+      reportTap(notification);
     };
   } catch {
     // Browsers on phones refuse the constructor. If this fails too, the app's due list remains.

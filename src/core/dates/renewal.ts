@@ -1,6 +1,7 @@
 /** "Renewed" moves an expiry forward. The old day stays in the note's history, as any edit's does. */
 import { propertyKey, type Doc } from '../merge/doc';
 import { versionsOf } from '../merge/versions';
+import type { ImportantDate } from '../notes/note';
 import { readDay } from '../notes/read';
 import { DATE } from '../notes/records';
 import { update } from '../vault/edits';
@@ -22,6 +23,15 @@ export interface RenewalChoice {
   readonly kind: 'year' | 'last-period';
   readonly period: Period;
   readonly to: GivenDay;
+}
+
+type Outcome = 'renewed' | 'not-later' | 'gone';
+
+/** An expiry that the user is about to renew. */
+export interface Renewal {
+  readonly date: ImportantDate;
+  readonly choices: readonly RenewalChoice[];
+  readonly moveTo: (day: GivenDay) => Promise<Outcome>;
 }
 
 const inCalendarOf = (model: GivenDay, date: string): GivenDay => ({
@@ -70,8 +80,8 @@ export async function renew(
   noteId: string,
   dateId: string,
   { date, hijri }: GivenDay,
-): Promise<'renewed' | 'not-later' | 'gone'> {
-  let outcome: 'renewed' | 'not-later' | 'gone' = 'gone';
+): Promise<Outcome> {
+  let outcome: Outcome = 'gone';
   await update(vault, [noteId], (note) => ({
     ...note,
     dates: note.dates.map((item) => {

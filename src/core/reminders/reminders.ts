@@ -41,6 +41,7 @@ export class Reminders {
   };
   private dismissed: readonly string[] = [];
   private hasAsked = false;
+  private isAsking = false;
   private nextRefresh: Promise<void> | undefined;
   private stopWatchingTime: (() => void) | undefined;
 
@@ -107,6 +108,15 @@ export class Reminders {
     }
     void this.refresh();
     return this.current.permission;
+  }
+
+  /** Asks unless this device has been asked before, so it is safe to call for every reminder. */
+  async askOnce(): Promise<void> {
+    if (this.current.permission === null) await this.readPermission().catch(() => undefined);
+    if (this.hasAsked || this.isAsking || this.current.permission !== 'undetermined') return;
+    this.isAsking = true;
+    await this.askPermission();
+    this.isAsking = false;
   }
 
   /** Takes reminders off the due list, on this device. Rejects when that could not be saved. */

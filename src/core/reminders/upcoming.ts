@@ -4,6 +4,7 @@ import { dayOf, daysBetween, isDay } from '../dates/day';
 import { nextOccurrence } from '../dates/yearly';
 import { compareText } from '../merge/versions';
 import type { ImportantDate, Note } from '../notes/note';
+import { hasTag } from '../notes/tags';
 import { reminderStatus, type Moment, type ReminderStatus } from './times';
 
 export interface UpcomingEntry {
@@ -56,7 +57,7 @@ export function upcoming(notes: Iterable<Note>, options: TimelineOptions): Timel
   const expired: UpcomingEntry[] = [];
   const ahead: UpcomingEntry[] = [];
   for (const note of notes) {
-    if (options.tag && !note.tags.includes(options.tag)) continue;
+    if (options.tag && !hasTag(note, options.tag)) continue;
     for (const date of note.dates) {
       const next = nextOccurrence(date, today);
       if (!next && (date.kind !== 'expiry' || !isDay(date.date))) continue;

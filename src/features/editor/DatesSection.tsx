@@ -1,37 +1,25 @@
 import { useLingui } from '@lingui/react/macro';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { isDay } from '../../core/dates/day';
 import { newShortId } from '../../core/ids';
 import type { ImportantDate } from '../../core/notes/note';
 import { inputKey } from '../../core/notes/validation';
+import { usePermission } from '../../state/reminders';
 import { useServices } from '../../state/services';
+import { PermissionBanner } from '../../ui/PermissionBanner';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
-import { TextField } from '../../ui/TextField';
 import { space } from '../../ui/tokens';
+import { DateEditor } from './DateEditor';
 import { useEditing, useEditingPart } from './editing';
-import { useInput } from './input';
-import { changeItem } from './parts';
-
-function DateEditor({ date }: { date: ImportantDate }): ReactNode {
-  const editing = useEditing();
-  return (
-    <View style={{ padding: space.l }}>
-      <TextField
-        {...useInput(inputKey(date.id, 'value'))}
-        label={date.label}
-        value={date.date}
-        onChangeText={(text) => changeItem(editing, 'dates', date.id, { date: text })}
-      />
-    </View>
-  );
-}
 
 export function DatesSection(): ReactNode {
   const { t } = useLingui();
   const { vault } = useServices();
   const editing = useEditing();
+  const permission = usePermission();
   const dates = useEditingPart(({ content }) => content.dates);
   const add = (): void => {
     const id = newShortId(vault.random);
@@ -45,13 +33,23 @@ export function DatesSection(): ReactNode {
       reminders: [],
     };
     editing.change({ dates: [...dates, date] });
+    editing.focusOn(inputKey(id, editing.isTemplate ? 'label' : 'value'));
   };
+  // While it is undetermined, saving will ask.
+  const warn =
+    permission.permission !== 'undetermined' &&
+    dates.some(({ date, reminders }) => isDay(date) && reminders.length > 0);
   return (
-    <Section title={t`Dates`}>
-      {dates.map((date) => (
-        <DateEditor key={date.id} date={date} />
-      ))}
-      <Row icon={CalendarPlus} color="accent" title={t`Add date`} onPress={add} />
-    </Section>
+    <View style={styles.dates}>
+      <Section title={t`Dates`}>
+        {dates.map((date) => (
+          <DateEditor key={date.id} date={date} />
+        ))}
+        <Row icon={CalendarPlus} color="accent" title={t`Add date`} onPress={add} />
+      </Section>
+      {warn && <PermissionBanner {...permission} />}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ dates: { gap: space.s } });

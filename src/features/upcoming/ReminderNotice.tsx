@@ -1,3 +1,43 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
+import { daysBetween } from '../../core/dates/day';
+import { isolated } from '../../core/display';
+import { noticeWording } from '../../locale/reminders';
+import { useOpen } from '../../state/navigation';
+import { useToday } from '../../state/notes';
+import { useReminders, useRemindersState } from '../../state/reminders';
+import { useSetting } from '../../state/settings';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { useTheme } from '../../ui/theme';
+import { toastFailure } from '../../ui/toast';
 
-export const ReminderNotice = (): ReactNode => null;
+/** The most pressing reminder that has fallen due. Dismissing it shows the next. */
+export function ReminderNotice(): ReactNode {
+  const { t } = useLingui();
+  const { language } = useTheme();
+  const [calendar] = useSetting('calendar');
+  const reminders = useReminders();
+  const { due } = useRemindersState();
+  const today = useToday();
+  const open = useOpen();
+  const [first] = due;
+  if (!first) return null;
+  const { id, noteId, date, day } = first;
+  const { title, body } = noticeWording(
+    { kind: date.kind, title: first.title, label: date.label, day, daysLeft: daysBetween(today, day.date) },
+    { calendar, language },
+  );
+  const others = due.length - 1;
+  return (
+    <Banner icon={BellRing} message={`${isolated(title)}\n${body}`}>
+      {others > 0 && (
+        <Button look="plain" label={t`${plural(others, { other: '# more' })}`} onPress={() => open('Upcoming')} />
+      )}
+      <Button look="plain" label={t`Dismiss`} onPress={() => void reminders.dismiss([id]).catch(toastFailure)} />
+      <Button look="plain" label={t`Open`} onPress={() => open('Note', { id: noteId })} />
+    </Banner>
+  );
+}

@@ -1,0 +1,53 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ImportantDate } from '../../core/notes/note';
+import { useDialogs } from '../../ui/dialogs';
+import { Text } from '../../ui/Text';
+import { radius, space } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+
+export interface DatePartProps {
+  date: ImportantDate;
+  /** The date's label, or a stand-in while it has none. */
+  name: string;
+  onChange: (part: Partial<ImportantDate>) => void;
+}
+
+const KINDS = {
+  expiry: { kind: 'expiry', yearly: false },
+  important: { kind: 'important', yearly: false },
+  yearly: { kind: 'important', yearly: true },
+} as const;
+
+/** An expiry is never yearly, so the kind and the repeat are one choice of three. */
+export function DateKind({ date, name, onChange }: DatePartProps): ReactNode {
+  const { t } = useLingui();
+  const dialogs = useDialogs();
+  const current = date.yearly ? 'yearly' : date.kind;
+  const choices = [
+    { value: 'expiry', title: t`Expiry`, subtitle: t`Shows a badge as it nears, and can be renewed.` },
+    { value: 'important', title: t`Important`, subtitle: t`Happens once, such as an appointment.` },
+    {
+      value: 'yearly',
+      title: t`Yearly`,
+      subtitle: t`Repeats in the calendar you gave it in. If its month is too short that year, it falls on the last day.`,
+    },
+  ] as const;
+  const choose = async (): Promise<void> => {
+    const chosen = await dialogs.choose({ title: t`Kind of date`, choices, current });
+    if (chosen) onChange(KINDS[chosen]);
+  };
+  const kindName = choices.find(({ value }) => value === current)?.title ?? '';
+  return (
+    <Touchable aria-label={t`${kindName}: kind of ${name}`} onPress={() => void choose()} style={styles.kind}>
+      <Text variant="label" color="accent" numberOfLines={1}>
+        {kindName}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  kind: { maxWidth: '35%', justifyContent: 'center', paddingHorizontal: space.s, borderRadius: radius.control },
+});

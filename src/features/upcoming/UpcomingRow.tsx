@@ -1,0 +1,82 @@
+import { useLingui } from '@lingui/react/macro';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { expiryStatus } from '../../core/dates/expiry';
+import { shownDays } from '../../core/dates/shown';
+import type { UpcomingEntry } from '../../core/reminders/upcoming';
+import { countdown } from '../../locale/reminders';
+import { useToday } from '../../state/notes';
+import { useSetting } from '../../state/settings';
+import { Button } from '../../ui/Button';
+import { EmojiTile } from '../../ui/EmojiTile';
+import { ExpiryBadge } from '../../ui/ExpiryBadge';
+import { ReminderLine } from '../../ui/ReminderLine';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { space } from '../../ui/tokens';
+
+/** The earliest reminder. An expiry that is further off can still be renewed from its note. */
+const RENEWABLE_DAYS = 180;
+const TILE = 40;
+
+interface UpcomingRowProps {
+  entry: UpcomingEntry;
+  onRenew: (entry: UpcomingEntry) => void;
+}
+
+export const UpcomingRow = memo(function UpcomingRow({ entry, onRenew }: UpcomingRowProps): ReactNode {
+  const { t } = useLingui();
+  const { language } = useTheme();
+  const navigation = useNavigation();
+  const [calendar] = useSetting('calendar');
+  const today = useToday();
+  const { note, date, day, daysLeft, reminders } = entry;
+  const title = note.title || t`Untitled`;
+  const { label } = date;
+  const renewable = date.kind === 'expiry' && daysLeft <= RENEWABLE_DAYS;
+  return (
+    <View testID="upcoming-row">
+      <Row
+        userText
+        title={title}
+        subtitle={label}
+        leading={<EmojiTile emoji={note.emoji} size={TILE} />}
+        onPress={() => navigation.navigate('Note', { id: note.id })}
+        style={[styles.row, renewable && styles.aboveFooter]}
+      >
+        <Text>{shownDays(day, { calendar, language }).join(' · ')}</Text>
+        {date.kind === 'important' && daysLeft <= RENEWABLE_DAYS && (
+          <Text variant="label" color="secondary">{countdown(date.kind, daysLeft)}</Text>
+        )}
+        {reminders.kind === 'scheduled' && <ReminderLine status={reminders} calendar={calendar} />}
+      </Row>
+      {renewable && (
+        <View style={styles.footer}>
+          <View style={styles.status}>
+            {expiryStatus(day.date, today).kind === 'none' ? (
+              <Text variant="label" color="secondary">{countdown(date.kind, daysLeft)}</Text>
+            ) : (
+              <ExpiryBadge expiry={day.date} today={today} />
+            )}
+          </View>
+          <Button look="plain" label={t`Renewed`} aria-label={t`Renewed: ${title}, ${label}`} onPress={() => onRenew(entry)} />
+        </View>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start', paddingVertical: space.m },
+  aboveFooter: { paddingBottom: 0 },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: space.l + TILE + space.m,
+    paddingEnd: space.xs,
+    paddingBottom: space.xs,
+  },
+  status: { flex: 1 },
+});

@@ -1,0 +1,123 @@
+import { useLingui } from '@lingui/react/macro';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { dequal } from 'dequal';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { calendarOf, type GivenDay } from '../core/dates/calendar';
+import { isDay } from '../core/dates/day';
+import { formatDay } from '../core/dates/format';
+import { HIJRI_RANGE } from '../core/dates/hijri';
+import { mainCalendar, shownDays } from '../core/dates/shown';
+import { doubtAbout, typedDay, type Doubt } from '../core/dates/typed';
+import type { Day } from '../core/notes/note';
+import type { Settings } from '../core/settings';
+import { IconButton } from './Button';
+import { Chip, Chips } from './Chip';
+import { DatePicker } from './DatePicker';
+import { Text } from './Text';
+import { TextField, type TextFieldProps } from './TextField';
+import { useTheme } from './theme';
+import { space } from './tokens';
+
+interface DateFieldProps extends Omit<TextFieldProps, 'value' | 'onChange'> {
+  /** Text that is not a day is in `date`, as typed. */
+  value: GivenDay;
+  onChange: (value: GivenDay) => void;
+  calendar: Settings['calendar'];
+  today: Day;
+}
+
+function useDoubtMessage(): (doubt: Doubt) => string {
+  const { t } = useLingui();
+  const { firstYear, lastYear } = HIJRI_RANGE;
+  return (doubt) => {
+    switch (doubt.kind) {
+      case 'ambiguous':
+        return t`This could be either of two days. Choose one.`;
+      case 'month-only':
+        return t`Add the day, or use the last day of the month.`;
+      case 'nonexistent':
+        return t`There is no such day. Check the day and the month.`;
+      case 'out-of-range':
+        return doubt.calendar === 'hijri'
+          ? t`Enter a Hijri year from ${firstYear} to ${lastYear}.`
+          : t`Enter a year from 1800 on.`;
+      case 'not-a-date':
+        return t`Enter a date such as 31/12/2030 or 15/7/1452.`;
+    }
+  };
+}
+
+/** A date that is typed or picked. Given an `error`, it says in its place what is wrong with the text. */
+export function DateField(props: DateFieldProps): ReactNode {
+  const { value: given, onChange, calendar, today, error, ...field } = props;
+  const { t } = useLingui();
+  const { language } = useTheme();
+  const messageFor = useDoubtMessage();
+  const [picking, setPicking] = useState(false);
+  const [typed, setTyped] = useState<{ text: string; value: GivenDay }>();
+
+  const value = { date: given.date, hijri: given.hijri };
+  const usual = mainCalendar(calendar);
+  const valid = isDay(value.date);
+  const inWords = (day: GivenDay): string =>
+    formatDay(day.date, { calendar: calendarOf(day), language });
+  const text = typed && dequal(typed.value, value) ? typed.text : inWords(value);
+  const doubt = error ? doubtAbout(value, usual) : null;
+  const readAs = valid ? shownDays(value, { calendar, language }).filter((day) => day !== text) : [];
+
+  const type = (next: string): void => {
+    const read = typedDay(next, usual);
+    setTyped({ text: next, value: read });
+    onChange(read);
+  };
+  const pick = (day: GivenDay): void => {
+    setTyped(undefined);
+    setPicking(false);
+    onChange(day);
+  };
+  const name = field.label;
+  return (
+    <View style={styles.field}>
+      <TextField
+        {...field}
+        value={text}
+        onChangeText={type}
+        autoCapitalize="none"
+        keyboardType="numbers-and-punctuation"
+        placeholder={t`Type or pick a date`}
+        error={doubt ? messageFor(doubt) : error}
+        trailing={
+          <IconButton icon={CalendarDays} label={t`Pick a day for ${name}`} onPress={() => setPicking(true)} />
+        }
+      />
+      {readAs.length > 0 && (
+        <Text variant="label" color="secondary" style={styles.readAs}>
+          {readAs.join(' · ')}
+        </Text>
+      )}
+      {doubt && 'readings' in doubt && (
+        <Chips>
+          {doubt.readings.map((day) => (
+            <Chip key={day.date} label={inWords(day)} onPress={() => pick(day)} />
+          ))}
+        </Chips>
+      )}
+      {picking && (
+        <DatePicker
+          title={name}
+          chosen={value.date}
+          calendar={valid ? calendarOf(value) : usual}
+          today={today}
+          onPick={pick}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  readAs: { paddingHorizontal: space.m },
+});
