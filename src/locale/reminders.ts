@@ -27,12 +27,18 @@ export function countdown(kind: ImportantDate['kind'], daysLeft: number): string
     : t`${plural(days, { 0: 'Today', one: 'Tomorrow', other: 'In # days' })}`;
 }
 
-export function noticeWording(notice: Notice, display: DayDisplay): { title: string; body: string } {
+export function noticeWording(
+  notice: Notice,
+  display: DayDisplay,
+): { title: string; body: string } {
   if (notice.kind === 'hidden') {
     return { title: t`Reminder`, body: t`A date is coming up. Open the app to see it.` };
   }
   if (notice.kind === 'more') {
-    return { title: t`More reminders are waiting`, body: t`Open the app so that they arrive on time.` };
+    return {
+      title: t`More reminders are waiting`,
+      body: t`Open the app so that they arrive on time.`,
+    };
   }
   const { title, label, kind, day, daysLeft } = notice;
   const parts = [countdown(kind, daysLeft), label && isolated(label), shownDay(day.date, display)];

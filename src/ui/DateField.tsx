@@ -64,7 +64,9 @@ export function DateField(props: DateFieldProps): ReactNode {
     formatDay(day.date, { calendar: calendarOf(day), language });
   const text = typed && dequal(typed.value, value) ? typed.text : inWords(value);
   const doubt = error ? doubtAbout(value, usual) : null;
-  const readAs = valid ? shownDays(value, { calendar, language }).filter((day) => day !== text) : [];
+  const readAs = valid
+    ? shownDays(value, { calendar, language }).filter((day) => day !== text)
+    : [];
 
   const type = (next: string): void => {
     const read = typedDay(next, usual);
@@ -88,7 +90,11 @@ export function DateField(props: DateFieldProps): ReactNode {
         placeholder={t`Type or pick a date`}
         error={doubt ? messageFor(doubt) : error}
         trailing={
-          <IconButton icon={CalendarDays} label={t`Pick a day for ${name}`} onPress={() => setPicking(true)} />
+          <IconButton
+            icon={CalendarDays}
+            label={t`Pick a day for ${name}`}
+            onPress={() => setPicking(true)}
+          />
         }
       />
       {readAs.length > 0 && (

@@ -115,8 +115,19 @@ function Header({ cursor, page, onMove, onPage }: HeaderProps): ReactNode {
     <View style={styles.header}>
       <IconButton icon={ChevronLeft} label={labels.earlier} {...steps(-1)} />
       <View style={styles.titles} aria-live="polite">
-        <Button label={month} aria-label={t`${month}: choose a month`} {...opens('months')} style={[styles.title, styles.month]} />
-        <Button label={String(year)} icon={ChevronDown} aria-label={t`${year}: choose a year`} {...opens('years')} style={[styles.title, styles.year]} />
+        <Button
+          label={month}
+          aria-label={t`${month}: choose a month`}
+          {...opens('months')}
+          style={[styles.title, styles.month]}
+        />
+        <Button
+          label={String(year)}
+          icon={ChevronDown}
+          aria-label={t`${year}: choose a year`}
+          {...opens('years')}
+          style={[styles.title, styles.year]}
+        />
       </View>
       <IconButton icon={ChevronRight} label={labels.later} {...steps(1)} />
     </View>
@@ -126,7 +137,12 @@ function Header({ cursor, page, onMove, onPage }: HeaderProps): ReactNode {
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   // Wider than the sheet's other content, so that seven full-size targets fit the smallest phone.
-  card: { marginHorizontal: -10, marginTop: -space.s, paddingVertical: space.xs, borderRadius: radius.card },
+  card: {
+    marginHorizontal: -10,
+    marginTop: -space.s,
+    paddingVertical: space.xs,
+    borderRadius: radius.card,
+  },
   header: { flexDirection: 'row', alignItems: 'center' },
   titles: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
   title: { paddingHorizontal: space.s },

@@ -65,7 +65,15 @@ export function DatePickerDays({ cursor, chosen, today, onMove, onPick }: DaysPr
     <View role="radiogroup" aria-label={monthTitle(month, language)} {...keys}>
       <View aria-hidden style={[styles.week, styles.names]}>
         {weekdayNames(language, firstWeekday).map(({ short }) => (
-          <Text key={short} variant="caption" color="secondary" centered numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.day}>
+          <Text
+            key={short}
+            variant="caption"
+            color="secondary"
+            centered
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+            style={styles.day}
+          >
             {short}
           </Text>
         ))}

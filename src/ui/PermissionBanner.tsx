@@ -14,15 +14,27 @@ interface PermissionBannerProps {
 }
 
 /** Says why a reminder will not arrive as a notification, and how to change that. */
-export function PermissionBanner({ permission, ask, openSettings }: PermissionBannerProps): ReactNode {
+export function PermissionBanner({
+  permission,
+  ask,
+  openSettings,
+}: PermissionBannerProps): ReactNode {
   const { t } = useLingui();
   if (permission === null || permission === 'granted') return null;
   if (permission === 'unsupported') {
-    return <Banner icon={BellOff} message={t`This browser has no notifications, so reminders show only inside the app.`} />;
+    return (
+      <Banner
+        icon={BellOff}
+        message={t`This browser has no notifications, so reminders show only inside the app.`}
+      />
+    );
   }
   if (permission === 'undetermined') {
     return (
-      <Banner icon={BellOff} message={t`Reminders need your permission to arrive as notifications.`}>
+      <Banner
+        icon={BellOff}
+        message={t`Reminders need your permission to arrive as notifications.`}
+      >
         <Button look="plain" label={t`Allow notifications`} onPress={ask} />
       </Banner>
     );

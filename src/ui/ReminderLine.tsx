@@ -29,7 +29,9 @@ export function ReminderLine({ status, calendar }: ReminderLineProps): ReactNode
     const day = shownDay(dayOf(next), { calendar, language });
     const time = hourName(new Date(next).getHours(), uses24Hours);
     const more = times.length - 1;
-    return more > 0 ? t`Reminder on ${day} at ${time}, then ${more} more` : t`Reminder on ${day} at ${time}`;
+    return more > 0
+      ? t`Reminder on ${day} at ${time}, then ${more} more`
+      : t`Reminder on ${day} at ${time}`;
   };
   return (
     <View style={styles.line}>

@@ -24,7 +24,8 @@ export const DateEditor = memo(function DateEditor({ date }: { date: ImportantDa
   const today = useToday();
   const dayInput = useInput(inputKey(date.id, 'value'));
   const name = date.label || t`New date`;
-  const change = (part: Partial<ImportantDate>): void => changeItem(editing, 'dates', date.id, part);
+  const change = (part: Partial<ImportantDate>): void =>
+    changeItem(editing, 'dates', date.id, part);
   return (
     <View testID="date-editor" style={styles.date}>
       <View style={styles.top}>
@@ -40,11 +41,24 @@ export const DateEditor = memo(function DateEditor({ date }: { date: ImportantDa
           />
         </View>
         <DateKind date={date} name={name} onChange={change} />
-        <IconButton icon={Trash} color="secondary" label={t`Delete ${name}`} onPress={() => remove(date.id)} />
+        <IconButton
+          icon={Trash}
+          color="secondary"
+          label={t`Delete ${name}`}
+          onPress={() => remove(date.id)}
+        />
       </View>
       {!editing.isTemplate && (
         <View style={styles.day}>
-          <DateField {...dayInput} labelHidden label={name} value={date} calendar={calendar} today={today} onChange={change} />
+          <DateField
+            {...dayInput}
+            labelHidden
+            label={name}
+            value={date}
+            calendar={calendar}
+            today={today}
+            onChange={change}
+          />
         </View>
       )}
       <DateReminders date={date} name={name} onChange={change} />

@@ -24,9 +24,13 @@ const KINDS = {
 export function DateKind({ date, name, onChange }: DatePartProps): ReactNode {
   const { t } = useLingui();
   const dialogs = useDialogs();
-  const current = date.yearly ? 'yearly' : date.kind;
+  const current: keyof typeof KINDS = date.yearly ? 'yearly' : date.kind;
   const choices = [
-    { value: 'expiry', title: t`Expiry`, subtitle: t`Shows a badge as it nears, and can be renewed.` },
+    {
+      value: 'expiry',
+      title: t`Expiry`,
+      subtitle: t`Shows a badge as it nears, and can be renewed.`,
+    },
     { value: 'important', title: t`Important`, subtitle: t`Happens once, such as an appointment.` },
     {
       value: 'yearly',
@@ -40,7 +44,11 @@ export function DateKind({ date, name, onChange }: DatePartProps): ReactNode {
   };
   const kindName = choices.find(({ value }) => value === current)?.title ?? '';
   return (
-    <Touchable aria-label={t`${kindName}: kind of ${name}`} onPress={() => void choose()} style={styles.kind}>
+    <Touchable
+      aria-label={t`${kindName}: kind of ${name}`}
+      onPress={() => void choose()}
+      style={styles.kind}
+    >
       <Text variant="label" color="accent" numberOfLines={1}>
         {kindName}
       </Text>
@@ -49,5 +57,10 @@ export function DateKind({ date, name, onChange }: DatePartProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  kind: { maxWidth: '35%', justifyContent: 'center', paddingHorizontal: space.s, borderRadius: radius.control },
+  kind: {
+    maxWidth: '35%',
+    justifyContent: 'center',
+    paddingHorizontal: space.s,
+    borderRadius: radius.control,
+  },
 });

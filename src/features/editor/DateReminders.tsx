@@ -40,7 +40,11 @@ export function DateReminders(props: DatePartProps): ReactNode {
       : past && t`Already passed, so not scheduled: ${past}`;
   return (
     <>
-      <Touchable aria-label={t`${summary}: reminders for ${name}`} onPress={() => setChoosing(true)} style={styles.line}>
+      <Touchable
+        aria-label={t`${summary}: reminders for ${name}`}
+        onPress={() => setChoosing(true)}
+        style={styles.line}
+      >
         <Icon shape={date.reminders.length > 0 ? Bell : BellPlus} size={16} color="accent" />
         <Text variant="label" color="accent" style={styles.summary}>
           {summary}
@@ -56,7 +60,11 @@ export function DateReminders(props: DatePartProps): ReactNode {
   );
 }
 
-function ReminderChoices({ date, onChange, onClose }: DatePartProps & { onClose: () => void }): ReactNode {
+function ReminderChoices({
+  date,
+  onChange,
+  onClose,
+}: DatePartProps & { onClose: () => void }): ReactNode {
   const { t } = useLingui();
   const { language } = useTheme();
   const { isTemplate } = useEditing();
@@ -96,7 +104,13 @@ function ReminderChoices({ date, onChange, onClose }: DatePartProps & { onClose:
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingHorizontal: space.m, borderRadius: radius.control },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingHorizontal: space.m,
+    borderRadius: radius.control,
+  },
   summary: { flex: 1 },
   hint: { paddingHorizontal: space.m, paddingBottom: space.s },
 });

@@ -1,30 +1,29 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { formatDay } from '../../core/dates/format';
+import { StyleSheet, View } from 'react-native';
 import type { Note } from '../../core/notes/note';
-import { useCopy } from '../../state/copy';
-import { useToday } from '../../state/notes';
-import { ExpiryBadge } from '../../ui/ExpiryBadge';
+import { usePermission } from '../../state/reminders';
+import { PermissionBanner } from '../../ui/PermissionBanner';
 import { Section } from '../../ui/Section';
-import { useTheme } from '../../ui/theme';
-import { ValueRow } from '../../ui/ValueRow';
+import { space } from '../../ui/tokens';
+import { DateRow } from './DateRow';
 
 export function DatesCard({ note }: { note: Note }): ReactNode {
   const { t } = useLingui();
-  const { language } = useTheme();
-  const copy = useCopy();
-  const today = useToday();
+  const permission = usePermission();
   if (note.dates.length === 0) return null;
   return (
-    <Section title={t`Dates`}>
-      {note.dates.map(({ id, label, date, kind }) => {
-        const shown = formatDay(date, { calendar: 'gregorian', language });
-        return (
-          <ValueRow key={id} label={label} value={shown} onCopy={() => copy(shown)}>
-            {kind === 'expiry' && <ExpiryBadge expiry={date} today={today} />}
-          </ValueRow>
-        );
-      })}
-    </Section>
+    <View style={styles.dates}>
+      <Section title={t`Dates`}>
+        {note.dates.map((date) => (
+          <DateRow key={date.id} note={note} date={date} />
+        ))}
+      </Section>
+      {note.dates.some(({ reminders }) => reminders.length > 0) && (
+        <PermissionBanner {...permission} />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ dates: { gap: space.s } });

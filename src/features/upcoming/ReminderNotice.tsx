@@ -27,16 +27,30 @@ export function ReminderNotice(): ReactNode {
   if (!first) return null;
   const { id, noteId, date, day } = first;
   const { title, body } = noticeWording(
-    { kind: date.kind, title: first.title, label: date.label, day, daysLeft: daysBetween(today, day.date) },
+    {
+      kind: date.kind,
+      title: first.title,
+      label: date.label,
+      day,
+      daysLeft: daysBetween(today, day.date),
+    },
     { calendar, language },
   );
   const others = due.length - 1;
   return (
     <Banner icon={BellRing} message={`${isolated(title)}\n${body}`}>
       {others > 0 && (
-        <Button look="plain" label={t`${plural(others, { other: '# more' })}`} onPress={() => open('Upcoming')} />
+        <Button
+          look="plain"
+          label={t`${plural(others, { other: '# more' })}`}
+          onPress={() => open('Upcoming')}
+        />
       )}
-      <Button look="plain" label={t`Dismiss`} onPress={() => void reminders.dismiss([id]).catch(toastFailure)} />
+      <Button
+        look="plain"
+        label={t`Dismiss`}
+        onPress={() => void reminders.dismiss([id]).catch(toastFailure)}
+      />
       <Button look="plain" label={t`Open`} onPress={() => open('Note', { id: noteId })} />
     </Banner>
   );

@@ -16,7 +16,8 @@ export function UpcomingNotices(): ReactNode {
   const { scheduled, waiting, due, failed } = useRemindersState();
   const { worksWhileClosed } = reminders.system;
   const count = due.length;
-  const dismissAll = (): void => void reminders.dismiss(due.map(({ id }) => id)).catch(toastFailure);
+  const dismissAll = (): void =>
+    void reminders.dismiss(due.map(({ id }) => id)).catch(toastFailure);
   return (
     <>
       {failed && (
@@ -25,16 +26,23 @@ export function UpcomingNotices(): ReactNode {
         </Banner>
       )}
       {count > 0 && (
-        <Banner icon={BellRing} message={t`${plural(count, { one: '# reminder is due.', other: '# reminders are due.' })}`}>
+        <Banner
+          icon={BellRing}
+          message={t`${plural(count, { one: '# reminder is due.', other: '# reminders are due.' })}`}
+        >
           <Button look="plain" label={t`Dismiss all`} onPress={dismissAll} />
         </Banner>
       )}
       {scheduled.length > 0 && <PermissionBanner {...permission} />}
       {!worksWhileClosed && (
-        <Banner message={t`In a browser, reminders cannot arrive while the app is closed. Add the dates to your calendar to be reminded at any time.`} />
+        <Banner
+          message={t`In a browser, reminders cannot arrive while the app is closed. Add the dates to your calendar to be reminded at any time.`}
+        />
       )}
       {worksWhileClosed && waiting > 0 && (
-        <Banner message={t`The soonest reminders are scheduled. The rest follow as you open the app.`} />
+        <Banner
+          message={t`The soonest reminders are scheduled. The rest follow as you open the app.`}
+        />
       )}
     </>
   );

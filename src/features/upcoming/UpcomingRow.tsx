@@ -23,10 +23,16 @@ const TILE = 40;
 
 interface UpcomingRowProps {
   entry: UpcomingEntry;
+  /** One of its reminders has fallen due, and has not been dismissed. */
+  due: boolean;
   onRenew: (entry: UpcomingEntry) => void;
 }
 
-export const UpcomingRow = memo(function UpcomingRow({ entry, onRenew }: UpcomingRowProps): ReactNode {
+export const UpcomingRow = memo(function UpcomingRow({
+  entry,
+  due,
+  onRenew,
+}: UpcomingRowProps): ReactNode {
   const { t } = useLingui();
   const { language } = useTheme();
   const navigation = useNavigation();
@@ -48,20 +54,30 @@ export const UpcomingRow = memo(function UpcomingRow({ entry, onRenew }: Upcomin
       >
         <Text>{shownDays(day, { calendar, language }).join(' · ')}</Text>
         {date.kind === 'important' && daysLeft <= RENEWABLE_DAYS && (
-          <Text variant="label" color="secondary">{countdown(date.kind, daysLeft)}</Text>
+          <Text variant="label" color="secondary">
+            {countdown(date.kind, daysLeft)}
+          </Text>
         )}
+        {due && <Text variant="section" color="warning">{t`Reminder due`}</Text>}
         {reminders.kind === 'scheduled' && <ReminderLine status={reminders} calendar={calendar} />}
       </Row>
       {renewable && (
         <View style={styles.footer}>
           <View style={styles.status}>
             {expiryStatus(day.date, today).kind === 'none' ? (
-              <Text variant="label" color="secondary">{countdown(date.kind, daysLeft)}</Text>
+              <Text variant="label" color="secondary">
+                {countdown(date.kind, daysLeft)}
+              </Text>
             ) : (
               <ExpiryBadge expiry={day.date} today={today} />
             )}
           </View>
-          <Button look="plain" label={t`Renewed`} aria-label={t`Renewed: ${title}, ${label}`} onPress={() => onRenew(entry)} />
+          <Button
+            look="plain"
+            label={t`Renewed`}
+            aria-label={t`Renewed: ${title}, ${label}`}
+            onPress={() => onRenew(entry)}
+          />
         </View>
       )}
     </View>

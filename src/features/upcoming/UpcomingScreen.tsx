@@ -1,3 +1,115 @@
-import type { ReactNode } from 'react';
+import { useLingui } from '@lingui/react/macro';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { UpcomingEntry } from '../../core/reminders/upcoming';
+import { useAddToCalendar, useRenewal } from '../../state/dates';
+import { useOpen } from '../../state/navigation';
+import { useToday } from '../../state/notes';
+import { useRemindersState } from '../../state/reminders';
+import { useSetting } from '../../state/settings';
+import { useTags } from '../../state/tags';
+import { Button } from '../../ui/Button';
+import { CardList } from '../../ui/CardList';
+import { EmptyState, Loading } from '../../ui/EmptyState';
+import { RenewSheet } from '../../ui/RenewSheet';
+import { Body, Screen, Toolbar } from '../../ui/Screen';
+import { TagFilter } from '../../ui/TagFilter';
+import { toastProblem } from '../../ui/toast';
+import { space } from '../../ui/tokens';
+import { useTimeline } from './timeline';
+import { UpcomingNotices } from './UpcomingNotices';
+import { UpcomingRow } from './UpcomingRow';
 
-export const UpcomingScreen = (): ReactNode => null;
+export function UpcomingScreen(): ReactNode {
+  const { t } = useLingui();
+  const tags = useTags().list();
+  const [calendar] = useSetting('calendar');
+  const today = useToday();
+  const renewalOf = useRenewal();
+  const { due } = useRemindersState();
+  const [chosen, setChosen] = useState<string | null>(null);
+  const [renewing, setRenewing] = useState<UpcomingEntry>();
+  // A tag can be renamed or removed while it is chosen.
+  const tag = tags.some(({ name }) => name === chosen) ? chosen : null;
+  const items = useTimeline(tag);
+  const dueIds = new Set(due.map(({ noteId, date }) => `${noteId}/${date.id}`));
+  return (
+    <Screen title={t`Upcoming`}>
+      {tags.length > 0 && (
+        <Toolbar>
+          <TagFilter tags={tags} chosen={tag} onChange={setChosen} />
+        </Toolbar>
+      )}
+      {!items && <Loading />}
+      {items?.length === 0 && <NothingComing onShowAll={tag ? () => setChosen(null) : undefined} />}
+      {!!items?.length && (
+        <CardList
+          items={items}
+          keyExtractor={({ entry }) => entry.id}
+          groupOf={({ heading }) => heading}
+          renderRow={({ entry }) => (
+            <UpcomingRow entry={entry} due={dueIds.has(entry.id)} onRenew={setRenewing} />
+          )}
+          ListHeaderComponent={
+            <>
+              <UpcomingNotices />
+              <AddAll items={items} />
+            </>
+          }
+          ListHeaderComponentStyle={styles.header}
+        />
+      )}
+      {renewing && (
+        <RenewSheet
+          renewal={renewalOf(renewing.note.id, renewing.date)}
+          calendar={calendar}
+          today={today}
+          onClose={() => setRenewing(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function AddAll({ items }: { items: readonly { entry: UpcomingEntry }[] }): ReactNode {
+  const { t } = useLingui();
+  const addToCalendar = useAddToCalendar();
+  const [busy, setBusy] = useState(false);
+  const coming = items.filter(({ entry }) => entry.daysLeft >= 0);
+  if (coming.length === 0) return null;
+  const add = (): void => {
+    setBusy(true);
+    void addToCalendar(coming.map(({ entry }) => ({ ...entry.note, dates: [entry.date] })))
+      .catch(() => toastProblem(t`Could not make the calendar file. Try again.`))
+      .finally(() => setBusy(false));
+  };
+  return <Button icon={CalendarPlus} label={t`Add to calendar`} busy={busy} onPress={add} />;
+}
+
+function NothingComing({ onShowAll }: { onShowAll?: () => void }): ReactNode {
+  const { t } = useLingui();
+  const open = useOpen();
+  return (
+    <Body>
+      <EmptyState
+        icon={CalendarClock}
+        title={t`Nothing is coming up`}
+        message={
+          onShowAll
+            ? t`No note with this tag has a date ahead.`
+            : t`Add an expiry or an important date to a note, and it shows here with its reminders.`
+        }
+      >
+        {onShowAll ? (
+          <Button label={t`Show all dates`} onPress={onShowAll} />
+        ) : (
+          <Button label={t`New note`} onPress={() => open('NewNote')} />
+        )}
+      </EmptyState>
+    </Body>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: space.s, paddingBottom: space.l } });

@@ -1,0 +1,84 @@
+import { useLingui } from '@lingui/react/macro';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { isDay } from '../../core/dates/day';
+import { shownDays } from '../../core/dates/shown';
+import { nextOccurrence } from '../../core/dates/yearly';
+import type { ImportantDate, Note } from '../../core/notes/note';
+import { reminderStatus } from '../../core/reminders/times';
+import { useCopy } from '../../state/copy';
+import { useRenewal } from '../../state/dates';
+import { useToday } from '../../state/notes';
+import { useMoment } from '../../state/reminders';
+import { useSetting } from '../../state/settings';
+import { IconButton } from '../../ui/Button';
+import { ExpiryBadge } from '../../ui/ExpiryBadge';
+import { ReminderLine } from '../../ui/ReminderLine';
+import { RenewSheet } from '../../ui/RenewSheet';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { space } from '../../ui/tokens';
+import { ValueRow } from '../../ui/ValueRow';
+import { DateOptions } from './DateOptions';
+
+export function DateRow({ note, date }: { note: Note; date: ImportantDate }): ReactNode {
+  const { t } = useLingui();
+  const { language } = useTheme();
+  const [calendar] = useSetting('calendar');
+  const copy = useCopy();
+  const today = useToday();
+  const moment = useMoment();
+  const renewalOf = useRenewal();
+  const [sheet, setSheet] = useState<'options' | 'renewal'>();
+  const close = (): void => setSheet(undefined);
+  const { label } = date;
+  const [shown = '', inOtherCalendar] = shownDays(date, { calendar, language });
+  const coming = date.yearly && nextOccurrence(date, today);
+  const next = coming && shownDays(coming, { calendar, language }).join(' · ');
+  return (
+    <>
+      <ValueRow
+        label={label}
+        value={shown}
+        onCopy={() => copy(shown)}
+        actions={
+          isDay(date.date) && (
+            <IconButton
+              icon={Ellipsis}
+              color="secondary"
+              label={t`Options for ${label}`}
+              onPress={() => setSheet('options')}
+            />
+          )
+        }
+      >
+        <View style={styles.details}>
+          {inOtherCalendar && <Text color="secondary">{inOtherCalendar}</Text>}
+          {next && <Text variant="label" color="secondary">{t`Yearly, next on ${next}`}</Text>}
+          {date.kind === 'expiry' && <ExpiryBadge expiry={date.date} today={today} />}
+          <ReminderLine status={reminderStatus(date, moment)} calendar={calendar} />
+        </View>
+      </ValueRow>
+      {sheet === 'options' && (
+        <DateOptions
+          note={note}
+          date={date}
+          shown={shown}
+          onRenew={() => setSheet('renewal')}
+          onClose={close}
+        />
+      )}
+      {sheet === 'renewal' && (
+        <RenewSheet
+          renewal={renewalOf(note.id, date)}
+          calendar={calendar}
+          today={today}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ details: { gap: space.xs } });
