@@ -1,0 +1,128 @@
+import {
+  becomes,
+  createNote,
+  launch,
+  PATIENT,
+  relaunch,
+  save,
+  see,
+  services,
+  tap,
+  type,
+} from './app';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { create } from '../../src/core/vault/edits';
+import { device } from '../fakes/expo-notifications';
+import { shared } from '../fakes/expo-sharing';
+import { content, date, field } from '../fakes/vault';
+
+const january = (day, hour) => new Date(2027, 0, day, hour).getTime();
+const realNow = Date.now;
+
+function setClock(instant) {
+  const ahead = instant - realNow();
+  Date.now = () => realNow() + ahead;
+}
+
+const add = (note) => act(() => create(services().vault, 'note', note));
+const scheduled = (expected) =>
+  waitFor(() => expect(device.scheduled()).toMatchObject(expected), PATIENT);
+
+async function writeDateWithReminder() {
+  await tap('New note');
+  await tap('Blank');
+  await type('Title', 'Passport');
+  await tap('Add date');
+  await type('Expiry date', '2027-01-16');
+  expect(device.prompts).toBe(0);
+  await tap(/^Add reminder/);
+  await tap(/^7 days before/, 'checkbox');
+  await tap('Done');
+}
+
+beforeEach(() => {
+  setClock(january(6, 12));
+  device.reset();
+});
+
+afterAll(() => (Date.now = realNow));
+
+test('a date 10 days ahead with a 7-day reminder is scheduled 3 days ahead, at the reminder hour', async () => {
+  await launch();
+  await writeDateWithReminder();
+  await save();
+  const body = 'Expires in 7 days · \u2066Expiry date\u2069 · 16 January 2027';
+  await scheduled([{ at: january(9, 9), content: { title: 'Passport', body } }]);
+  expect(device.prompts).toBe(1);
+  expect(await see('Reminder on 9 January 2027 at 9:00 AM')).toBeOnTheScreen();
+
+  await tap('Back');
+  await tap('Settings', 'tab');
+  await tap(/Reminder time/);
+  await tap('6:00 PM', 'radio');
+  await scheduled([{ at: january(9, 18) }]);
+  await tap(/Language/);
+  await tap('العربية', 'radio');
+  await scheduled([{ content: { body: expect.stringContaining('ينتهي بعد 7 أيام') } }]);
+});
+
+test('with notifications denied the date is saved, and a banner leads to the settings', async () => {
+  device.answer = 'denied';
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await launch();
+  await writeDateWithReminder();
+  expect(await see(/Notifications are off/)).toBeOnTheScreen();
+  await save();
+  expect(await see('16 January 2027')).toBeOnTheScreen();
+  await tap('Open settings');
+  expect(openSettings).toHaveBeenCalled();
+  expect([device.prompts, device.scheduled()]).toEqual([1, []]);
+
+  await becomes('background');
+  device.granted = true;
+  await becomes('active');
+  await scheduled([{ at: january(9, 9) }]);
+  expect(screen.queryByText(/Notifications are off/)).toBeNull();
+});
+
+test('an expiry 5 days ahead has a badge with an icon, and its template’s reminder asks on saving', async () => {
+  await launch();
+  await createNote('Document', 'Visa', { 'Expiry date': '2027-01-11' });
+  await waitFor(() => expect(device.prompts).toBe(1), PATIENT);
+  await tap('Back');
+  const badge = within(await screen.findByTestId('expiry-badge', {}, PATIENT));
+  expect(badge.getByText('Expires in 5 d')).toBeOnTheScreen();
+  expect(badge.UNSAFE_getAllByType('RNSVGSvgView')).toHaveLength(1);
+});
+
+test('of two reminders at one hour, the one tapped from a cold start opens its own note', async () => {
+  device.granted = true;
+  await launch();
+  for (const title of ['Passport', 'Permit']) {
+    const dates = [date('Expiry', '2027-01-14', { reminders: [7] })];
+    await add(content(title, { dates, fields: [field('Number', `${title} 123`)] }));
+  }
+  await scheduled([{}, {}]);
+  setClock(january(7, 10));
+  const permit = device.deliver().find(({ content }) => content.title === 'Permit');
+  device.listeners.clear();
+  device.tap(permit);
+  await relaunch({ until: () => screen.findByRole('button', { name: 'Edit' }, PATIENT) });
+  expect(screen.getByRole('button', { name: /Number.*Permit 123/ })).toBeOnTheScreen();
+});
+
+test('the timeline renews an expiry until a picked day, and shares it as a calendar file', async () => {
+  await launch();
+  await add(content('Permit', { dates: [date('Expiry', '2026-12-20')] }));
+  await tap('Upcoming');
+  await tap('Renewed: Permit, Expiry');
+  await tap(/^Pick a day/);
+  await tap('Next month');
+  await tap('Monday 15 February 2027', 'radio');
+  await tap('Set new date');
+  expect(await see('February 2027')).toBeOnTheScreen();
+  await tap('Add to calendar');
+  await waitFor(() => expect(shared).toHaveLength(1), PATIENT);
+  expect(Buffer.from(shared[0].bytes).toString()).toContain('DTSTART;VALUE=DATE:20270215');
+});
