@@ -1,6 +1,13 @@
 import { useId, useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { directionOf } from '../core/display';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+  type TextStyle,
+} from 'react-native';
+import { directionOf, hasLetters } from '../core/display';
 import { Remark } from './Banner';
 import { inputDirection } from './direction';
 import { Icon, type IconShape } from './Icon';
@@ -32,6 +39,12 @@ const PRIVATE = {
   smartInsertDelete: false,
 } as const;
 
+/** A browser would lay out groups of Arabic digits in reverse. */
+const AS_TYPED = Platform.select({ web: { unicodeBidi: 'bidi-override' } as TextStyle });
+
+/** Not a password input: a browser offers to save those, and notes the name typed beside them. */
+const MASKED = Platform.select({ web: { WebkitTextSecurity: 'disc' } as TextStyle });
+
 export function TextField({
   label,
   labelHidden,
@@ -42,6 +55,7 @@ export function TextField({
   trailing,
   onFocus,
   onBlur,
+  secureTextEntry,
   ...rest
 }: TextFieldProps): ReactNode {
   const { colors, direction } = useTheme();
@@ -76,6 +90,7 @@ export function TextField({
           {...PRIVATE}
           {...rest}
           {...placed}
+          secureTextEntry={secureTextEntry && Platform.OS !== 'web'}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);
@@ -88,6 +103,8 @@ export function TextField({
             styles.input,
             placed.style,
             rest.multiline && styles.lines,
+            secureTextEntry && MASKED,
+            !hasLetters(rest.value) && rest.value !== '' && AS_TYPED,
             {
               color: quiet ? colors.secondary : colors.text,
               fontWeight: quiet ? '600' : '400',
