@@ -19,6 +19,8 @@ const ONE_GROUP = new RegExp(`^${DIGIT}+$`);
 const OVERRIDE_LEFT_TO_RIGHT = '\u202d';
 const END_OVERRIDE = '\u202c';
 
+export const hasLetters = (text: string): boolean => FIRST_LETTER.test(text);
+
 /** The direction of the first letter (UAX #9, P2). Digits and symbols alone run left to right. */
 export const directionOf = (text: string): 'ltr' | 'rtl' =>
   RIGHT_TO_LEFT.test(FIRST_LETTER.exec(text)?.[0] ?? '') ? 'rtl' : 'ltr';
