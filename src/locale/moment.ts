@@ -9,5 +9,6 @@ export function formatMoment(at: number, language: Language): string {
     hour: 'numeric',
     minute: '2-digit',
   });
-  return `${day}${language === 'ar' ? '،' : ','} ${time}`;
+  // The time stays on one line with its AM or PM.
+  return `${day}${language === 'ar' ? '،' : ','} ${time.replace(/\s/g, '\u00A0')}`;
 }

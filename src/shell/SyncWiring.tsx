@@ -6,13 +6,34 @@ import { SyncContext, type RunningSync } from '../state/sync';
 /** Lets the first screen be drawn, and the notes begin to open. */
 const AFTER_FIRST_SCREEN = 250;
 
-/** For each open vault whose sync was asked for: how to stop it, once it has started. */
-const started = new WeakMap<Services, Promise<() => Promise<void>>>();
+interface Attempt {
+  isCalledOff?: boolean;
+  /** Set once sync has the vault. Resolves with the function that stops it. */
+  started?: Promise<() => Promise<void>>;
+}
 
-/** Resolves when sync no longer touches the vault, which may then be closed or erased. */
+const attempts = new WeakMap<Services, Attempt>();
+
+/**
+ * Resolves when sync no longer touches the vault, which may then be closed or erased. It does not
+ * wait for a download of sync's code, which could hold up the lock.
+ */
 export async function stopSync(services: Services): Promise<void> {
-  const stop = await started.get(services)?.catch(() => undefined);
+  const attempt = attempts.get(services);
+  if (!attempt) return;
+  attempt.isCalledOff = true;
+  const stop = await attempt.started?.catch(() => undefined);
   await stop?.();
+}
+
+async function begin(services: Services, show: (running: RunningSync) => void): Promise<void> {
+  const attempt: Attempt = {};
+  attempts.set(services, attempt);
+  const { syncParts, startSync } = await import('./start-sync');
+  const parts = await syncParts(services);
+  if (attempt.isCalledOff) return;
+  attempt.started = startSync(parts, show);
+  await attempt.started;
 }
 
 /** Loads sync's code only if an account is connected, or when the Sync screen asks for it. */
@@ -23,14 +44,10 @@ export function SyncWiring({ children }: { children: ReactNode }): ReactNode {
   const [failedToStart, setFailedToStart] = useState(false);
 
   const start = useCallback(() => {
-    if (started.has(services)) return;
-    const starting = import('./start-sync').then(({ startSync }) =>
-      startSync(services, setRunning),
-    );
-    started.set(services, starting);
+    if (attempts.has(services)) return;
     setFailedToStart(false);
-    starting.catch(() => {
-      started.delete(services);
+    begin(services, setRunning).catch(() => {
+      attempts.delete(services);
       setFailedToStart(true);
     });
   }, [services]);
@@ -38,7 +55,7 @@ export function SyncWiring({ children }: { children: ReactNode }): ReactNode {
   // A layout effect, so that the answer comes before anything that the screens read.
   useLayoutEffect(() => {
     isSyncOn(services.vault.device).then(setWasOn, () => setFailedToStart(true));
-    return () => void stopSync(services).then(() => started.delete(services));
+    return () => void stopSync(services).then(() => attempts.delete(services));
   }, [services]);
 
   useEffect(

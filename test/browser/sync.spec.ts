@@ -102,6 +102,7 @@ test('an offline edit waits, is sent by itself, and its conflict is settled with
 
   await goToTab(b, 'Notes');
   await expect(text(b, '1 note was changed on two devices.')).toBeVisible();
+  await b.reload();
   await button(b, 'Review').click();
   await expect(button(b, 'Keep hidden value 2')).toBeVisible();
   expect(await b.content()).not.toMatch(/from-[ab]/);
@@ -168,12 +169,18 @@ test('an expired token costs one click and no passphrase', async ({ device, stan
   await expect(status(page)).toHaveText('Up to date');
 });
 
-test('a withheld permission, a full Drive and a damaged file are each explained', async ({
+test('a blocked popup, a withheld permission, a full Drive and a damaged file are explained', async ({
   device,
   standIn,
 }) => {
   const { page } = await device();
   await openSync(page);
+  await page.evaluate(() => {
+    const { open } = window;
+    window.open = () => ((window.open = open), null);
+  });
+  await button(page, 'Sign in with Google').click();
+  await expect(page.getByText(/^The browser blocked the sign-in window/)).toBeVisible();
   await signIn(page, 'Sign in with Google', { allow: false });
   await expect(page.getByText(/^Sync needs permission/)).toBeVisible();
   await goToTab(page, 'Notes');
@@ -204,7 +211,10 @@ test('Switch account asks before it sends notes, and Disconnect keeps them', asy
   await expect(text(page, 'Put your notes in this account?')).toBeVisible();
   expect(namesOf(standIn, WORK)).toEqual([]);
   await button(page, 'Add my notes to this account').click();
-  await choosePassphrase(page, 'work passphrase', 'Turn on sync');
+  await button(page, 'Suggest a passphrase').click();
+  await expect(text(page, 'Strong')).toBeVisible();
+  await button(page, 'Turn on sync').click();
+  await expect(status(page)).toHaveText('Up to date');
   expect(namesOf(standIn, WORK)).toEqual(['vault.enc']);
 
   await button(page, 'Disconnect').click();
@@ -213,6 +223,15 @@ test('Switch account asks before it sends notes, and Disconnect keeps them', asy
   await goToTab(page, 'Notes');
   await expect(text(page, 'Library')).toBeVisible();
   expect([namesOf(standIn), namesOf(standIn, WORK)]).toEqual([['vault.enc'], ['vault.enc']]);
+
+  // The key went with the account. A backup that no passphrase opens can be set aside.
+  await openSync(page);
+  await signIn(page, 'Sign in with Google', { account: WORK });
+  await unlock(page, PASSPHRASE);
+  await button(page, 'The file may be damaged').click();
+  await button(page, 'Set it aside').click();
+  await expect(button(page, 'Turn on sync')).toBeVisible();
+  expect(namesOf(standIn, WORK)).toEqual([expect.not.stringMatching(/^vault\.enc$/)]);
 });
 
 test('sync is not fetched while it is off, and says when it is not configured', async ({

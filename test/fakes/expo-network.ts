@@ -2,6 +2,7 @@ const listeners = new Set();
 let current = { isConnected: true };
 
 export const network = {
+  listeners,
   becomes(state) {
     current = state;
     for (const listener of [...listeners]) listener(state);

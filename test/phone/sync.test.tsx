@@ -1,0 +1,130 @@
+import { createNote, launch, PATIENT, relaunch, save, see, tap, type } from './app';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { GOOGLE_ENDPOINTS } from '../../src/platform/sign-in/google';
+import { CLIENTS, EMAILS } from '../drive/accounts';
+import { startStandIn } from '../drive/stand-in';
+import { network } from '../fakes/expo-network';
+import { keychain } from '../fakes/expo-secure-store';
+import { sqliteFiles } from '../fakes/expo-sqlite-native';
+import { playServices } from '../fakes/nitro-google-signin';
+import { sheet } from '../fakes/web-browser';
+
+const mockExtra = {};
+jest.mock('expo-constants', () => ({
+  __esModule: true,
+  ExecutionEnvironment: {},
+  default: {
+    get expoConfig() {
+      return { extra: mockExtra };
+    },
+  },
+}));
+jest.mock('expo-network', () => require('../fakes/expo-network'));
+jest.mock('expo-web-browser', () => require('../fakes/web-browser'));
+jest.mock('react-native-nitro-google-signin', () => require('../fakes/nitro-google-signin'));
+
+// What PKCE needs, on top of the app's usual fake.
+Object.assign(require('expo-crypto'), {
+  CryptoDigestAlgorithm: { SHA256: 'sha256' },
+  CryptoEncoding: { BASE64: 'base64' },
+  digestStringAsync: async (name, text, { encoding }) =>
+    require('node:crypto').createHash(name).update(text).digest(encoding),
+});
+
+// Expo's fetch is native. Node's, from outside Jest's sandbox, has the same interface.
+for (const name of ['fetch', 'AbortController']) {
+  Object.defineProperty(globalThis, name, { value: require('node:vm').runInThisContext(name) });
+}
+
+const PASSPHRASE = 'olive lantern river';
+let standIn;
+
+beforeEach(async () => {
+  standIn = await startStandIn();
+  Object.assign(GOOGLE_ENDPOINTS, standIn.endpoints);
+  mockExtra.google =
+    Platform.OS === 'ios' ? { iosClientId: CLIENTS.ios } : { webClientId: CLIENTS.web };
+  playServices.reset(standIn);
+  network.becomes({ isConnected: true });
+});
+afterEach(() => standIn.close());
+
+const files = () => [...standIn.folder().files.values()];
+
+async function openSync() {
+  await tap('Settings', 'tab');
+  await tap('Sync');
+}
+
+async function signIn() {
+  await openSync();
+  sheet.user = playServices.user = { account: EMAILS[0] };
+  await tap('Sign in with Google');
+}
+
+async function startBackup() {
+  await launch();
+  await createNote('Vehicle', 'Family car', { 'Plate number': 'ABC 1234' });
+  await tap('Back');
+  await signIn();
+  await type('Passphrase', PASSPHRASE);
+  await type('Confirm passphrase', PASSPHRASE);
+  await tap('Turn on sync');
+  await see('Up to date');
+}
+
+async function unlock(passphrase) {
+  await type('Passphrase', passphrase);
+  await tap('Unlock');
+}
+
+test('a note reaches a second phone, but only with the right passphrase', async () => {
+  await startBackup();
+  const backup = files();
+  expect(backup.map(({ name }) => name)).toEqual(['vault.enc']);
+
+  expect(network.listeners.size).toBe(1);
+  screen.unmount();
+  // Sync stops with the screens, as when the app is locked or erased.
+  await act(async () => {});
+  expect(network.listeners.size).toBe(0);
+  sqliteFiles.reset();
+  keychain.entries.clear();
+  playServices.reset(standIn);
+  await launch();
+  await see('No notes yet');
+  await signIn();
+  await unlock('not the passphrase');
+  await see('Passphrase does not match this backup.');
+  await see('Locked');
+  expect(files()).toEqual(backup);
+
+  await unlock(PASSPHRASE);
+  await see('Up to date');
+  await tap('Back');
+  await tap('Notes', 'tab');
+  await tap(/Family car/);
+  expect(await see('ABC 1234')).toBeOnTheScreen();
+});
+
+test('in airplane mode an edit saves and waits, and is sent when the connection is back', async () => {
+  await startBackup();
+  const [before] = files();
+  await act(async () => network.becomes({ isConnected: false }));
+  await relaunch();
+  await tap(/Family car/);
+  await tap('Edit');
+  await type('Plate number', 'XYZ 9876');
+  await save();
+  await see('XYZ 9876');
+  await tap('Back');
+  await openSync();
+  await see('Waiting for connection');
+  expect(files()).toEqual([before]);
+
+  await act(async () => network.becomes({ isConnected: true }));
+  await waitFor(() => expect(files().map(({ id }) => id)).not.toContain(before.id), PATIENT);
+  await see('Up to date');
+  expect(files()).toHaveLength(1);
+});
