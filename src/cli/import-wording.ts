@@ -61,7 +61,7 @@ export function failureSentence(failure: ImportFailure): string {
     case 'newer-version':
       return 'A newer version of Secure Notes wrote this file. Update to read it.';
     case 'too-large':
-      return `The file is larger than ${failure.limit / 2 ** 20} MB, packed or unpacked.`;
+      return `The file is larger than ${Math.floor(failure.limit / 2 ** 20)} MB, packed or unpacked.`;
     case 'too-many-items':
       return `The file holds more than ${failure.limit.toLocaleString('en')} items.`;
     case 'too-deep':
@@ -81,6 +81,8 @@ export function problemSentence(problem: ImportProblem): string {
       return `Left out "${problem.title}", which is in the trash.`;
     case 'date-as-text':
       return `Kept "${problem.name}" of "${problem.title}" as text: it is not one certain day.`;
+    case 'rounded-number':
+      return `Check "${problem.name}" of "${problem.title}": a spreadsheet rounded this number, and its last digits are not in the file.`;
     case 'ambiguous-dates':
       return (
         `Kept column "${problem.column}" as text: its dates are ambiguous, and could be day first ` +

@@ -16,9 +16,11 @@ import type { LeftOut } from './report';
 /** Without an `id`, it gets one from its meaning. */
 type Labelled<T> = Omit<T, 'id' | 'label'> & { readonly meaning: Meaning; readonly id?: string };
 
-type Remark = { kind: 'left-out'; what: LeftOut } | { kind: 'date-as-text' };
+type Remark = { kind: 'left-out'; what: LeftOut } | { kind: 'date-as-text' | 'rounded-number' };
 
 const DAY_SECONDS = 86_400;
+/** How Excel and LibreOffice save a number of 12 digits and more. */
+const ROUNDED = /^\s*\d(?:[.,]\d+)?E\+0?[1-9]\d\s*$/;
 
 /** iPhones have ended lines in CR CR LF. */
 export const withLineFeeds = (value: string): string => value.replace(/\r\r?\n|\r/g, '\n');
@@ -102,6 +104,13 @@ export class Item {
 
   leaveOut(what: LeftOut, name: unknown = ''): void {
     this.remarks.push({ kind: 'left-out', what, name: text(name) });
+  }
+
+  /** For a table, which may have been through a spreadsheet. */
+  remarkOnRounding(): void {
+    for (const { meaning, value } of this.fields) {
+      if (ROUNDED.test(value)) this.remarks.push({ kind: 'rounded-number', name: meaning.label });
+    }
   }
 
   private addField(meaning: Meaning, value: string, type: FieldType): void {

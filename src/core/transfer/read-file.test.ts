@@ -1,8 +1,12 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import fc from 'fast-check';
-import { strToU8, zipSync } from 'fflate';
-import { failureOf, read, write } from '../../../test/fakes/transfer';
-import { MAX_BYTES } from './limits';
+import { gzipSync, strToU8, zipSync } from 'fflate';
+import { fakeClock } from '../../../test/fakes/clock';
+import { failureOf, linesOf, read, write } from '../../../test/fakes/transfer';
+import { cryptography } from '../../../test/fakes/vault';
+import { encrypt } from '../vault/envelope';
+import { newKey } from '../vault/vault-key';
+import { MAX_BYTES, MAX_UNPACKED_BACKUP } from './limits';
 
 const bytes = (text) => Buffer.from(text, 'latin1');
 const unreadable = (file) => ({ kind: 'unreadable', file });
@@ -94,6 +98,35 @@ test('an encrypted backup asks for its passphrase', async () => {
   const backup = await write([], 'encrypted', { passphrase: 'open sesame' });
   expect(await failureOf(backup)).toEqual({ kind: 'passphrase-needed' });
   expect(await failureOf(backup, { passphrase: 'other' })).toEqual({ kind: 'wrong-passphrase' });
+});
+
+test('a backup that unpacks to too much is refused with the limit that it passed', async () => {
+  const key = await newKey('open sesame', 1, cryptography);
+  const stating = async (size) => {
+    const packed = gzipSync(strToU8('{}'));
+    new DataView(packed.buffer).setUint32(packed.length - 4, size, true);
+    const backup = await encrypt(packed, key, { clock: fakeClock(), cryptography });
+    return failureOf(backup, { passphrase: 'open sesame' });
+  };
+  const limit = MAX_UNPACKED_BACKUP;
+  expect(await stating(limit + 1)).toEqual({ kind: 'too-large', limit });
+  expect((await stating(limit)).kind).not.toBe('too-large');
+});
+
+test.each([
+  [{ date: '31/01/2024' }, 'Due|expiry|2024-01-31'],
+  [{ date: '2024-01-31T21:00:00Z' }, 'Due|expiry|2024-01-31'],
+  [{ date: '1446/09/01 هـ' }, 'Due|expiry|2025-03-01'],
+  [{ hijri: '1446-09-01' }, 'Due|expiry|2025-03-01'],
+  [{ date: '03/04/2024' }, 'Due|text|03/04/2024'],
+  [{ date: '2024-02-30' }, 'Due|text|2024-02-30'],
+  [{ date: 'To be set' }, 'Due|text|To be set'],
+])('the date %j, edited by hand in our JSON, arrives as %s', async (day, line) => {
+  const dates = [{ noteId: 'n', label: 'Due', kind: 'expiry', ...day }];
+  const { notes, problems } = await read({ notes: [{ id: 'n', title: 'Car' }], dates });
+  expect(linesOf(notes[0])).toEqual([line]);
+  const told = [{ kind: 'date-as-text', title: 'Car', name: 'Due' }];
+  expect(problems).toEqual(line.includes('|text|') ? told : []);
 });
 
 test('progress only rises, and ends at 1', async () => {

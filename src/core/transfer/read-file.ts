@@ -1,18 +1,18 @@
 /** Reads any file that can be imported. It changes nothing: see `preview.ts` and `apply.ts`. */
 import type { Language } from '../language';
 import type { DocLookup } from '../merge/absorb';
-import type { Doc } from '../merge/doc';
 import { EMPTY_CONTENT } from '../notes/note';
 import type { Cryptography } from '../ports';
 import { VaultFileError } from '../vault/file-error';
 import { readSnapshot } from '../vault/snapshot';
+import { datesKeptAsText } from '../vault/snapshot-entries';
 import { isVaultFile, openVaultFile } from '../vault/vault-file';
 import { readArchive } from './archive';
 import { decode } from './decode';
 import type { Reading, ReadingOptions } from './format';
 import { docsOf, type ItemDocs } from './item-docs';
 import { parseJson } from './json';
-import { checkCount, checkSize, MAX_BYTES } from './limits';
+import { checkCount, checkSize, MAX_UNPACKED_BACKUP } from './limits';
 import { list, object, objects, type Loose } from './loose';
 import { stepOf } from './progress';
 import { readJson, readText } from './recognise';
@@ -27,6 +27,8 @@ export interface ReadFileOptions extends ReadingOptions {
   readonly passphrase?: string;
   /** `vault.doc` of the loaded vault, when the file is read for one. */
   readonly find?: DocLookup;
+  /** Reads our own files as sync does: faster, and blind to records that were edited by hand. */
+  readonly trustMerge?: boolean;
 }
 
 export interface ImportedFile extends ItemDocs {
@@ -38,9 +40,15 @@ const JSON_START = /^\s*(?:\/[/*].*[\r\n]+)?(?:\{|\[\s*(?:[[{"\]]|$))/;
 const READ_SHARE = 0.6;
 const NOTE_KEYS = [...Object.keys(EMPTY_CONTENT), 'id', 'createdAt', 'updatedAt', 'deletedAt'];
 
-function backup(format: ImportFormat, docs: readonly Doc[]): ImportedFile {
+async function readOwnJson(json: Loose, options: ReadFileOptions): Promise<ImportedFile> {
+  checkCount(list(json.notes).length);
+  const docs = await readSnapshot(json, options);
   checkCount(docs.filter((doc) => doc.edits.length > 0).length);
-  return { format, docs, problems: [], likenesses: new Map() };
+  const problems = datesKeptAsText(json).map((date) => ({
+    kind: 'date-as-text' as const,
+    ...date,
+  }));
+  return { format: 'secure-notes-json', docs, problems, likenesses: new Map() };
 }
 
 /** Other apps' files have a list of `notes` too, with text under keys that we would not read. */
@@ -70,7 +78,9 @@ async function readAny(bytes: Uint8Array, options: ReadFileOptions): Promise<Imp
   if (isZip(bytes)) return converted(await readArchive(bytes, firstStep));
   if (isVaultFile(bytes)) {
     if (passphrase === undefined) throw new ImportError({ kind: 'passphrase-needed' });
-    return backup('secure-notes-encrypted', await openVaultFile(bytes, passphrase, options));
+    // Its notes are not counted: whatever the app backed up has to come back.
+    const docs = await openVaultFile(bytes, passphrase, options);
+    return { format: 'secure-notes-encrypted', docs, problems: [], likenesses: new Map() };
   }
   checkSignature(bytes);
   checkIsText(bytes, encoding);
@@ -81,14 +91,13 @@ async function readAny(bytes: Uint8Array, options: ReadFileOptions): Promise<Imp
   }
 
   const json = object(await parseJson(text, options));
-  if (!isSnapshot(json)) return converted(await readJson(json, firstStep));
-  checkCount(list(json.notes).length);
-  return backup('secure-notes-json', await readSnapshot(json, options));
+  return isSnapshot(json) ? readOwnJson(json, options) : converted(await readJson(json, firstStep));
 }
 
 function failureOf({ problem }: VaultFileError): ImportFailure {
   if (problem === 'wrong-passphrase' || problem === 'newer-version') return { kind: problem };
-  if (problem === 'too-large') return { kind: problem, limit: MAX_BYTES };
+  // The file's own size has passed by now.
+  if (problem === 'too-large') return { kind: problem, limit: MAX_UNPACKED_BACKUP };
   return { kind: 'damaged', syntax: 'backup' };
 }
 

@@ -88,6 +88,8 @@ export type ImportProblem =
   | { readonly kind: 'trashed'; readonly title: string }
   /** A value under a date's label that is not one certain day. It arrived as a field. */
   | { readonly kind: 'date-as-text'; readonly title: string; readonly name: string }
+  /** A number that a spreadsheet saved as `4.1E+15`. It arrived so: its digits are not in the file. */
+  | { readonly kind: 'rounded-number'; readonly title: string; readonly name: string }
   /** The column arrived as text. The `dayOrder` option settles it. */
   | {
       readonly kind: 'ambiguous-dates';

@@ -1,4 +1,7 @@
 /** Reads a snapshot's plain records, which a script or a person may have written. */
+import type { GivenDay } from '../dates/calendar';
+import { isDay } from '../dates/day';
+import { parseDate } from '../dates/parse';
 import { derivedId, derivedShortId } from '../ids';
 import type { DocKind } from '../merge/doc';
 import { isObject } from '../merge/shape';
@@ -100,20 +103,49 @@ function remindersOf({ reminders, reminderOffsetDays: first }: Loose): number[] 
   return all.filter((days): days is number => Number.isInteger(days)).sort((a, b) => a - b);
 }
 
-function dateOf(record: Loose & { id: string }, before: ImportantDate | undefined): ImportantDate {
-  const date = text(record.date).replace(/T.*/s, '');
-  const hijri = text(record.hijri) || null;
+/** Undefined unless the text is one certain day. A month stands for its last only in an expiry. */
+function certainDay(typed: string, kind: unknown): GivenDay | undefined {
+  if (isDay(typed)) return { date: typed, hijri: null };
+  const day = parseDate(typed);
+  return day.kind === 'day' && (kind === 'expiry' || !day.monthOnly) ? day : undefined;
+}
+
+function dayOf(record: Loose, before?: ImportantDate): GivenDay | undefined {
+  const [date, hijri] = [text(record.date), text(record.hijri) || null];
+  if (before?.date === date && before.hijri === hijri) return before;
+  const inHijri = hijri ? parseDate(hijri, { calendar: 'hijri' }) : undefined;
+  const hijriDay = inHijri?.kind === 'day' && inHijri.hijri ? inHijri : undefined;
+  if (hijriDay && (date === '' || date === before?.date)) return hijriDay;
+  const day = certainDay(date, record.kind);
+  // Where only the Gregorian day was edited, the Hijri one no longer matches it.
+  return day && hijriDay?.date === day.date ? hijriDay : day;
+}
+
+function dateOf(record: Loose & { id: string }, { date, hijri }: GivenDay): ImportantDate {
   const kind = record.kind === 'expiry' ? 'expiry' : 'important';
   return {
     id: record.id,
     label: text(record.label),
     date,
-    // Only the Gregorian day was edited, so the Hijri one no longer matches it.
-    hijri: before?.hijri === hijri && before.date !== date ? null : hijri,
+    hijri,
     kind,
     yearly: kind === 'important' && record.yearly === true,
     reminders: remindersOf(record),
   };
+}
+
+/** The notes' dates that are not one certain day, which `contentOf` turns into fields. */
+export function datesKeptAsText(snapshot: Loose): { title: string; name: string }[] {
+  const notes = recordsIn(snapshot.notes);
+  const doubtful = (dates: unknown): Loose[] =>
+    recordsIn(dates).filter((date) => !isDay(text(date.date)) && !dayOf(date));
+  const titles = new Map(notes.map(({ id, title }) => [text(id), text(title)]));
+  return [
+    ...doubtful(snapshot.dates).map((date) => ({ title: titles.get(text(date.noteId)), date })),
+    ...notes.flatMap(({ title, dates }) => doubtful(dates).map((date) => ({ title, date }))),
+  ].flatMap(({ title, date }) =>
+    title === undefined ? [] : { title: text(title), name: text(date.label) },
+  );
 }
 
 const addressOf = (record: Loose): Address =>
@@ -124,15 +156,24 @@ export function contentOf(entry: SnapshotEntry, before: NoteContent): NoteConten
   const record: Loose = { ...before, ...entry.record };
   const [address] = entry.addresses;
   const datesBefore = new Map(before.dates.map((date) => [date.id, date]));
+  const dates: ImportantDate[] = [];
+  const asText: Loose[] = [];
+  for (const date of withIds(entry.dates)) {
+    // A template's dates wait to be filled in.
+    const isBlank = entry.kind === 'template' && !date.date;
+    const day = isBlank ? { date: '', hijri: null } : dayOf(date, datesBefore.get(date.id));
+    if (day) dates.push(dateOf(date, day));
+    else asText.push({ id: date.id, label: date.label, value: date.date || date.hijri });
+  }
   return {
     title: text(entry.record.name ?? record.title),
     emoji: text(record.emoji) || null,
     templateId: text(record.templateId) || null,
     pinned: record.pinned === true,
     notes: text(record.notes),
-    fields: fieldsOf(entry.fields),
+    fields: fieldsOf([...entry.fields, ...asText]),
     address: address ? addressOf(address) : null,
-    dates: withIds(entry.dates).map((date) => dateOf(date, datesBefore.get(date.id))),
+    dates,
     tags: Array.isArray(record.tags) ? record.tags.map(text).filter(Boolean) : [],
   };
 }

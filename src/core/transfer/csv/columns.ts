@@ -68,6 +68,7 @@ export async function readTable(
       item.add(staysText ? { ...column, kind: 'text' } : column, value, order);
     });
     plan.finish?.(item, (key) => cells[places.get(key) ?? -1] ?? '');
+    item.remarkOnRounding();
     return item;
   });
 

@@ -17,6 +17,7 @@ import {
   type ImportantDate,
   type Note,
 } from '../../notes/note';
+import { forEachInSlices } from '../../slices';
 import { mapInSlices, stepOf } from '../progress';
 
 const COLUMNS = [
@@ -160,6 +161,7 @@ export const ownCsv: Format<Table> = {
       checkCount(items.set(key, item).size);
       addPart(item, cell, order);
     });
+    await forEachInSlices(options.clock, items.values(), (item) => item.remarkOnRounding());
     return {
       format: 'secure-notes-csv',
       items: [...items.values()],

@@ -119,3 +119,13 @@ test.each([
 ])('under %s the title is column %s', async (header, title) => {
   expect((await read(`${header}\na,b,c`)).notes[0].title).toBe(title);
 });
+
+test.each([
+  ['Name,Number\na,4.1E+15', '4.1E+15'],
+  ['Name;Number\na;9,66501E+11', '9,66501E+11'],
+  ['Title,Label,Value,Type\na,Number,4.1E+15,secret', '4.1E+15'],
+])('a number that a spreadsheet rounded arrives with a warning: %j', async (csv, value) => {
+  const { notes, problems } = await read(csv);
+  expect(notes[0].fields[0].value).toBe(value);
+  expect(problems).toEqual([{ kind: 'rounded-number', title: 'a', name: 'Number' }]);
+});

@@ -53,7 +53,7 @@ function sentence(failure: ImportFailure): string {
     case 'newer-version':
       return t`A newer version of this app made this file. Update the app, then try again.`;
     case 'too-large': {
-      const megabytes = failure.limit / 2 ** 20;
+      const megabytes = Math.floor(failure.limit / 2 ** 20);
       return t`This file is larger than ${megabytes} MB, packed or unpacked. Export it in parts, or without attachments.`;
     }
     case 'too-many-items': {

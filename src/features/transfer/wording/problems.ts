@@ -29,6 +29,13 @@ export function problemWords(problem: ImportProblem): { subject: string; remark:
         remark: t`“${name}” is not one certain day, so it stays text`,
       };
     }
+    case 'rounded-number': {
+      const name = isolated(problem.name);
+      return {
+        subject: problem.title,
+        remark: t`A spreadsheet rounded “${name}”, so its last digits are not in the file`,
+      };
+    }
     case 'ambiguous-dates':
       return { subject: problem.column, remark: t`This column’s dates stay text` };
     case 'skipped-line': {
