@@ -73,11 +73,12 @@ test('a one-time code turns over with the clock, and its link never shows', asyn
 });
 
 test('a generated passphrase is what gets saved', async ({ launch }) => {
-  const { page } = await launch();
+  const { page } = await launch({ viewport: { width: 320, height: 640 } });
   await button(page, 'New note').click();
   await button(page, 'Internet account').click();
   await input(page, 'Title').fill('Mail');
   await button(page, 'Generate Password').click();
+  await expect(button(page, 'Generate another')).toBeInViewport({ ratio: 1 });
   await page.getByRole('radio', { name: 'Passphrase' }).click();
   await expect(page.getByTestId('generated')).toHaveText(/^[a-z]+(-[a-z]+){5,}$/);
   const passphrase = await page.getByTestId('generated').innerText();
@@ -98,6 +99,7 @@ test('four taps take an empty app to a saved passport with its reminder', async 
   await save(page);
   await expect(text(page, 'L898902C3')).toBeVisible();
   await expect(text(page, '15 April 2012')).toBeVisible();
+  await expect(page.getByText(/30 days/)).toBeVisible();
   expect(addresses.join()).toContain('/edit/');
   expect(addresses.join()).not.toMatch(/ERIKSSON|L898902C3/i);
 });

@@ -1,6 +1,16 @@
+import fc from 'fast-check';
 import { content, openTestVault } from '../../../test/fakes/vault';
 import { create, moveToTrash } from '../vault/edits';
-import { addTag, cleanTag, listTags, removeTag, renameTag } from './tags';
+import {
+  addTag,
+  cleanTag,
+  hasTag,
+  listTags,
+  removeTag,
+  renameTag,
+  suggestTags,
+  TagCounts,
+} from './tags';
 
 const listed = (vault) =>
   listTags(vault.summaries.values()).map(({ name, count }) => `${name} ${count}`);
@@ -91,4 +101,36 @@ test('two spellings from two devices are one tag', async () => {
   expect(tags).toEqual(['Sara 2']);
   await removeTag(vault, ids, 'Sara');
   expect(listed(vault)).toEqual([]);
+});
+
+test('counts that follow edits equal counts made afresh', () => {
+  const names = ['Sara', 'sara', 'أحمد', 'احمد', 'Car'];
+  const note = fc.record({ tags: fc.subarray(names), trashedAt: fc.constantFrom(null, null, 1) });
+  const edits = fc.array(fc.tuple(fc.nat(3), fc.option(note, { nil: undefined })));
+  fc.assert(
+    fc.property(edits, (steps) => {
+      const notes = new Map();
+      const counts = new TagCounts([]);
+      for (const [id, after] of steps) {
+        counts.replace(notes.get(id), after);
+        if (after) notes.set(id, after);
+        else notes.delete(id);
+        expect(counts.list()).toEqual(listTags(notes.values()));
+      }
+      const live = [...notes.values()].filter(({ trashedAt }) => trashedAt === null);
+      for (const name of names) {
+        const having = live.filter((each) => hasTag(each, name));
+        expect(counts.having(live, name)).toEqual(having);
+        expect(counts.find(name) !== null).toBe(having.length > 0);
+      }
+    }),
+    { seed: 8 },
+  );
+});
+
+test('suggestions ignore case and hamza forms', () => {
+  const known = ['Sara', 'أحمد', 'Car'];
+  expect(suggestTags(known, '')).toEqual(known);
+  expect(suggestTags(known, 'AR')).toEqual(['Sara', 'Car']);
+  expect(suggestTags(known, 'اح')).toEqual(['أحمد']);
 });

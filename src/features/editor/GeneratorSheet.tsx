@@ -113,8 +113,8 @@ export function GeneratorSheet(props: GeneratorSheetProps): ReactNode {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
-  result: { minHeight: 72, padding: space.xs, paddingStart: space.l },
-  value: { flex: 1, paddingVertical: space.xs },
+  result: { minHeight: 76, padding: space.xs, paddingStart: space.l },
+  value: { flex: 1, minWidth: 0, paddingVertical: space.xs },
   length: { minWidth: 28 },
   lengthRow: { paddingVertical: space.xs, paddingEnd: space.xs },
 });

@@ -36,11 +36,11 @@ export function FieldMenu({ noteId, field, onClose }: FieldMenuProps): ReactNode
   const { language } = useTheme();
   const { region } = useRegion();
   const copy = useCopy();
-  const forms = useIfAvailable(recognition, true)?.fieldForms(field, { language, region });
   const [revealed, reveal] = useReveal();
   const [enlarged, setEnlarged] = useState(false);
   const secret = isSecret(field);
   const isSetupLink = isOtpLink(field.value);
+  const forms = useIfAvailable(recognition, !isSetupLink)?.fieldForms(field, { language, region });
   const link = linkFor(field);
   const linkTitles = { call: t`Call`, email: t`Send an email`, open: t`Open link` };
 

@@ -29,6 +29,7 @@ export function NotesScreen({ notices }: { notices: ReactNode }): ReactNode {
   const [wantedTag, setTag] = useState<string | null>(null);
   // The tag may have left with its last note, or be listed in another device's spelling.
   const tag = tags.find(wantedTag);
+  if (wantedTag !== null && tag === null) setTag(null);
   const notes = useMemo(() => (tag === null ? all : tags.having(all, tag)), [all, tags, tag]);
   const selecting = useSelecting(notes);
   const count = selecting.notes.length;

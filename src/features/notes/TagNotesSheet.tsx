@@ -25,6 +25,7 @@ export function TagNotesSheet({ ids, onClose }: TagNotesSheetProps): ReactNode {
   const tags = useTags();
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
+  const [writes, setWrites] = useState(0);
   const count = ids.length;
   const notes = ids.flatMap((id) => vault.summaries.get(id) ?? []);
   const known = tags.list().map(({ name }) => name);
@@ -33,10 +34,13 @@ export function TagNotesSheet({ ids, onClose }: TagNotesSheetProps): ReactNode {
     const typed = text;
     setText('');
     setError(undefined);
-    change.then(then, (failure: unknown) => {
-      setText(typed);
-      setError(failureMessage(failure));
-    });
+    setWrites((before) => before + 1);
+    void change
+      .then(then, (failure: unknown) => {
+        setText(typed);
+        setError(failureMessage(failure));
+      })
+      .finally(() => setWrites((before) => before - 1));
   };
 
   return (
@@ -70,6 +74,7 @@ export function TagNotesSheet({ ids, onClose }: TagNotesSheetProps): ReactNode {
       <Button
         look="primary"
         label={t`Done`}
+        busy={writes > 0}
         onPress={() => apply(addTag(vault, ids, text), onClose)}
       />
     </Sheet>
