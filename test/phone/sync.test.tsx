@@ -4,22 +4,14 @@ import { Platform } from 'react-native';
 import { GOOGLE_ENDPOINTS } from '../../src/platform/sign-in/google';
 import { CLIENTS, EMAILS } from '../drive/accounts';
 import { startStandIn } from '../drive/stand-in';
+import { extra } from '../fakes/expo-constants';
 import { network } from '../fakes/expo-network';
 import { keychain } from '../fakes/expo-secure-store';
 import { sqliteFiles } from '../fakes/expo-sqlite-native';
 import { playServices } from '../fakes/nitro-google-signin';
 import { sheet } from '../fakes/web-browser';
 
-const mockExtra = {};
-jest.mock('expo-constants', () => ({
-  __esModule: true,
-  ExecutionEnvironment: {},
-  default: {
-    get expoConfig() {
-      return { extra: mockExtra };
-    },
-  },
-}));
+jest.mock('expo-constants', () => require('../fakes/expo-constants'));
 jest.mock('expo-network', () => require('../fakes/expo-network'));
 jest.mock('expo-web-browser', () => require('../fakes/web-browser'));
 jest.mock('react-native-nitro-google-signin', () => require('../fakes/nitro-google-signin'));
@@ -43,7 +35,7 @@ let standIn;
 beforeEach(async () => {
   standIn = await startStandIn();
   Object.assign(GOOGLE_ENDPOINTS, standIn.endpoints);
-  mockExtra.google =
+  extra.google =
     Platform.OS === 'ios' ? { iosClientId: CLIENTS.ios } : { webClientId: CLIENTS.web };
   playServices.reset(standIn);
   network.becomes({ isConnected: true });

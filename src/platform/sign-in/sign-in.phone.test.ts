@@ -3,21 +3,13 @@ import { CLIENTS, EMAILS, SCOPE } from '../../../test/drive/accounts';
 import { drop, hold } from '../../../test/drive/faults';
 import { startStandIn } from '../../../test/drive/stand-in';
 import { fakeClock } from '../../../test/fakes/clock';
+import { extra } from '../../../test/fakes/expo-constants';
 import { playServices } from '../../../test/fakes/nitro-google-signin';
 import { sheet } from '../../../test/fakes/web-browser';
 import { googleDrive } from '../drive/google-drive';
 import { GOOGLE_ENDPOINTS } from './google';
 
-const mockExtra = {};
-jest.mock('expo-constants', () => ({
-  __esModule: true,
-  ExecutionEnvironment: {},
-  default: {
-    get expoConfig() {
-      return { extra: mockExtra };
-    },
-  },
-}));
+jest.mock('expo-constants', () => require('../../../test/fakes/expo-constants'));
 jest.mock('expo-web-browser', () => require('../../../test/fakes/web-browser'));
 jest.mock('react-native-nitro-google-signin', () =>
   require('../../../test/fakes/nitro-google-signin'),
@@ -57,7 +49,7 @@ beforeEach(async () => {
   kept = new Map();
   standIn = await startStandIn({ now: clock.now });
   Object.assign(GOOGLE_ENDPOINTS, standIn.endpoints);
-  mockExtra.google = ios ? { iosClientId: CLIENTS.ios } : { webClientId: CLIENTS.web };
+  extra.google = ios ? { iosClientId: CLIENTS.ios } : { webClientId: CLIENTS.web };
   playServices.reset(standIn);
   sheet.opened = [];
   await startApp();
@@ -143,7 +135,7 @@ test('forgets the tokens without telling Google', async () => {
 });
 
 test('says that it is not configured without this platform’s client id', async () => {
-  mockExtra.google = ios ? { webClientId: CLIENTS.web } : { iosClientId: CLIENTS.ios };
+  extra.google = ios ? { webClientId: CLIENTS.web } : { iosClientId: CLIENTS.ios };
   await startApp();
   expect(signIn.isConfigured).toBe(false);
   expect(await problem(signIn.signIn())).toBe('not-configured');
