@@ -30,6 +30,8 @@ export class Profile {
       timezoneId: 'Asia/Riyadh',
       permissions: ['clipboard-read', 'clipboard-write'],
       args: QUIET,
+      // Each new profile would download the whole app. A test that needs that passes 'allow'.
+      serviceWorkers: 'block',
       ...this.options,
     });
     this.context.on('weberror', (error) => this.errors.push(error.error().stack));
