@@ -2,15 +2,19 @@ import { useEffect, useSyncExternalStore } from 'react';
 import type { Vault } from '../core/vault/vault';
 import { LiveSearch, type Findings } from './live-search';
 import { useAllLoaded } from './notes';
-import { useServices } from './services';
+import { useServices, type Services } from './services';
 
 /** An index holds the notes' text, so it must not outlive its vault. */
 const searches = new WeakMap<Vault, LiveSearch>();
 
-function useLiveSearch(wanted: boolean): LiveSearch {
-  const { vault, view } = useServices();
+function searchOf({ vault, view }: Services): LiveSearch {
   const search = searches.get(vault) ?? new LiveSearch(vault, view);
   searches.set(vault, search);
+  return search;
+}
+
+function useLiveSearch(wanted: boolean): LiveSearch {
+  const search = searchOf(useServices());
   useEffect(() => {
     if (wanted) void search.start();
   }, [search, wanted]);

@@ -34,7 +34,7 @@ test('in Arabic, سيارة finds "Car insurance", says why, and keeps a number 
   const [row, ...others] = await results();
   expect(others).toEqual([]);
   expect(within(row).getByText('Car insurance')).toBeOnTheScreen();
-  expect(row).toHaveTextContent(/سيارة.* ← .*Car/);
+  expect(row).toHaveTextContent(/سيارة.*←.*Car/);
   expect(row).toHaveTextContent(/\u202d4000 1234 5678 9010\u202c/);
 });
 

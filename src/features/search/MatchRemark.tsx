@@ -20,7 +20,9 @@ const PLACES = {
 export function MatchRemark({ place, why }: Pick<HitDetails, 'place' | 'why'>): ReactNode {
   const { t } = useLingui();
   const arrow = useTheme().direction === 'rtl' ? '←' : '→';
-  const reasons = why.map(({ typed, found }) => `${isolated(typed)} ${arrow} ${isolated(found)}`);
+  const reasons = why.map(
+    ({ typed, found }) => `${isolated(typed)}\u00a0${arrow}\u00a0${isolated(found)}`,
+  );
   return (
     <Text variant="caption" color="secondary" numberOfLines={2} style={{ fontWeight: '400' }}>
       {[t(PLACES[place]), ...reasons].join(' · ')}

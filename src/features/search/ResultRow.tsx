@@ -35,7 +35,7 @@ export const ResultRow = memo(function ResultRow(props: ResultRowProps): ReactNo
   const { colors } = useTheme();
   const worded = useDayWording();
   const note = useServices().vault.note(result.id);
-  const { title, label, snippet, copy, place, why } = useMemo(result.details, [result]);
+  const { title, label, snippet, copy, place, why } = useMemo(() => result.details(), [result]);
 
   const target = (id: string): boolean => !!copy && 'id' in copy && copy.id === id;
   const field = note?.fields.find(({ id }) => target(id));

@@ -32,14 +32,14 @@ export function SearchScreen(): ReactNode {
   const [findings, retry] = useFindings();
   const results = useResults(typed, findings);
   const { rows, kind } = results;
-  const openScreen = useOpen();
+  const open = useOpen();
   const copy = useCopyResult();
-  const open = useCallback(
+  const show = useCallback(
     ({ id }: Result) => {
       if (!IN_BROWSER) Keyboard.dismiss();
-      openScreen('Note', { id });
+      open('Note', { id });
     },
-    [openScreen],
+    [open],
   );
 
   const change = (text: string): void => {
@@ -63,7 +63,7 @@ export function SearchScreen(): ReactNode {
       // A fast typist's Enter can arrive before the rows for the last letter.
       const behind = results.query !== typed;
       const [row] = behind ? findings.search(typed, 1).hits.map(resultOfHit) : [rows[active ?? 0]];
-      if (row) (shiftKey ? copy : open)(row);
+      if (row) (shiftKey ? copy : show)(row);
     } else return;
     event.preventDefault();
   };
@@ -85,7 +85,7 @@ export function SearchScreen(): ReactNode {
         <ResultStatus results={results} reached={reached} />
       </Toolbar>
       {rows.length > 0 ? (
-        <ResultList results={results} active={active} onOpen={open} onCopy={copy} />
+        <ResultList results={results} active={active} onOpen={show} onCopy={copy} />
       ) : (
         <Body>
           {kind === 'recent' && (
