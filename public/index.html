@@ -37,6 +37,11 @@
         outline-offset: -2px;
         box-shadow: inset 0 0 0 4px var(--ground);
       }
+      /* A new screen's heading takes the focus for screen readers. It is not a control. */
+      #root [data-screen-start]:focus {
+        outline: none;
+        box-shadow: none;
+      }
       body input:focus,
       body textarea:focus {
         outline: none;

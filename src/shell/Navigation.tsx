@@ -5,8 +5,8 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useMemo, type ComponentType, type ReactNode } from 'react';
-import { Shortcuts } from '../features/shortcuts/Shortcuts';
+import { useEffect, useMemo, type ComponentType, type ReactNode } from 'react';
+import { closeSheetsOnBack } from '../platform/back-button';
 import type { Routes } from '../state/navigation';
 import { useServices } from '../state/services';
 import { DialogHost } from '../ui/dialogs';
@@ -27,6 +27,8 @@ export function Navigation(): ReactNode {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colors.ground } };
   }, [scheme, colors]);
+
+  useEffect(closeSheetsOnBack, []);
 
   const resumeDraft = (): void => {
     const draft = drafts.unfinishedId;
@@ -61,7 +63,6 @@ export function Navigation(): ReactNode {
             />
           ))}
         </Panes.Navigator>
-        <Shortcuts />
         <ReminderTaps />
       </DialogHost>
     </NavigationContainer>

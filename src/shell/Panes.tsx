@@ -20,6 +20,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { NothingOpen } from '../features/notes/NothingOpen';
 import { OpenRouteContext, type Routes } from '../state/navigation';
 import { useTheme } from '../ui/theme';
+import { useClosingOtherTabsPages } from './tab-pages';
 
 const HOME_SHARE = 0.38;
 const HOME_WIDTH = { least: 400, most: 480 };
@@ -35,6 +36,7 @@ function PanesNavigator(props: NativeStackNavigatorProps): ReactNode {
     NativeStackNavigationEventMap
   >(StackRouter, props);
   const [home, ...details] = state.routes;
+  useClosingOtherTabsPages(state.routes, stack.navigation.dispatch);
   const homeWidth = Math.min(HOME_WIDTH.most, Math.max(HOME_WIDTH.least, width * HOME_SHARE));
 
   return (

@@ -1,9 +1,10 @@
-import type { NavigationProp } from '@react-navigation/native';
+import { useIsFocused, type NavigationProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScreenBoundary } from '../features/recovery/ScreenBoundary';
 import type { Routes } from '../state/navigation';
 import { BackContext } from '../ui/Screen';
 import { useTheme } from '../ui/theme';
+import { FocusArea } from './FocusArea';
 
 interface ScreenFrameProps {
   routeKey: string;
@@ -17,7 +18,9 @@ export function ScreenFrame({ routeKey, navigation, children }: ScreenFrameProps
   const depth = navigation.getState().routes.findIndex(({ key }) => key === routeKey);
   return (
     <BackContext value={depth > (wide ? 1 : 0) ? navigation.goBack : undefined}>
-      <ScreenBoundary>{children}</ScreenBoundary>
+      <FocusArea inFront={useIsFocused()}>
+        <ScreenBoundary>{children}</ScreenBoundary>
+      </FocusArea>
     </BackContext>
   );
 }

@@ -1,6 +1,7 @@
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { StackActions, TabActions, type Route } from '@react-navigation/native';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Search from 'lucide-react-native/icons/search';
@@ -8,6 +9,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tabs } from '../state/navigation';
+import { useAppShortcut } from '../state/shortcuts';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
@@ -15,15 +17,14 @@ import { radius, space } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
 
 const TABS = {
-  Notes: { label: msg`Notes`, icon: NotebookText },
-  Search: { label: msg`Search`, icon: Search },
-  Templates: { label: msg`Templates`, icon: LayoutTemplate },
-  Settings: { label: msg`Settings`, icon: Settings },
-};
+  Notes: { label: msg`Notes`, icon: NotebookText, shortcut: 'notes' },
+  Search: { label: msg`Search`, icon: Search, shortcut: 'search' },
+  Templates: { label: msg`Templates`, icon: LayoutTemplate, shortcut: 'templates' },
+  Settings: { label: msg`Settings`, icon: Settings, shortcut: 'settings' },
+} as const;
 
 /** Along the bottom of a phone, and down the side of a wide window. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const { t } = useLingui();
   const { colors, wide } = useTheme();
   const place = wide
     ? [styles.side, { paddingTop: insets.top + space.m }]
@@ -33,33 +34,55 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       role="tablist"
       style={[place, { backgroundColor: colors.card, borderColor: colors.line }]}
     >
-      {state.routes.map((route, index) => {
-        const { label, icon } = TABS[route.name as keyof Tabs];
-        const selected = index === state.index;
-        const color = selected ? 'accent' : 'secondary';
-        const choose = (): void => {
-          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-          navigation.navigate(route.name);
-        };
-        return (
-          <Touchable
-            key={route.key}
-            solid
-            role="tab"
-            aria-selected={selected}
-            onPress={choose}
-            style={[styles.tab, !wide && styles.share]}
-          >
-            <View style={[styles.pill, selected && { backgroundColor: colors.accentTint }]}>
-              <Icon shape={icon} size={22} color={color} />
-            </View>
-            <Text variant="caption" color={color} centered maxFontSizeMultiplier={1.3}>
-              {t(label)}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {state.routes.map((route, index) => (
+        <Tab
+          key={route.key}
+          route={route}
+          selected={index === state.index}
+          navigation={navigation}
+        />
+      ))}
     </View>
+  );
+}
+
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  route: Route<string>;
+  selected: boolean;
+}
+
+function Tab({ route, selected, navigation }: TabProps): ReactNode {
+  const { t } = useLingui();
+  const { colors, wide } = useTheme();
+  const { label, icon, shortcut } = TABS[route.name as keyof Tabs];
+  const color = selected ? 'accent' : 'secondary';
+  const choose = (): void => {
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    // `navigate` would close the second pane without asking, even over an unsaved edit.
+    navigation.dispatch(TabActions.jumpTo(route.name));
+  };
+  useAppShortcut(shortcut, () => {
+    const stack = navigation.getParent();
+    if (wide || !stack?.getState()?.index) return choose();
+    // A screen covers the tabs, and they cannot take the focus until it is gone.
+    stack.dispatch(StackActions.popToTop());
+    requestAnimationFrame(choose);
+  });
+  return (
+    <Touchable
+      solid
+      role="tab"
+      aria-selected={selected}
+      onPress={choose}
+      style={[styles.tab, !wide && styles.share]}
+    >
+      <View style={[styles.pill, selected && { backgroundColor: colors.accentTint }]}>
+        <Icon shape={icon} size={22} color={color} />
+      </View>
+      <Text variant="caption" color={color} centered maxFontSizeMultiplier={1.3}>
+        {t(label)}
+      </Text>
+    </Touchable>
   );
 }
 
