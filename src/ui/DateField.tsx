@@ -99,7 +99,7 @@ export function DateField(props: DateFieldProps): ReactNode {
       />
       {readAs.length > 0 && (
         <Text variant="label" color="secondary" style={styles.readAs}>
-          {readAs.join(' · ')}
+          {readAs.join('\n')}
         </Text>
       )}
       {doubt && 'readings' in doubt && (

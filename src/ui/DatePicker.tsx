@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { monthOf, type Calendar, type GivenDay } from '../core/dates/calendar';
 import { cursorAt, movedByMonths, type Cursor } from '../core/dates/cursor';
 import { monthName } from '../core/dates/format';
@@ -43,6 +43,8 @@ function Picker(props: Omit<DatePickerProps, 'title' | 'onClose'>): ReactNode {
   const { chosen, calendar, today, onPick } = props;
   const { t } = useLingui();
   const { colors } = useTheme();
+  // On the smallest phones, seven full-size targets need some of the sheet's margin.
+  const spread = Math.max(0, (7 * TOUCH + 2 * space.l - useWindowDimensions().width) / 2);
   const [cursor, setCursor] = useState(() => cursorAt(chosen, calendar, today));
   const [page, setPage] = useState<Page>('days');
   const showDays = (at: Cursor): void => {
@@ -70,7 +72,7 @@ function Picker(props: Omit<DatePickerProps, 'title' | 'onClose'>): ReactNode {
           onPress={() => showDays(cursorAt(today, cursor.calendar, today))}
         />
       </View>
-      <View style={[styles.card, { backgroundColor: colors.card }]}>
+      <View style={[styles.card, { backgroundColor: colors.card, marginHorizontal: -spread }]}>
         <Header cursor={cursor} page={page} onMove={setCursor} onPage={setPage} />
         <View style={styles.page}>
           {page === 'days' && (
@@ -136,9 +138,7 @@ function Header({ cursor, page, onMove, onPage }: HeaderProps): ReactNode {
 
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
-  // Wider than the sheet's other content, so that seven full-size targets fit the smallest phone.
   card: {
-    marginHorizontal: -10,
     marginTop: -space.s,
     paddingVertical: space.xs,
     borderRadius: radius.card,

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { GivenDay } from '../core/dates/calendar';
 import { isDay } from '../core/dates/day';
 import type { Period, Renewal } from '../core/dates/renewal';
-import { shownDays } from '../core/dates/shown';
+import { dayPhrase } from '../core/dates/shown';
 import { isolated } from '../core/display';
 import type { Day } from '../core/notes/note';
 import type { Settings } from '../core/settings';
@@ -54,7 +54,7 @@ function RenewForm({ renewal, calendar, today, onClose }: RenewSheetProps): Reac
   const [own, setOwn] = useState<GivenDay>({ date: '', hijri: null });
   const [ownError, setOwnError] = useState<string>();
   const [failure, setFailure] = useState<string>();
-  const inWords = (day: GivenDay): string => shownDays(day, { calendar, language }).join(' · ');
+  const inWords = (day: GivenDay): string => dayPhrase(day, { calendar, language });
   const label = isolated(renewal.date.label);
   const current = inWords(renewal.date);
 

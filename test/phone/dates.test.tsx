@@ -109,7 +109,8 @@ test('of two reminders at one hour, the one tapped from a cold start opens its o
   device.listeners.clear();
   device.tap(permit);
   await relaunch({ until: () => screen.findByRole('button', { name: 'Edit' }, PATIENT) });
-  expect(screen.getByRole('button', { name: /Number.*Permit 123/ })).toBeOnTheScreen();
+  expect(screen.getByText('Permit 123')).toBeOnTheScreen();
+  expect(screen.queryByText('Passport 123')).toBeNull();
 });
 
 test('the timeline renews an expiry until a picked day, and shares it as a calendar file', async () => {
@@ -125,4 +126,36 @@ test('the timeline renews an expiry until a picked day, and shares it as a calen
   await tap('Add to calendar');
   await waitFor(() => expect(shared).toHaveLength(1), PATIENT);
   expect(Buffer.from(shared[0].bytes).toString()).toContain('DTSTART;VALUE=DATE:20270215');
+});
+
+test('the timeline shows a yearly date from 1990 at its next turn, and is narrowed by tag', async () => {
+  await launch();
+  await add(content('Permit', { dates: [date('Expiry', '2027-02-20')] }));
+  await add(content('Omar', { dates: [date('Birthday', '1990-03-05')], tags: ['Family'] }));
+  await tap(/Omar/);
+  await tap('Edit');
+  await tap('Expiry: kind of Birthday');
+  await tap(/^Yearly/, 'radio');
+  await save();
+  await tap('Back');
+  await tap('Upcoming');
+  expect(await see('5 March 2027')).toBeOnTheScreen();
+  expect(screen.getAllByTestId('upcoming-row')).toHaveLength(2);
+  await tap('Family', 'radio');
+  expect(screen.getByTestId('upcoming-row')).toHaveTextContent(/Omar/);
+});
+
+test('a template’s date has reminders but no day, and asks for no permission', async () => {
+  await launch();
+  await createNote('Document', 'Visa', { 'Issue date': '2026-01-11' });
+  await tap('Save as template');
+  await tap('Add reminder: reminders for Issue date');
+  await tap('180 days before', 'checkbox');
+  await tap('Done');
+  expect(screen.queryByLabelText('Issue date')).toBeNull();
+  await save();
+  expect(services().vault.live('template')[0].dates).toMatchObject([
+    { date: '', reminders: [180] },
+  ]);
+  expect(device.prompts).toBe(0);
 });

@@ -22,5 +22,11 @@ export function shownDays(day: GivenDay, { calendar, language }: DayDisplay): st
   return [...new Set(texts)];
 }
 
+/** `shownDays` for a sentence: `11 March 2024 (1 Ramadan 1445 AH)`. */
+export function dayPhrase(day: GivenDay, display: DayDisplay): string {
+  const [first = '', second] = shownDays(day, display);
+  return second ? `${first} (${second})` : first;
+}
+
 export const shownDay = (date: string, { calendar, language }: DayDisplay): string =>
   formatDay(date, { calendar: mainCalendar(calendar), language });

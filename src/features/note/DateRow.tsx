@@ -3,7 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isDay } from '../../core/dates/day';
-import { shownDays } from '../../core/dates/shown';
+import { dayPhrase, shownDays } from '../../core/dates/shown';
 import { nextOccurrence } from '../../core/dates/yearly';
 import type { ImportantDate, Note } from '../../core/notes/note';
 import { reminderStatus } from '../../core/reminders/times';
@@ -35,7 +35,7 @@ export function DateRow({ note, date }: { note: Note; date: ImportantDate }): Re
   const { label } = date;
   const [shown = '', inOtherCalendar] = shownDays(date, { calendar, language });
   const coming = date.yearly && nextOccurrence(date, today);
-  const next = coming && shownDays(coming, { calendar, language }).join(' · ');
+  const next = coming && dayPhrase(coming, { calendar, language });
   return (
     <>
       <ValueRow

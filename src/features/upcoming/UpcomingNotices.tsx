@@ -3,18 +3,17 @@ import { useLingui } from '@lingui/react/macro';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
 import { usePermission, useReminders, useRemindersState } from '../../state/reminders';
-import { Banner } from '../../ui/Banner';
+import { Banner, Remark } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { PermissionBanner } from '../../ui/PermissionBanner';
 import { toastFailure } from '../../ui/toast';
 
-/** All that stands between a reminder and the user, and what has fallen due. */
+/** What has fallen due, and what keeps notifications from arriving. */
 export function UpcomingNotices(): ReactNode {
   const { t } = useLingui();
   const reminders = useReminders();
   const permission = usePermission();
-  const { scheduled, waiting, due, failed } = useRemindersState();
-  const { worksWhileClosed } = reminders.system;
+  const { scheduled, due, failed } = useRemindersState();
   const count = due.length;
   const dismissAll = (): void =>
     void reminders.dismiss(due.map(({ id }) => id)).catch(toastFailure);
@@ -34,16 +33,18 @@ export function UpcomingNotices(): ReactNode {
         </Banner>
       )}
       {scheduled.length > 0 && <PermissionBanner {...permission} />}
-      {!worksWhileClosed && (
-        <Banner
-          message={t`In a browser, reminders cannot arrive while the app is closed. Add the dates to your calendar to be reminded at any time.`}
-        />
-      )}
-      {worksWhileClosed && waiting > 0 && (
-        <Banner
-          message={t`The soonest reminders are scheduled. The rest follow as you open the app.`}
-        />
-      )}
     </>
   );
+}
+
+/** What this platform cannot do for reminders. */
+export function ReminderLimit(): ReactNode {
+  const { t } = useLingui();
+  const { worksWhileClosed } = useReminders().system;
+  const { waiting } = useRemindersState();
+  if (worksWhileClosed && waiting === 0) return null;
+  const message = worksWhileClosed
+    ? t`The soonest reminders are scheduled. The rest follow as you open the app.`
+    : t`In a browser, reminders cannot arrive while the app is closed. Add the dates to your calendar to be reminded at any time.`;
+  return <Remark tone="info" message={message} />;
 }

@@ -41,6 +41,7 @@ export const UpcomingRow = memo(function UpcomingRow({
   const { note, date, day, daysLeft, reminders } = entry;
   const title = note.title || t`Untitled`;
   const { label } = date;
+  const [shown, inOtherCalendar] = shownDays(day, { calendar, language });
   const renewable = date.kind === 'expiry' && daysLeft <= RENEWABLE_DAYS;
   return (
     <View testID="upcoming-row">
@@ -52,7 +53,12 @@ export const UpcomingRow = memo(function UpcomingRow({
         onPress={() => navigation.navigate('Note', { id: note.id })}
         style={[styles.row, renewable && styles.aboveFooter]}
       >
-        <Text>{shownDays(day, { calendar, language }).join(' · ')}</Text>
+        <Text>{shown}</Text>
+        {inOtherCalendar && (
+          <Text variant="label" color="secondary">
+            {inOtherCalendar}
+          </Text>
+        )}
         {date.kind === 'important' && daysLeft <= RENEWABLE_DAYS && (
           <Text variant="label" color="secondary">
             {countdown(date.kind, daysLeft)}

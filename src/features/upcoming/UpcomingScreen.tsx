@@ -19,7 +19,7 @@ import { TagFilter } from '../../ui/TagFilter';
 import { toastProblem } from '../../ui/toast';
 import { space } from '../../ui/tokens';
 import { useTimeline } from './timeline';
-import { UpcomingNotices } from './UpcomingNotices';
+import { ReminderLimit, UpcomingNotices } from './UpcomingNotices';
 import { UpcomingRow } from './UpcomingRow';
 
 export function UpcomingScreen(): ReactNode {
@@ -56,6 +56,7 @@ export function UpcomingScreen(): ReactNode {
             <>
               <UpcomingNotices />
               <AddAll items={items} />
+              <ReminderLimit />
             </>
           }
           ListHeaderComponentStyle={styles.header}
@@ -108,6 +109,7 @@ function NothingComing({ onShowAll }: { onShowAll?: () => void }): ReactNode {
           <Button label={t`New note`} onPress={() => open('NewNote')} />
         )}
       </EmptyState>
+      <ReminderLimit />
     </Body>
   );
 }
