@@ -191,6 +191,7 @@ test('on an ar-SA device the calendar is the one the user chose', async ({ launc
   for (const [choice, shown, hidden] of [
     ['Gregorian', ['11 March 2024'], '1445'],
     ['Hijri', ['1 Ramadan 1445 AH', '11 March 2024']],
+    ['Both', ['11 March 2024', '1 Ramadan 1445 AH']],
   ]) {
     await button(page, 'Back').click();
     await openTab(page, 'Settings');
