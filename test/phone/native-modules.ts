@@ -53,3 +53,7 @@ TurboModuleRegistry.get = (name) => (name === 'NitroModules' ? {} : getModule(na
 // Hermes has no WebAssembly. The tests' own SQLite needs it, but only to load.
 require('node-sqlite3-wasm');
 delete globalThis.WebAssembly;
+
+// Beside Node's own Buffer, @exodus/bytes takes Expo's UTF-8-only TextDecoder for a whole one.
+// This flag marks a Buffer as a polyfill, the only kind that a phone has.
+Buffer.TYPED_ARRAY_SUPPORT = true;
