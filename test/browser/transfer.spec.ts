@@ -68,7 +68,9 @@ test('a backup of selected notes is restored in another profile', async ({ launc
   await expect.poll(() => clipboardOf(page)).toBe('blue42');
 });
 
-test('the preview names what is left out, Undo takes it back, and twice adds nothing', async ({ launch }) => {
+test('the preview names what is left out, Undo takes it back, and twice adds nothing', async ({
+  launch,
+}) => {
   const { page } = await launch();
   await button(page, 'Import from a file').click();
   await chooseFile(page, files.BITWARDEN);

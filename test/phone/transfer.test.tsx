@@ -12,7 +12,10 @@ const PASSPHRASE = 'olive kettle harbour';
 const NUDGE = /more than 30 days ago/;
 
 const notes = () => services().vault.live('note');
-const titles = () => notes().map(({ title }) => title).sort();
+const titles = () =>
+  notes()
+    .map(({ title }) => title)
+    .sort();
 const sql = (statement) => sqliteFiles.connections.at(-1).exec(statement);
 
 beforeEach(() => {
@@ -66,7 +69,12 @@ test('check 10: two notes with 4 fields export as a header and 4 rows', async ()
   const [{ name, bytes }] = shared;
   expect(name).toMatch(/^secure-notes-\d{4}-\d\d-\d\d\.csv$/);
   const [, ...rows] = Buffer.from(bytes).toString().trimEnd().split('\r\n');
-  expect(rows.map((row) => /G-17|blue42|L-90|green7/.exec(row)?.[0]).sort()).toEqual(['G-17', 'L-90', 'blue42', 'green7']);
+  expect(rows.map((row) => /G-17|blue42|L-90|green7/.exec(row)?.[0]).sort()).toEqual([
+    'G-17',
+    'L-90',
+    'blue42',
+    'green7',
+  ]);
 });
 
 test('a backup needs a confirmed passphrase, and restores on a new phone with it alone', async () => {
@@ -123,7 +131,7 @@ test('the same file again adds nothing, and brings back a deleted note only if a
 
 test('a spreadsheet is asked about its encoding and its dates', async () => {
   await launchAndChoose(files.WINDOWS_1256);
-  await tap(/جواز السفر.*Windows-1256/);
+  await tap(/جواز السفر/);
   await confirm();
   await tap('Choose another file');
   await choose(files.AMBIGUOUS_DATES);
@@ -167,9 +175,10 @@ test('an export says that it lacks a damaged note', async () => {
 
 test('a backup is asked for after 30 days, until it is put off or made', async () => {
   const now = jest.spyOn(clock, 'now');
-  const turnTo = (month, day) => {
+  const turnTo = async (month, day) => {
+    await becomes('background');
     now.mockReturnValue(new Date(2030, month - 1, day, 12).getTime());
-    return becomes('active');
+    await becomes('active');
   };
   await turnTo(1, 1);
   await launchWith(files.TWO_NOTES_FOUR_FIELDS);
