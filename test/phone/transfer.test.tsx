@@ -2,6 +2,7 @@ import { becomes, launch, PATIENT, relaunch, see, services, tap, type } from './
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { moveToTrash } from '../../src/core/vault/edits';
 import { clock } from '../../src/platform/clock';
+import { timers } from '../../src/platform/timers';
 import { picker } from '../fakes/expo-document-picker';
 import { keychain } from '../fakes/expo-secure-store';
 import { shared } from '../fakes/expo-sharing';
@@ -20,8 +21,13 @@ const sql = (statement) => sqliteFiles.connections.at(-1).exec(statement);
 
 beforeEach(() => {
   shared.length = 0;
+  jest.spyOn(timers, 'after');
 });
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  // Android removes a shared file minutes later, which would keep Jest waiting.
+  for (const { value: cancel } of timers.after.mock.results) cancel();
+  jest.restoreAllMocks();
+});
 
 async function openSetting(name) {
   await tap('Settings', 'tab');
@@ -101,6 +107,18 @@ test('a backup needs a confirmed passphrase, and restores on a new phone with it
   await tap('Open backup');
   await confirm();
   expect(new Set(notes())).toEqual(before);
+});
+
+test('notes selected in the list are the only ones exported', async () => {
+  await launchWith(files.TWO_NOTES_FOUR_FIELDS);
+  await tap('Select');
+  await tap(/Gym/, 'checkbox');
+  await tap(/^Export/);
+  await tap(/^JSON/, 'radio');
+  await tap('Export notes');
+  await tap('Export 1 note unencrypted');
+  await see('Export finished');
+  expect(JSON.parse(Buffer.from(shared[0].bytes)).notes).toMatchObject([{ title: 'Gym' }]);
 });
 
 test('Undo takes an import back', async () => {
