@@ -99,7 +99,8 @@ test('four taps take an empty app to a saved passport with its reminder', async 
   await save(page);
   await expect(text(page, 'L898902C3')).toBeVisible();
   await expect(text(page, '15 April 2012')).toBeVisible();
-  await expect(page.getByText(/30 days/)).toBeVisible();
+  // The first reminder, 180 days ahead.
+  await expect(page.getByText('Reminder on 18 October 2011')).toBeVisible();
   expect(addresses.join()).toContain('/edit/');
   expect(addresses.join()).not.toMatch(/ERIKSSON|L898902C3/i);
 });

@@ -70,12 +70,15 @@ export class TagCounts {
 
   private count({ tags, trashedAt }: Tagged, step: 1 | -1): void {
     if (trashedAt !== null || tags.length === 0) return;
-    const keys = tags.map((name) => {
-      const { key, uses } = this.spellings.get(name) ?? { key: keyOf(name), uses: 0 };
-      this.spellings.set(name, { key, uses: uses + step });
-      return key;
-    });
-    for (const key of new Set(keys)) this.counts.set(key, (this.counts.get(key) ?? 0) + step);
+    const keys: string[] = [];
+    for (const name of tags) {
+      const spelling = this.spellings.get(name) ?? { key: keyOf(name), uses: 0 };
+      if (spelling.uses === 0) this.spellings.set(name, spelling);
+      spelling.uses += step;
+      if (keys.includes(spelling.key)) continue;
+      keys.push(spelling.key);
+      this.counts.set(spelling.key, (this.counts.get(spelling.key) ?? 0) + step);
+    }
     this.listed = undefined;
   }
 }
