@@ -1,5 +1,5 @@
 /** ZIP files: 1Password's 1PUX, and those of Proton Pass, Bitwarden and Dashlane. */
-import { decode } from './decode';
+import { decodeFile } from './decode';
 import type { Reading, ReadingOptions } from './format';
 import { parseJson } from './json';
 import { checkCount } from './limits';
@@ -23,7 +23,7 @@ function skipped(archive: Archive, read: readonly string[], { items }: Reading):
 }
 
 async function readJsonPart(archive: Archive, name: string, options: ReadingOptions) {
-  const json = await parseJson(decode(await archive.read(name)), options);
+  const json = await parseJson(await decodeFile(await archive.read(name), options), options);
   const reading = await readJson(object(json), options);
   const format = reading.format === 'protonpass-json' ? 'protonpass-zip' : reading.format;
   return { ...reading, format, problems: skipped(archive, [name], reading) } as const;
@@ -32,7 +32,7 @@ async function readJsonPart(archive: Archive, name: string, options: ReadingOpti
 async function readTables(archive: Archive, names: string[], options: ReadingOptions) {
   let all: Reading | undefined;
   for (const [index, name] of names.entries()) {
-    const text = decode(await archive.read(name), options.encoding);
+    const text = await decodeFile(await archive.read(name), options, options.encoding);
     if (text.trim() === '') continue;
     const step = stepOf(options, index / names.length, (index + 1) / names.length);
     const reading = await readText(text, { ...options, ...step });

@@ -9,6 +9,7 @@ import {
   type FieldType,
   type ImportantDate,
 } from '../notes/note';
+import { isOtpLink } from '../values/otp-link';
 import { text } from './loose';
 import { isAddressPart, isDateKind, term, type Meaning } from './meanings';
 import type { LeftOut } from './report';
@@ -19,6 +20,7 @@ type Labelled<T> = Omit<T, 'id' | 'label'> & { readonly meaning: Meaning; readon
 type Remark = { kind: 'left-out'; what: LeftOut } | { kind: 'date-as-text' | 'rounded-number' };
 
 const DAY_SECONDS = 86_400;
+const NEXT_LINK = /,\s*(?=[a-z][a-z\d+.-]*:\/\/|[\w-]+\.[a-z])/i;
 /** How Excel and LibreOffice save a number of 12 digits and more. */
 const ROUNDED = /^\s*\d(?:[.,]\d+)?E\+0?[1-9]\d\s*$/;
 
@@ -31,11 +33,12 @@ export function dayOfSeconds(seconds: unknown): string {
   return text(seconds) !== '' && isDay(day) ? day : text(seconds);
 }
 
-/** Also reads `20290430`, and a card's `202904` or `042029`. */
+/** Also reads `20290430`, `20290430T1430`, and a card's `202904` or `042029`. */
 export const readDate = (value: string, order?: DayOrder): ParsedDate =>
   parseDate(
     value
       .trim()
+      .replace(/^(\d{8})T\d{2,6}(?:Z|[+-]\d{2,4})?$/, '$1')
       .replace(/^((?:19|20)\d\d)(\d\d)(\d\d)?$/, (_, ...parts) => parts.slice(0, 3).join(' '))
       .replace(/^([01]\d)(20\d\d)$/, '$1/$2'),
     { order },
@@ -74,7 +77,8 @@ export class Item {
     if (isAddressPart(kind)) {
       const address = this.address ?? EMPTY_ADDRESS;
       this.address = { ...address, [kind]: [address[kind], value].filter(Boolean).join(', ') };
-    } else if (isDateKind(kind)) this.addDate(meaning, value, order);
+    } else if (isOtpLink(value)) this.addField(meaning, value, 'secret');
+    else if (isDateKind(kind)) this.addDate(meaning, value, order);
     else this.addField(meaning, value, kind);
   }
 
@@ -90,6 +94,11 @@ export class Item {
     if (lines.length === 0) return;
     if (this.address) this.add({ ...meaning, kind: 'multiline' }, lines.join('\n'));
     else this.address = address;
+  }
+
+  /** Several links in one cell, with commas between them. */
+  addLinks(links: string): void {
+    for (const link of links.split(NEXT_LINK)) this.add(term('url'), link);
   }
 
   addNotes(raw: unknown): void {
@@ -132,6 +141,8 @@ export class Item {
       return;
     }
     this.addField(meaning, value, meaning.otherwise ?? 'text');
+    // A card's "Valid from" is a month, and nothing is wrong with it.
+    if (day.kind === 'day' && meaning.kind === 'date') return;
     this.remarks.push({ kind: 'date-as-text', name: meaning.label });
   }
 }

@@ -17,3 +17,13 @@ test('parsing in slices agrees with JSON.parse, on whole and on damaged text', a
     { seed: 6, numRuns: 500 },
   );
 });
+
+test('items that stand deep inside one large value are parsed alike', async () => {
+  const items = Array.from({ length: 3000 }, (_, n) => ({ n, text: '['.repeat(100) }));
+  const json = { accounts: [1, { vaults: [{ items }, {}] }, []] };
+  expect(await parseJson(JSON.stringify(json), { clock: fakeClock() })).toEqual(json);
+});
+
+test('a value without a key is refused', async () => {
+  await expect(parseJson('{"a":{"b":{},{}}}', { clock: fakeClock() })).rejects.toThrow('damaged');
+});

@@ -7,6 +7,9 @@ import { forEachInSlices } from '../slices';
 const STRIDE = 2000;
 /** Where exports keep their items: `{"items": [{…}]}`. */
 const ITEM_DEPTH = 3;
+/** In a 1PUX an account stands there, and its items two such steps further down. */
+const DESCENTS = 2;
+const LARGE_ITEM = 256 * 1024;
 
 function endOfString(json: string, opening: number): number {
   for (let at = json.indexOf('"', opening + 1); at >= 0; at = json.indexOf('"', at + 1)) {
@@ -37,23 +40,37 @@ function* itemSpans(json: string): Generator<[start: number, end: number] | unde
 const isContainer = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null;
 
-/** Parses the items one at a time, then the rest with `[n]` standing for the nth item. */
-async function parseInSlices(json: string, { clock }: Pace): Promise<unknown> {
-  const items: unknown[] = [];
+/** Parses the items one at a time, then the rest with `[n]` standing for the nth run of items. */
+async function parseInSlices(json: string, pace: Pace, descents = DESCENTS): Promise<unknown> {
+  const runs: unknown[][] = [];
+  const large: [run: unknown[], index: number, json: string][] = [];
   const outline: string[] = [];
+  let run: unknown[] = [];
   let done = 0;
-  await forEachInSlices(clock, itemSpans(json), (span) => {
+  await forEachInSlices(pace.clock, itemSpans(json), (span) => {
     if (!span) return;
-    outline.push(json.slice(done, span[0]), `[${items.length}]`);
-    items.push(JSON.parse(json.slice(...span)));
+    const [gap, item] = [json.slice(done, span[0]), json.slice(...span)];
+    if (!/^[ \t\r\n]*,[ \t\r\n]*$/.test(gap)) outline.push(gap, `[${runs.push((run = [])) - 1}]`);
+    const isLarge = descents > 0 && item.length > LARGE_ITEM;
+    if (isLarge) large.push([run, run.length, item]);
+    run.push(isLarge ? null : JSON.parse(item));
     done = span[1];
   });
   const root: unknown = JSON.parse(outline.join('') + json.slice(done));
-  for (const list of isContainer(root) ? Object.values(root).filter(isContainer) : []) {
-    await forEachInSlices(clock, Object.keys(list), (key) => {
-      const standIn = list[key];
-      if (Array.isArray(standIn)) list[key] = items[standIn[0]];
-    });
+  for (const [items, at, item] of large) items[at] = await parseInSlices(item, pace, descents - 1);
+  if (!isContainer(root)) return root;
+
+  const itemsFor = (value: unknown): unknown[] =>
+    Array.isArray(value) ? (runs[value[0]] ?? []) : [value];
+  for (const [name, list] of Object.entries(root)) {
+    if (Array.isArray(list)) root[name] = list.flatMap(itemsFor);
+    else if (isContainer(list)) {
+      await forEachInSlices(pace.clock, Object.keys(list), (key) => {
+        const items = itemsFor(list[key]);
+        if (items.length > 1) throw new SyntaxError('A value without a key');
+        list[key] = items[0];
+      });
+    }
   }
   return root;
 }

@@ -2,6 +2,7 @@
 import { withoutDirectionMarks } from '../characters';
 import type { Bilingual, Language } from '../language';
 import { ADDRESS_PARTS, type AddressPart, type FieldType } from '../notes/note';
+import PHRASES from '../values/label-meanings.json';
 import TELLING_WORDS from './data/telling-words.json';
 import TERMS from './data/terms.json';
 
@@ -66,9 +67,23 @@ const SPELLINGS = new Map(
 
 const phrase = (name: string): string => ` ${wordsOf(name).join(' ')} `;
 
-const TELLING = Object.entries(TELLING_WORDS).map(([kind, names]) => ({
+/** `values/labels.ts` tells these apart, and asks here for the rest. So a phrase is listed once. */
+const FINER: Partial<Record<string, readonly (keyof typeof PHRASES.anywhere)[]>> = {
+  secret: ['routerPassword', 'password', 'pin', 'securityCode', 'secret'],
+  expiry: ['expiry'],
+  birthday: ['anniversary', 'birthDate'],
+  date: ['issueDate', 'date'],
+};
+
+const { notDate, ...WORDS } = TELLING_WORDS;
+const NOT_DATE = notDate.map(phrase);
+
+const TELLING = Object.entries(WORDS).map(([kind, names]) => ({
   kind: kind as ValueKind,
-  phrases: names.map(phrase),
+  phrases: [
+    ...names,
+    ...(FINER[kind] ?? []).flatMap((finer) => PHRASES.anywhere[finer].split('|')),
+  ].map(phrase),
 }));
 
 /** `wifiPassword2` reads as `wifi Password 2`. */
@@ -76,9 +91,12 @@ const spaced = (name: string): string => name.replace(/([a-z])([A-Z\d])|([A-Z])(
 
 function guess(name: string): Pick<Meaning, 'kind' | 'otherwise'> {
   const text = phrase(name) + phrase(spaced(name));
-  const kinds = TELLING.filter(({ phrases }) => phrases.some((words) => text.includes(words))).map(
-    ({ kind }) => kind,
-  );
+  const has = (phrases: readonly string[]): boolean =>
+    phrases.some((words) => text.includes(words));
+  // A "Renewal fee" of 12.50 is not December 2050.
+  const kinds = TELLING.filter(
+    ({ kind, phrases }) => has(phrases) && !(isDateKind(kind) && has(NOT_DATE)),
+  ).map(({ kind }) => kind);
   // "Password expiry" is a date, but a value there that is not one may be a password.
   const otherwise = kinds.includes('secret') ? 'secret' : 'text';
   return { kind: kinds.find(isDateKind) ?? kinds[0] ?? 'text', otherwise };
@@ -125,3 +143,11 @@ export const custom = (label: string, kind?: ValueKind): Meaning => {
   if (!kind || (kind === 'date' && isDateKind(meaning.kind))) return meaning;
   return { ...meaning, kind };
 };
+
+/** A custom field in a file that does not say which were hidden. It may have been, so it is now. */
+export function perhapsHidden(label: string, value = ''): Meaning {
+  const meaning = labelled(label);
+  if (/^(?:true|false)$/.test(value)) return meaning;
+  const isPlain = meaning.kind === 'text' || meaning.kind === 'multiline';
+  return isPlain ? { ...meaning, kind: 'secret' } : { ...meaning, otherwise: 'secret' };
+}

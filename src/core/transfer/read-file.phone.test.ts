@@ -1,8 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
-// Beside Node's own Buffer, @exodus/bytes takes Expo's UTF-8-only TextDecoder for a whole one.
-// This flag marks a Buffer as a polyfill, the only kind that a phone has.
-Buffer.TYPED_ARRAY_SUPPORT = true;
+// A phone has no Buffer. Beside Node's, @exodus/bytes would believe that it runs on Node, and
+// take Expo's UTF-8-only TextDecoder for a whole one.
+const { Buffer } = globalThis;
+delete globalThis.Buffer;
+afterAll(() => Object.assign(globalThis, { Buffer }));
 const { read, write } = require('../../../test/fakes/transfer');
 
 test.each([

@@ -8,7 +8,7 @@ import { readSnapshot } from '../vault/snapshot';
 import { datesKeptAsText } from '../vault/snapshot-entries';
 import { isVaultFile, openVaultFile } from '../vault/vault-file';
 import { readArchive } from './archive';
-import { decode } from './decode';
+import { decodeFile } from './decode';
 import type { Reading, ReadingOptions } from './format';
 import { docsOf, type ItemDocs } from './item-docs';
 import { parseJson } from './json';
@@ -84,7 +84,7 @@ async function readAny(bytes: Uint8Array, options: ReadFileOptions): Promise<Imp
   }
   checkSignature(bytes);
   checkIsText(bytes, encoding);
-  const text = withoutFence(decode(bytes, encoding));
+  const text = withoutFence(await decodeFile(bytes, options, encoding));
   if (text.trim() === '') throw new ImportError({ kind: 'empty' });
   if (!JSON_START.test(text)) {
     return converted(await readText(text, firstStep));

@@ -32,7 +32,7 @@ export const FILE_TYPES: Readonly<Record<ExportFormat, { extension: string; mime
 const CHUNK_CHARACTERS = 64 * 1024;
 
 /** Encodes text as it comes, so that no step handles the whole file as one string. */
-function textSink(): { write(text: string): void; bytes(): Bytes } {
+function textSink(clock: Pace['clock']): { write(text: string): void; bytes(): Promise<Bytes> } {
   const chunks: Uint8Array[] = [];
   let pending = '';
   const flush = (): void => {
@@ -44,21 +44,21 @@ function textSink(): { write(text: string): void; bytes(): Bytes } {
       pending += text;
       if (pending.length >= CHUNK_CHARACTERS) flush();
     },
-    bytes() {
+    async bytes() {
       flush();
       const all = new Uint8Array(chunks.reduce((size, chunk) => size + chunk.length, 0));
       let at = 0;
-      for (const chunk of chunks) {
+      await forEachInSlices(clock, chunks, (chunk) => {
         all.set(chunk, at);
         at += chunk.length;
-      }
+      });
       return all;
     },
   };
 }
 
 async function csvOf(docs: readonly Doc[], options: WriteFileOptions): Promise<Bytes> {
-  const sink = textSink();
+  const sink = textSink(options.clock);
   sink.write(CSV_HEADER);
   const notes = docs.filter((doc) => doc.kind === 'note' && isLive(doc));
   await mapInSlices(options, notes, (doc) => sink.write(csvLines(readNote(doc), options.language)));
@@ -67,7 +67,7 @@ async function csvOf(docs: readonly Doc[], options: WriteFileOptions): Promise<B
 
 /** One record a line, which people can read and `grep`. */
 async function jsonOf(docs: readonly Doc[], { clock, onProgress }: Pace): Promise<Bytes> {
-  const sink = textSink();
+  const sink = textSink(clock);
   const lists = Object.entries<Iterable<unknown>>({ ...recordLists(docs), merge: docs });
   for (const [index, [name, records]] of lists.entries()) {
     sink.write(`${index === 0 ? '{' : ','}\n"${name}": [`);

@@ -1,8 +1,9 @@
 import LAYOUTS from '../data/csv-layouts.json';
-import type { Format } from '../format';
+import type { Format, Reading, ReadingOptions } from '../format';
 import { named, nameKey, type Meaning } from '../meanings';
 import { readTable, type Column, type TablePlan } from './columns';
 import { roleOf, type Role } from './roles';
+import type { Row } from './rows';
 import { hasColumns, type Table } from './table';
 
 interface Layout {
@@ -15,6 +16,11 @@ interface Layout {
   readonly renamed?: Readonly<Record<string, string>>;
 }
 
+interface AppTable extends Format<Table> {
+  /** `body` stands in for the table's rows, where a format has had to mend them. */
+  read(table: Table, options: ReadingOptions, body?: readonly Row[]): Promise<Reading>;
+}
+
 const byKey = (entries: Readonly<Record<string, string>> = {}): Map<string, string> =>
   new Map(Object.entries(entries).map(([name, value]) => [nameKey(name), value]));
 
@@ -23,7 +29,7 @@ export function appTable(
   format: keyof typeof LAYOUTS,
   finish?: TablePlan['finish'],
   meaningOf: (name: string) => Column = named,
-): Format<Table> {
+): AppTable {
   const layout: Layout = LAYOUTS[format];
   const [roles, renamed] = [byKey(layout.roles), byKey(layout.renamed)];
   const allowed =
@@ -41,9 +47,9 @@ export function appTable(
     recognises: (table) =>
       layout.signatures.some((names) => hasColumns(table, names)) &&
       table.keys.every((key) => !key || (allowed?.has(key) ?? true)),
-    async read(table, options) {
+    async read(table, options, body) {
       const plan = { app: format, columns: table.header.cells.map(columnOf), finish };
-      return { format, ...(await readTable(table, plan, options)) };
+      return { format, ...(await readTable(table, plan, options, body)) };
     },
   };
 }

@@ -7,7 +7,7 @@ import { mapInSlices, stepOf } from '../progress';
 import type { ImportProblem } from '../report';
 import { settleOrder, type SettledOrder } from './day-order';
 import type { Role } from './roles';
-import { isFilled } from './rows';
+import { isFilled, type Row } from './rows';
 import { bodyOf, type Table } from './table';
 
 export type Column = Role | Meaning;
@@ -27,6 +27,9 @@ export interface TablePlan {
   readonly finish?: (item: Item, cell: CellOf) => void;
 }
 
+/** `="0042"` keeps a spreadsheet from dropping the zeros. */
+const DIGITS_AS_FORMULA = /^="(\+?\d+)"$/;
+
 function applyRole(item: Item, role: Role, cell: string, app: string): void {
   if (role === 'title') item.title = cell;
   else if (role === 'notes') item.addNotes(cell);
@@ -42,8 +45,9 @@ export async function readTable(
   table: Table,
   plan: TablePlan,
   options: ReadingOptions,
+  body?: readonly Row[],
 ): Promise<{ items: Item[]; problems: ImportProblem[] }> {
-  const rows = await bodyOf(table, options);
+  const rows = body ?? (await bodyOf(table, options));
   const orders = new Map<number, SettledOrder>();
   let reaching = rows;
   for (const [index, column] of plan.columns.entries()) {
@@ -61,7 +65,8 @@ export async function readTable(
     cells.forEach((cell, index) => {
       const column = plan.columns[index] ?? extra;
       if (typeof column === 'string') return applyRole(item, column, cell, plan.app);
-      const value = plan.trims && column.kind !== 'secret' ? cell.trim() : cell;
+      const given = plan.trims ? cell.replace(DIGITS_AS_FORMULA, '$1') : cell;
+      const value = plan.trims && column.kind !== 'secret' ? given.trim() : given;
       const { order, problem } = orders.get(index) ?? {};
       // The column's problem says why, once for all of its rows.
       const staysText = problem && readDate(value).kind === 'ambiguous';

@@ -1,6 +1,5 @@
 /** Finds the dialect and the header of a table, whatever stands above it. */
 import { toLatinDigits } from '../../characters';
-import { withLineFeeds } from '../item';
 import { checkCount } from '../limits';
 import { isTelling, nameKey } from '../meanings';
 import type { Pace } from '../progress';
@@ -23,15 +22,16 @@ export interface Table {
 
 const DELIMITERS = [',', ';', '\t', '|', '،', '؛'];
 const SAMPLE_ROWS = 30;
+const SAMPLE_CHARACTERS = 64 * 1024;
 const LONGEST_NAME = 100;
 
-const filled = (row: Row): number => row.cells.filter(isFilled).length;
+export const filled = (row: Row): number => row.cells.filter(isFilled).length;
 
 /** A link, an email address, a date or a long number. */
 export const isValueLike = (cell: string): boolean =>
   cell.length > LONGEST_NAME || /:\/\/|\w@\w|^\+?\d[\d ./-]{5,}$/.test(toLatinDigits(cell.trim()));
 
-const familiarIn = (row: Row): number =>
+export const familiarIn = (row: Row): number =>
   row.cells
     .slice(0, LONGEST_NAME)
     .filter((cell) => !isValueLike(cell) && (roleOf(cell) ?? isTelling(cell))).length;
@@ -75,9 +75,10 @@ function withPadding(table: Table): Table {
   return isSameHeader && evenness(padded) >= evenness(table) ? padded : table;
 }
 
-export function findTable(raw: string): Table | undefined {
-  const text = withLineFeeds(raw);
-  return DELIMITERS.filter((delimiter) => delimiter === ',' || text.includes(delimiter))
+/** `text` has line feeds only. */
+export function findTable(text: string): Table | undefined {
+  const start = text.slice(0, SAMPLE_CHARACTERS);
+  return DELIMITERS.filter((delimiter) => delimiter === ',' || start.includes(delimiter))
     .flatMap((delimiter) => tableIn(text, delimiter) ?? [])
     .map(withPadding)
     .sort((a, b) => merit(b) - merit(a))[0];

@@ -3,11 +3,16 @@ import { appTable } from '../csv/app-table';
 import { readTable } from '../csv/columns';
 import { isValueLike, type Table } from '../csv/table';
 import type { Format } from '../format';
-import { term } from '../meanings';
+import { named, term } from '../meanings';
 
 export const dashlaneCsv = appTable('dashlane-csv', (item, cell) => {
   const type = cell('type').replace(/_/g, ' ');
   item.addExpiry(cell('expirationmonth'), cell('expirationyear'));
+  item.add(term(type === 'social security' ? 'ssn' : 'number'), cell('number'));
+  // A licence's state or a card's country is not an address.
+  for (const part of ['state', 'country']) {
+    item.add(type === 'address' ? named(part) : { ...named(part), kind: 'text' }, cell(part));
+  }
   if (!type) item.title = cell('title');
   else if (cell('accountname') || cell('ccnumber') || cell('accountnumber')) {
     item.title = cell('name') || cell('accountname');

@@ -1,5 +1,5 @@
 import { readEach, type Format } from '../format';
-import { dayOfSeconds, Item } from '../item';
+import { dayOfSeconds, Item, readDate } from '../item';
 import { MAX_DEPTH } from '../limits';
 import { isYes, list, object, objects, text, time, type Loose } from '../loose';
 import { custom, named, type ValueKind } from '../meanings';
@@ -32,7 +32,8 @@ function folderPath(id: unknown, folders: ReadonlyMap<unknown, Loose>): string {
 function addField(item: Item, { type, label, value, sensitive, history }: Loose): void {
   const kind = isYes(sensitive) ? 'secret' : KINDS.get(text(type));
   const meaning = text(label) ? custom(text(label), kind) : named(text(type));
-  const isUnixTime = kind === 'date' && /^-?\d{9,10}$/.test(text(value));
+  const isUnixTime =
+    kind === 'date' && /^-?\d{5,10}$/.test(text(value)) && readDate(text(value)).kind !== 'day';
   item.add(
     { ...meaning, ...(!text(label) && kind && { kind }) },
     isUnixTime ? dayOfSeconds(value) : value,

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { strToU8, zipSync } from 'fflate';
-import { linesOf, read } from '../../../../test/fakes/transfer';
+import { failureOf, linesOf, read } from '../../../../test/fakes/transfer';
 
 const fixture = (name) => readFileSync(`test/fixtures/import/${name}`);
 const zip = (files) =>
@@ -192,7 +192,7 @@ test.each([
       'Website|url|https://a.test',
       'Website|url|https://b.test',
       'PIN|secret|1',
-      'memo|multiline|a\nb',
+      'memo|secret|a\nb',
     ],
   ],
   [
@@ -205,7 +205,7 @@ test.each([
     '1password-csv',
     '"UUID","TITLE","SCOPE","3: VERIFICATION NUMBER","SECTION 2: SECTION_X","SECTION_X 1: DESK"\n"u","T","Default","007","More","12"',
     [],
-    ['Security code|secret|007', 'DESK|text|12'],
+    ['Security code|secret|007', 'DESK|secret|12'],
   ],
   [
     'lastpass-csv',
@@ -257,4 +257,86 @@ test('a hidden field stays secret when its type is written as text', async () =>
   const fields = [{ name: 'Pet', value: 'Rex', type: '1' }];
   const { notes } = await read({ encrypted: false, items: [{ name: 'T', fields }] });
   expect(linesOf(notes[0])).toEqual(['Pet|secret|Rex']);
+});
+
+const LASTPASS = 'url,username,password,extra,name,grouping,fav\n';
+const card = (line) => `BEGIN:VCARD\nVERSION:2.1\nFN:T\n${line}\nEND:VCARD`;
+const enpass = (field) => ({ items: [{ title: 'T', uuid: 'u', fields: [field] }] });
+
+test.each([
+  [
+    "a custom field that Bitwarden's CSV may have hidden",
+    'name,fields,login_username,login_password\nT,"Locker: 12\nDesk phone: 800\nPaid: true\nDue: ask",,',
+    ['Locker|secret|12', 'Desk phone|phone|800', 'Paid|text|true', 'Due|secret|ask'],
+  ],
+  [
+    'a custom field that LastPass may have hidden',
+    `${LASTPASS}http://sn,,,"NoteType:Custom_1\nLocker:12\nNotes:",T,,0`,
+    ['Locker|secret|12'],
+  ],
+  [
+    'an encrypted SSH key in LastPass',
+    `${LASTPASS}http://sn,,,"NoteType:SSH Key\nPrivate Key:-\nProc-Type: 4\nDEK-Info: x\n\nkey\nHostname:h\nNotes:",T,,0`,
+    ['Private key|secret|-\nProc-Type: 4\nDEK-Info: x\n\nkey', 'Hostname|text|h'],
+  ],
+  [
+    "Dashlane's social security number",
+    'type,number,issue_date,expiration_date,place_of_issue,state\nsocial_security,12,,,,DC',
+    ['Social security number|secret|12', 'Region|text|DC'],
+  ],
+  [
+    "several links in Proton Pass's CSV",
+    'type,name,url,password,createTime,modifyTime\nlogin,T,"https://a.test/, https://b.test/",,,',
+    ['Website|url|https://a.test/', 'Website|url|https://b.test/'],
+  ],
+  [
+    'a one-time-code link under any label',
+    enpass({ label: 'Spare', type: 'text', value: 'otpauth://totp/a?secret=AA' }),
+    ['Spare|secret|otpauth://totp/a?secret=AA'],
+  ],
+  [
+    'a day near 1970 in Enpass',
+    enpass({ label: 'Built', type: 'date', value: '86400000' }),
+    ['Built|important|1972-09-27'],
+  ],
+  [
+    'the month that a card starts in',
+    enpass({ label: 'Valid from', type: 'ccValidfrom', value: '03/20' }),
+    ['Valid from|text|03/20'],
+  ],
+  [
+    "Android's Arabic label",
+    card('TEL;X-CUSTOM(CHARSET=UTF-8,ENCODING=QUOTED-PRINTABLE,=D8=AC=D8=AF):0501'),
+    ['Phone (جد)|phone|0501'],
+  ],
+  [
+    "Android's birthday",
+    card('X-ANDROID-CUSTOM:vnd.android.cursor.item/contact_event;2001-02-03;3;;'),
+    ['Date of birth|important|2001-02-03'],
+  ],
+  [
+    "Apple's labelled date",
+    card('item1.X-ABDATE:2031-06-02\nitem1.X-ABLabel:Visa expiry'),
+    ['Date (Visa expiry)|expiry|2031-06-02'],
+  ],
+  [
+    "a vCard's date with a time",
+    card('ANNIVERSARY:20110304T0930+0300'),
+    ['Anniversary|important|2011-03-04'],
+  ],
+  ["a mail program's own property", card('X-EVOLUTION-SPOUSE:Huda'), ['Spouse|text|Huda']],
+])('%s arrives as what it is', async (_, input, lines) => {
+  const { notes, problems } = await read(input);
+  expect(linesOf(notes[0])).toEqual(lines);
+  expect(problems.filter(({ name }) => name !== 'Due')).toEqual([]);
+});
+
+test("LastPass's unquoted line breaks are mended, or else refused", async () => {
+  const { notes } = await read(`${LASTPASS},u,p,one\n\ntwo\nthree,T,,0\n,,,,Next,,0`);
+  expect(notes).toMatchObject([{ title: 'T', notes: 'one\n\ntwo\nthree' }, { title: 'Next' }]);
+  expect(await failureOf(`${LASTPASS},u,p,one\ntwo, three,T,,0`)).toEqual({
+    kind: 'damaged',
+    syntax: 'csv',
+    line: 2,
+  });
 });

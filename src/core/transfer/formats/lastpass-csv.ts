@@ -1,20 +1,33 @@
 import { appTable } from '../csv/app-table';
+import type { Row } from '../csv/rows';
+import { bodyOf, type Table } from '../csv/table';
+import type { Format } from '../format';
 import type { Item } from '../item';
-import { custom, isAddressPart, isDateKind, named, term, type Meaning } from '../meanings';
+import {
+  custom,
+  isAddressPart,
+  isDateKind,
+  named,
+  perhapsHidden,
+  term,
+  type Meaning,
+} from '../meanings';
+import { ImportError } from '../report';
 
 /** What LastPass writes as the link of a secure note, of an empty folder, and for no link. */
 const NOTE = 'http://sn';
 const FOLDER = 'http://group';
 const NO_LINK = 'http://';
 
-/** An SSH key's lines go on without a label. */
-const FIELD_START = /\n(?=[^\n:]*:)/;
+/** An SSH key's lines go on without a label, though an encrypted one has headers (RFC 1421). */
+const FIELD_START = /\n(?!Proc-Type:|DEK-Info:|Comment: )(?=[^\n:]*:)/;
 
 function meaningOf(noteType: string, label: string): Meaning {
   if (label === 'Number' && noteType === 'Credit Card') return term('cardNumber');
   if (label === 'Number' && noteType === 'Social Security') return term('ssn');
   if (label === 'Title' && noteType === 'Address') return term('honorific');
-  const meaning = noteType.startsWith('Custom') ? custom(label) : named(label);
+  if (noteType.startsWith('Custom')) return perhapsHidden(label);
+  const meaning = named(label);
   // A licence's state or a passport's country is not an address.
   return isAddressPart(meaning.kind) && noteType !== 'Address' ? custom(label) : meaning;
 }
@@ -40,7 +53,24 @@ function addTypedNote(item: Item, extra: string): void {
   item.addNotes(extra.slice(notesAt + '\nNotes:'.length));
 }
 
-export const lastPassCsv = appTable('lastpass-csv', (item, cell) => {
+/** Some exports leave a note's line breaks unquoted, so that its row stands as several. */
+function rejoined(rows: readonly Row[], { keys }: Table): Row[] {
+  const whole: { cells: string[]; line: number }[] = [];
+  const lacksName = ({ cells }: Row): boolean => cells.length <= keys.indexOf('name');
+  for (const [index, { cells, line }] of rows.entries()) {
+    const last = whole.at(-1);
+    const goesOn = last?.cells.length === keys.indexOf('extra') + 1 && lacksName(last);
+    if (goesOn && last.cells.length + cells.length - 1 <= keys.length) {
+      const breaks = '\n'.repeat(line - (rows[index - 1]?.line ?? 0));
+      last.cells.push(`${last.cells.pop()}${breaks}${cells[0]}`, ...cells.slice(1));
+    } else whole.push({ cells: [...cells], line });
+  }
+  const broken = whole.find(lacksName);
+  if (broken) throw new ImportError({ kind: 'damaged', syntax: 'csv', line: broken.line });
+  return whole;
+}
+
+const table = appTable('lastpass-csv', (item, cell) => {
   const [link, extra, folder] = [cell('url'), cell('extra'), cell('grouping')];
   item.isFolder = link === FOLDER;
   if (link !== NOTE && link !== NO_LINK) item.add(term('url'), link);
@@ -48,3 +78,9 @@ export const lastPassCsv = appTable('lastpass-csv', (item, cell) => {
   if (extra.startsWith('NoteType:')) addTypedNote(item, extra);
   else item.addNotes(extra);
 });
+
+export const lastPassCsv: Format<Table> = {
+  recognises: table.recognises,
+  read: async (source, options) =>
+    table.read(source, options, rejoined(await bodyOf(source, options), source)),
+};

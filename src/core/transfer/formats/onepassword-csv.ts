@@ -1,7 +1,7 @@
 /** 1Password 8 has nine fixed columns. 1Password 7 has one for each field that any item has. */
 import { appTable } from '../csv/app-table';
 import type { Column } from '../csv/columns';
-import { custom, isAddressPart, named, term } from '../meanings';
+import { custom, isAddressPart, named, perhapsHidden, term } from '../meanings';
 
 /** On Windows a section and a position stand before a field's name; on a Mac its id stands after. */
 const fieldName = (column: string): string => column.replace(/^[^:]*\d: |\(\w*\)$/g, '');
@@ -10,6 +10,7 @@ function columnOf(column: string): Column {
   if (/^section \d+: /i.test(column)) return 'ignored';
   if (/\(ccnum\)$|^\d+: number$/i.test(column)) return term('cardNumber');
   const name = fieldName(column);
+  if (/^section_\w+ \d+: /i.test(column)) return perhapsHidden(name);
   // On Windows a card's month is written as a moment in January 1970, which is not its expiry.
   if (/^\d+: (?:expiry date|valid from)$/i.test(column)) return custom(name, 'text');
   // The country or state is that of a passport or licence.

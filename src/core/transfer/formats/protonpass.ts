@@ -73,6 +73,7 @@ export const protonPassJson: Format<Loose> = {
 
 /** A card or an identity stands as JSON in the note's cell, security code and all. */
 export const protonPassCsv = appTable('protonpass-csv', (item, cell) => {
+  item.addLinks(cell('url'));
   const content = /^(?:login|note)$/i.test(cell('type')) ? undefined : parsedJson(cell('note'));
   if (isObject(content)) addContent(item, content);
   else item.addNotes(cell('note'));

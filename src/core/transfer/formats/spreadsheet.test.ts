@@ -1,6 +1,9 @@
 import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 import { failureOf, linesOf, read } from '../../../../test/fakes/transfer';
+import PHRASES from '../../values/label-meanings.json';
+import { namesSecret } from '../../values/labels';
+import WORDS from '../data/telling-words.json';
 
 const clean = readFileSync('test/fixtures/import/sheet-en.csv', 'utf8');
 const rows = Papa.parse(clean.trim()).data;
@@ -128,4 +131,63 @@ test.each([
   const { notes, problems } = await read(csv);
   expect(notes[0].fields[0].value).toBe(value);
   expect(problems).toEqual([{ kind: 'rounded-number', title: 'a', name: 'Number' }]);
+});
+
+test('a label that is secret in a note is secret in a sheet, and the other way round', async () => {
+  const { routerPassword, password, pin, securityCode, secret } = PHRASES.anywhere;
+  const labels = [routerPassword, password, pin, securityCode, secret].join('|').split('|');
+  const { notes } = await read(`Name,${labels.join()}\na${',1'.repeat(labels.length)}`);
+  expect(notes[0].fields.map(({ type }) => type)).toEqual(labels.map(() => 'secret'));
+  // A card number has a meaning of its own there, since it can be checked.
+  expect(WORDS.secret.filter((label) => !namesSecret(label))).toEqual(['card number']);
+});
+
+test.each([
+  ['a fee is no date', 'Name,Renewal fee\na,12.50', ['Renewal fee|text|12.50']],
+  ['a place is no date', 'الاسم,مكان الولادة\nأ,جدة', ['مكان الولادة|text|جدة']],
+  ['an end is an expiry', 'الاسم,نهاية التأمين\nأ,2029/03/25', ['نهاية التأمين|expiry|2029-03-25']],
+  ['guarded zeros are kept', 'Name,PIN\na,"=""0042"""', ['PIN|secret|0042']],
+  [
+    'the name of a row can make its value secret',
+    'Name,Value\nGate code,12\nPlate,34',
+    ['Value|secret|12', 'Value|text|34'],
+  ],
+  [
+    'a row may stop at its last value',
+    'Car,Plate,Colour\nVan,A,Red\nBus,B',
+    ['Plate|text|A', 'Colour|text|Red', 'Plate|text|B'],
+  ],
+  [
+    'a header may take two rows',
+    'Name,Passport,,Visa,\n,Number,Expiry,Number,Expiry\na,1,2030-01-02,2,2028-03-04',
+    [
+      'Passport Number|text|1',
+      'Visa Number|text|2',
+      'Passport Expiry|expiry|2030-01-02',
+      'Visa Expiry|expiry|2028-03-04',
+    ],
+  ],
+  [
+    'a row of familiar words after a gap is still a note',
+    'Name,User,Password\na,b,c\n\nEmail,user,password\nd,e,f',
+    ['b|c', 'user|password', 'e|f'].flatMap((row) => {
+      const [user, password] = row.split('|');
+      return [`User|text|${user}`, `Password|secret|${password}`];
+    }),
+  ],
+])('%s', async (_, csv, lines) => {
+  const file = await read(csv);
+  expect([datesOf(file), file.problems]).toEqual([lines, []]);
+});
+
+test('a second table has its own columns, and its heading as a tag', async () => {
+  const { notes } = await read('Name,Number\nPassport,A1\n,\nCars,\nName,PIN\nVan,12');
+  expect(notes.map((note) => [note.title, note.tags, linesOf(note)])).toEqual([
+    ['Passport', [], ['Number|text|A1']],
+    ['Van', ['Cars'], ['PIN|secret|12']],
+  ]);
+});
+
+test('a password in the first row is not taken for a label', async () => {
+  expect(await failureOf('Shop,omar,hunter2\nClub,huda,abc')).toEqual({ kind: 'no-header' });
 });

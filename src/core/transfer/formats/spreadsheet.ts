@@ -1,10 +1,14 @@
 /** Anyone's own table: a row is a note, and a column is a field under the name they gave it. */
-import { readTable, type Column } from '../csv/columns';
+import { readTable, type Column, type TablePlan } from '../csv/columns';
 import { roleOf } from '../csv/roles';
 import { isFilled } from '../csv/rows';
+import { sectionsOf, type Section } from '../csv/sections';
 import { evenness, isValueLike, type Table } from '../csv/table';
+import VALUE_COLUMNS from '../data/value-columns.json';
 import type { Format } from '../format';
+import type { Item } from '../item';
 import { labelled, nameKey } from '../meanings';
+import { stepOf } from '../progress';
 import { ImportError } from '../report';
 
 /** Arabic has one word for a title and an address. It is the title only in the first column. */
@@ -14,6 +18,8 @@ const COUNTER = /^(?:#|no\.?|م|ت)?$/i;
 
 /** Others, such as Account or Site, name a note only where nothing else does. */
 const NAMES = ['name', 'itemname', nameKey('الاسم')];
+
+const VALUE_NAMES = VALUE_COLUMNS.map(nameKey);
 
 function titleColumn({ keys, header }: Table): number {
   if (keys.includes('title')) return keys.indexOf('title');
@@ -32,6 +38,38 @@ function titleColumn({ keys, header }: Table): number {
   );
 }
 
+/** In a sheet of names and values, the row's name says what the value is. */
+function hideNamedSecrets(item: Item): void {
+  if (labelled(item.title).kind !== 'secret') return;
+  for (const [at, field] of item.fields.entries()) {
+    if (VALUE_NAMES.includes(field.meaning.key)) item.fields[at] = { ...field, type: 'secret' };
+  }
+}
+
+function planOf({ table, heading }: Section): TablePlan {
+  const title = titleColumn(table);
+  const columns = table.header.cells.map((name, index): Column => {
+    const role = roleOf(name);
+    if (index === title) return 'title';
+    return role && role !== 'title' ? role : labelled(name);
+  });
+  const finish = (item: Item): void => {
+    hideNamedSecrets(item);
+    item.addTag(heading);
+  };
+  return { app: 'spreadsheet', columns, trims: true, finish };
+}
+
+/** Typed by hand, a row may stop at its last value. */
+const isRagged = ({ header: { cells: names }, sample }: Table): boolean =>
+  names.length > 2 &&
+  names.every((name) => /^\S.{0,30}$/.test(name)) &&
+  sample.some(({ cells }) => cells.length === names.length) &&
+  sample.every(({ cells }) => cells.length > 1 && cells.length <= names.length);
+
+const isPasswordLike = (cell: string): boolean =>
+  /^(?!column|field|value)(?=.*\d)(?=.*[a-z])\S{6,}$/i.test(cell);
+
 export const spreadsheet: Format<Table> = {
   recognises(table) {
     // JSON with something before it.
@@ -39,21 +77,29 @@ export const spreadsheet: Format<Table> = {
     if (table.header.cells.filter(isFilled).length < 2) {
       return roleOf(table.header.cells[0] ?? '') === 'title' && evenness(table) === 1;
     }
-    return table.familiar > 1 || evenness(table) > (table.familiar > 0 ? 0.4 : 0.9);
+    const isEven = evenness(table) > (table.familiar > 0 ? 0.4 : 0.9);
+    return table.familiar > 1 || isEven || isRagged(table);
   },
 
   async read(table, options) {
     // Taken for a header, a first row of values would show a password as a label.
-    if (table.familiar < 2 && table.header.cells.some(isValueLike)) {
+    const { familiar, header } = table;
+    const hasValue = familiar < 2 && header.cells.some(isValueLike);
+    if (hasValue || (familiar === 0 && header.cells.some(isPasswordLike))) {
       throw new ImportError({ kind: 'no-header' });
     }
-    const title = titleColumn(table);
-    const columns = table.header.cells.map((name, index): Column => {
-      const role = roleOf(name);
-      if (index === title) return 'title';
-      return role && role !== 'title' ? role : labelled(name);
-    });
-    const plan = { app: 'spreadsheet', columns, trims: true };
-    return { format: 'spreadsheet', ...(await readTable(table, plan, options)) };
+    const sections = await sectionsOf(table, options);
+    const parts = [];
+    for (const [index, section] of sections.entries()) {
+      const step = stepOf(options, index / sections.length, (index + 1) / sections.length);
+      parts.push(
+        await readTable(section.table, planOf(section), { ...options, ...step }, section.rows),
+      );
+    }
+    return {
+      format: 'spreadsheet',
+      items: parts.flatMap(({ items }) => items),
+      problems: parts.flatMap(({ problems }) => problems),
+    };
   },
 };

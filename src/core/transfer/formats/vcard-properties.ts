@@ -1,7 +1,6 @@
 /** A vCard's lines as properties. ical.js reads each line; what it lacks of vCard 2.1 is added. */
 import ICAL from 'ical.js';
 import { decode } from '../decode';
-import { withLineFeeds } from '../item';
 import { list, text, type Loose } from '../loose';
 import { ImportError } from '../report';
 
@@ -31,7 +30,7 @@ export function* unfolded(vcards: string): Generator<Line> {
   let number = 0;
   let quoted = false;
   let binary = false;
-  for (const [index, line] of withLineFeeds(vcards).split('\n').entries()) {
+  for (const [index, line] of vcards.split('\n').entries()) {
     const last = pieces.at(-1)?.trimEnd() ?? '';
     if (quoted && last.endsWith('=') && !/^end:vcard/i.test(line)) {
       pieces.splice(-1, 1, last.slice(0, -1), line);
@@ -70,14 +69,20 @@ const withNamedTypes = (line: string): string =>
     head.replace(/;(?=[;:])/g, '').replace(/;(?=[^;=]+[;:])/g, ';TYPE='),
   );
 
+/** Android's form for a label that is not ASCII. */
+const CUSTOM_LABEL = /;X-CUSTOM\(CHARSET=([\w-]+),ENCODING=QUOTED-PRINTABLE,([=\dA-F]*)\)/i;
+
 /** Undefined for a line that is not a property. */
-export function propertyOf(line: string, encoding?: string): Property | undefined {
+export function propertyOf(whole: string, encoding?: string): Property | undefined {
+  const [, charset = '', label] = CUSTOM_LABEL.exec(whole) ?? [];
+  const line = whole.replace(CUSTOM_LABEL, '');
   try {
     const [name, parameters, , raw] = ICAL.parse.property(withNamedTypes(line.trimEnd()), RAW);
     const value = isQuotedPrintable(line)
       ? unquoted(text(raw), text(parameters.charset), encoding)
       : text(raw);
     const types = list(parameters.type).flat().map(text);
+    if (label) types.push(`X-${unquoted(label, charset) ?? label}`);
     return { name, group: text(parameters.group), types, parameters, value };
   } catch (error) {
     if (error instanceof ImportError) throw error;

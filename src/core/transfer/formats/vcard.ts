@@ -20,27 +20,38 @@ import {
 const TERMS = new Map(Object.entries(DATA.terms));
 const PHONES = new Map(Object.entries(DATA.phones));
 const QUALIFIERS = new Map(Object.entries(DATA.qualifiers));
+const ANDROID_EVENTS = new Map(Object.entries(DATA.androidEvents));
 const FILES = new Map(Object.entries(DATA.files)) as Map<string, LeftOut>;
 
 /** Apple writes this year for a date that has none. */
 const NO_YEAR = /^1604(?=-?\d\d-?\d\d)/;
+
+/** `x-evolution-spouse` reads as "Spouse". */
+const spelledOut = (name: string): string =>
+  name
+    .replace(/^x-(?:ms-|evolution-|kaddressbook-x-)?/, '')
+    .replace(/-/g, ' ')
+    .replace(/^./, (first) => first.toUpperCase());
 
 /** "Phone (work)", from the property's types or the label of its group. */
 function meaningOf({ name, types, parameters }: Property, groupLabel = ''): Meaning {
   const lower = types.map((type) => type.toLowerCase());
   const phone = name === 'tel' ? lower.map((type) => PHONES.get(type)).find(Boolean) : undefined;
   const known = phone ?? TERMS.get(name);
-  const base = known
-    ? named(known)
-    : custom(name.replace(/^x-(.)/, (_, first) => first.toUpperCase()));
+  const base = known ? named(known) : custom(spelledOut(name));
   const given = groupLabel.replace(/^_\$!<(.*)>!\$_$/, '$1') || text(parameters['x-service-type']);
-  const words = given ? [given] : lower.filter((type) => !DATA.plainTypes.includes(type));
+  // Android writes a label of the user's own as `X-Label`.
+  const words = given
+    ? [given]
+    : types
+        .filter((type) => !DATA.plainTypes.includes(type.toLowerCase()))
+        .map((type) => (/^x-/i.test(type) ? type.slice(2) : type.toLowerCase()));
   if (words.length === 0) return base;
   const worded = (language: Language): string => {
     const qualifiers = words.map((word) => QUALIFIERS.get(word.toLowerCase())?.[language] ?? word);
     return `${labelIn(base.label, language)} (${qualifiers.join(', ')})`;
   };
-  const kind = isDateKind(base.kind) && given === 'Anniversary' ? 'birthday' : base.kind;
+  const kind = base.kind === 'date' ? custom(given, 'date').kind : base.kind;
   return {
     key: `${base.key} ${words.join()}`,
     label: { en: worded('en'), ar: worded('ar') },
@@ -61,7 +72,8 @@ function addProperty(item: Item, property: Property, meaning: Meaning, version: 
   else if (name === 'x-android-custom') {
     // A row of Android's contacts table: its kind, its value, and then codes.
     const kind = parts[0]?.split('/').at(-1) ?? '';
-    item.add(named(TERMS.get(kind) ?? kind), parts[1]);
+    const event = kind === 'contact_event' ? ANDROID_EVENTS.get(parts[2] ?? '') : undefined;
+    item.add(named(event ?? TERMS.get(kind) ?? kind), parts[1]);
   } else if (name === 'adr') {
     const [box, extended, line1 = '', city = '', region = '', postalCode = '', country = ''] =
       parts;
@@ -81,10 +93,10 @@ function itemOf(properties: readonly Property[]): Item {
   const version = first('version').trim();
   const item = new Item('vcard', first('uid') || first('x-abuid'));
   const [last, given, middle, prefix, suffix] = partsOf(first('n'), ';', version);
-  const spelledOut = [prefix, given, middle, last, suffix].filter(Boolean).join(' ');
+  const fullName = [prefix, given, middle, last, suffix].filter(Boolean).join(' ');
   item.title =
     unescaped(first('fn'), version).trim() ||
-    spelledOut ||
+    fullName ||
     (partsOf(first('org'), ';', version)[0] ?? '');
   for (const honorific of [prefix, suffix]) {
     if (!item.title.includes(honorific ?? '')) item.add(term('honorific'), honorific);

@@ -1,0 +1,66 @@
+/** The tables in a person's sheet: one may have a header of two rows, and others may follow it. */
+import { toLatinDigits } from '../../characters';
+import { isDateKind, labelled, nameKey } from '../meanings';
+import type { Pace } from '../progress';
+import { forEachInSlices } from '../../slices';
+import { isFilled, type Row } from './rows';
+import { bodyOf, familiarIn, filled, isValueLike, type Table } from './table';
+
+export interface Section {
+  readonly table: Table;
+  readonly rows: Row[];
+  /** What stands above a further table. */
+  readonly heading?: string;
+}
+
+const MOST_SECTIONS = 50;
+
+const under = (table: Table, header: Row, above: readonly Row[]): Table => ({
+  ...table,
+  header,
+  keys: header.cells.map(nameKey),
+  above,
+});
+
+/** "Passport", merged over "Number" and "Expiry", is saved in the first of its cells only. */
+function withUpperRow(table: Table): Table {
+  const { header, above } = table;
+  const upper = above.at(-1);
+  if (upper?.line !== header.line - 1 || filled(upper) < 2 || upper.cells.some(isValueLike)) {
+    return table;
+  }
+  const namesColumn = (cell: string, at: number): boolean =>
+    isFilled(cell) && header.cells[at]?.trim() === '';
+  if (!upper.cells.some(namesColumn)) return table;
+  let group = '';
+  const cells = header.cells.map((cell, at) => {
+    const name = upper.cells[at]?.trim() ?? '';
+    group = isFilled(cell) ? name || group : '';
+    return isFilled(cell) ? `${group} ${cell.trim()}`.trim() : name;
+  });
+  return under(table, { ...header, cells }, above.slice(0, -1));
+}
+
+/** A row such as "Email, user, password" can be data, so a header needs a heading or a date's name. */
+const isHeader = (row: Row, hasHeading: boolean): boolean =>
+  !row.cells.some((cell) => /\d/.test(toLatinDigits(cell)) || isValueLike(cell)) &&
+  familiarIn(row) > 1 &&
+  (hasHeading || row.cells.some((cell) => isDateKind(labelled(cell).kind)));
+
+export async function sectionsOf(table: Table, pace: Pace): Promise<Section[]> {
+  const body = await bodyOf(table, pace);
+  const followsGap = (at: number): boolean =>
+    (body[at]?.line ?? 0) - (body[at - 1]?.line ?? Infinity) > 1;
+  let section: Section = { table: withUpperRow(table), rows: [] };
+  const sections = [section];
+  await forEachInSlices(pace.clock, body.entries(), ([at, row]) => {
+    const before = section.rows.at(-1);
+    const hasHeading = before !== undefined && followsGap(at - 1) && filled(before) === 1;
+    const mayStart = sections.length < MOST_SECTIONS && at < body.length - 1;
+    if (mayStart && (hasHeading || followsGap(at)) && isHeader(row, hasHeading)) {
+      const heading = hasHeading ? section.rows.pop()?.cells.find(isFilled) : undefined;
+      sections.push((section = { table: under(table, row, []), rows: [], heading }));
+    } else section.rows.push(row);
+  });
+  return sections;
+}
