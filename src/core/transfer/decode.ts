@@ -5,6 +5,7 @@ import type { Pace } from './progress';
 import { ImportError } from './report';
 
 const PIECE_BYTES = 32 * 1024;
+const LONG_JOIN = 100;
 
 /** A byte-order mark at the start of `bytes` overrides `label`; garbled text is refused. */
 function decoderFor(bytes: Uint8Array, label = 'utf-8') {
@@ -43,5 +44,10 @@ export async function decodeFile(
 ): Promise<string> {
   const pieces: string[] = [];
   await forEachInSlices(clock, linePieces(bytes, label), (piece) => pieces.push(piece));
-  return pieces.join('');
+  if (pieces.length < LONG_JOIN) return pieces.join('');
+  // Joining cannot be sliced, so it gets a turn of its own.
+  await clock.pause();
+  const text = pieces.join('');
+  await clock.pause();
+  return text;
 }
