@@ -2,6 +2,7 @@ import { content, date, field } from '../../../test/fakes/vault';
 import { withoutHistory } from '../merge/erase';
 import { historyOf, withRestored } from './history';
 import { readNote } from './read';
+import { summarize } from './summary';
 import { newDoc, withContent } from './write';
 
 const at = (now) => ({ writer: 'a', now });
@@ -45,4 +46,14 @@ test('what was ever secret stays masked, however often the type changes afterwar
   const [earlier] = historyOf(doc);
   expect(earlier).toMatchObject({ value: '1234', isSecret: true });
   expect(readNote(withRestored(doc, earlier, at(30))).fields[1].type).toBe('secret');
+});
+
+test('a one-time code link counts as secret in a plain field too', () => {
+  const withLink = edit(passport, { fields: [field('Number', 'otpauth://totp/a?secret=AB')] }, 10);
+  expect(summarize(readNote(withLink), null).hint).toBe('');
+  const replaced = edit(withLink, { fields: [field('Number', 'plain')] }, 20);
+  expect(historyOf(replaced)[0]).toMatchObject({
+    value: expect.stringContaining('otpauth'),
+    isSecret: true,
+  });
 });

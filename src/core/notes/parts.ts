@@ -1,6 +1,7 @@
 /** The properties of a note that a user thinks of as its values. */
 import { ROOT, type Doc, type Json } from '../merge/doc';
 import type { Version } from '../merge/versions';
+import { isOtpLink } from '../values/otp-link';
 import type { Address, ImportantDate } from './note';
 import { readAddress, readDay, readField } from './read';
 import { DATE, FIELD } from './records';
@@ -36,6 +37,8 @@ export const wasEverSecret = (doc: Doc, record: string): boolean =>
     changes.some(
       (change) =>
         change.of === record &&
-        (change.wasSecret === true || ('type' in change && readField(change).type === 'secret')),
+        (change.wasSecret === true ||
+          isOtpLink(textOf(change.value)) ||
+          ('type' in change && readField(change).type === 'secret')),
     ),
   );

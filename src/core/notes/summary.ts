@@ -1,3 +1,4 @@
+import { isSecret } from '../values/otp-link';
 import type { Day, Note } from './note';
 
 const HINT_LENGTH = 60;
@@ -18,7 +19,9 @@ export interface NoteSummary extends Pick<
 export function summarize(note: Note, trashedAt: number | null): NoteSummary {
   const { id, title, emoji, templateId, pinned, tags, updatedAt } = note;
   const expiries = note.dates.filter(({ kind, date }) => kind === 'expiry' && date !== '');
-  const named = note.fields.find(({ type, value }) => value && ['text', 'email'].includes(type));
+  const named = note.fields.find(
+    (field) => field.value && ['text', 'email'].includes(field.type) && !isSecret(field),
+  );
   return {
     id,
     title,

@@ -2,14 +2,13 @@ import { useLingui } from '@lingui/react/macro';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MASK } from '../../core/characters';
-import type { Calendar } from '../../core/dates/calendar';
-import { formatDay } from '../../core/dates/format';
 import { isolated } from '../../core/display';
-import type { Language } from '../../core/language';
 import { noteConflicts, type Choice, type Conflict } from '../../core/notes/conflicts';
-import { addressLines, type Note } from '../../core/notes/note';
+import type { Note } from '../../core/notes/note';
+import type { PartValue } from '../../core/notes/parts';
 import { settle } from '../../core/sync/settle';
 import { formatMoment } from '../../locale/moment';
+import { partName, partText } from '../../locale/parts';
 import { useServices } from '../../state/services';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -43,13 +42,6 @@ export function Conflicts({ note }: { note: Note }): ReactNode {
   );
 }
 
-function wordsOf(value: Conflict['choices'][number]['value'], language: Language): string {
-  if (value === null || typeof value === 'string') return value ?? '';
-  if (!('date' in value)) return addressLines(value).join('\n');
-  const day = (calendar: Calendar): string => formatDay(value.date, { calendar, language });
-  return value.hijri ? `${day('hijri')}\n${day('gregorian')}` : day('gregorian');
-}
-
 function ConflictCard(props: {
   conflict: Conflict;
   onKeep: (choice: Choice<unknown>) => void;
@@ -57,16 +49,8 @@ function ConflictCard(props: {
   const { t } = useLingui();
   const { language } = useTheme();
   const [revealed, toggle] = useReveal();
-  const { part, label, isSecret, choices } = props.conflict;
-  const name = {
-    title: t`Title`,
-    notes: t`Additional notes`,
-    address: t`Address`,
-    'field-label': t`Name of a field`,
-    'date-label': t`Name of a date`,
-    'field-value': label,
-    'date-day': label,
-  }[part];
+  const { part, isSecret, choices } = props.conflict;
+  const name = partName(props.conflict);
   return (
     <Section>
       <View style={[styles.line, styles.header]}>
@@ -76,7 +60,7 @@ function ConflictCard(props: {
         {isSecret && <RevealButton name={t`both values`} revealed={revealed} onPress={toggle} />}
       </View>
       {choices.map((choice, index) => {
-        const words = wordsOf(choice.value, language);
+        const words = partText({ part, value: choice.value } as PartValue, language);
         const masked = isSecret && !revealed && words !== '';
         const time = formatMoment(choice.at, language);
         const spoken = masked ? t`hidden value ${index + 1}` : isolated(words || t`Empty`);
