@@ -16,7 +16,7 @@ import {
   type NativeStackNavigatorProps,
 } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { NothingOpen } from '../features/notes/NothingOpen';
 import { OpenRouteContext, type Routes } from '../state/navigation';
 import { useTheme } from '../ui/theme';
@@ -37,28 +37,42 @@ function PanesNavigator(props: NativeStackNavigatorProps): ReactNode {
   >(StackRouter, props);
   const [home, ...details] = state.routes;
   useClosingOtherTabsPages(state.routes, stack.navigation.dispatch);
+  const atHome = details.length === 0;
+  // A phone slides screens over the tabs. A browser keeps them apart at every width, so that
+  // resizing the window disturbs nothing.
+  const apart = wide || Platform.OS === 'web';
   const homeWidth = Math.min(HOME_WIDTH.most, Math.max(HOME_WIDTH.least, width * HOME_SHARE));
 
   return (
     <NavigationContent>
       <View role="main" style={styles.panes}>
-        {wide && home && (
-          <View style={[styles.home, { width: homeWidth, borderColor: colors.line }]}>
-            <OpenRouteContext value={details[0]}>
+        {apart && home && (
+          <View
+            style={
+              wide
+                ? [styles.home, { width: homeWidth, borderColor: colors.line }]
+                : [styles.rest, !atHome && styles.hidden]
+            }
+          >
+            <OpenRouteContext value={wide ? details[0] : undefined}>
               {stack.descriptors[home.key]?.render()}
             </OpenRouteContext>
           </View>
         )}
-        <View style={styles.detail}>
-          {wide && details.length === 0 ? (
-            <NothingOpen />
-          ) : (
+        {apart && atHome ? (
+          wide && (
+            <View style={styles.rest}>
+              <NothingOpen />
+            </View>
+          )
+        ) : (
+          <View style={styles.rest}>
             <NativeStackView
               {...stack}
-              state={wide ? { ...state, routes: details, index: details.length - 1 } : state}
+              state={apart ? { ...state, routes: details, index: details.length - 1 } : state}
             />
-          )}
-        </View>
+          </View>
+        )}
       </View>
     </NavigationContent>
   );
@@ -70,5 +84,6 @@ export const Panes: ReturnType<typeof createNativeStackNavigator<Routes>> =
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   home: { borderEndWidth: 1 },
-  detail: { flex: 1 },
+  rest: { flex: 1 },
+  hidden: { display: 'none' },
 });

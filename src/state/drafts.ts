@@ -7,7 +7,7 @@ import { create, save } from '../core/vault/edits';
 import type { Vault } from '../core/vault/vault';
 
 const ENTRY = 'draft';
-const KEEP_AFTER_MILLISECONDS = 400;
+const KEEP_AFTER_MILLISECONDS = 200;
 
 export interface Draft {
   readonly id: string;
