@@ -125,3 +125,12 @@ test('another tab closes a Settings page beside it, but not a note or an edit', 
   await expect(page.getByRole('textbox').first()).toHaveValue('Bicycle');
   await expect(text(page, 'Discard changes?')).toBeHidden();
 });
+
+test('a note is edited and saved by shortcuts', async ({ launch }) => {
+  const { page } = await launch();
+  await createNote(page, 'Blank', 'Locker');
+  await page.keyboard.press('e');
+  await input(page, 'Title').fill('Locker 12');
+  await page.keyboard.press('ControlOrMeta+s');
+  await expect(heading(page, 'Locker 12')).toBeVisible();
+});

@@ -5,6 +5,7 @@ import { failureMessage } from '../../locale/failures';
 import { isDirty } from '../../state/drafts';
 import { useOpen, type ScreenProps } from '../../state/navigation';
 import { useServices } from '../../state/services';
+import { useShortcut } from '../../state/shortcuts';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { useDialogs } from '../../ui/dialogs';
@@ -86,6 +87,11 @@ function Editor({ navigation }: { navigation: Navigation }): ReactNode {
     else open(editing.isTemplate ? 'Template' : 'Note', { id });
   };
 
+  const submit = (): void => {
+    if (status !== 'saving') save().catch((error: unknown) => setStatus({ error }));
+  };
+  useShortcut('save', submit);
+
   const titles = editing.isTemplate
     ? { edit: t`Edit template`, add: t`New template` }
     : { edit: t`Edit note`, add: t`New note` };
@@ -94,12 +100,7 @@ function Editor({ navigation }: { navigation: Navigation }): ReactNode {
       title={opened ? titles.edit : titles.add}
       leading={<Button look="plain" label={t`Cancel`} onPress={navigation.goBack} />}
       actions={
-        <Button
-          look="primary"
-          label={t`Save`}
-          busy={status === 'saving'}
-          onPress={() => void save().catch((error: unknown) => setStatus({ error }))}
-        />
+        <Button look="primary" label={t`Save`} busy={status === 'saving'} onPress={submit} />
       }
     >
       {typeof status === 'object' && (

@@ -9,6 +9,7 @@ import { useCopy } from '../../state/copy';
 import { useEditor, type ScreenProps } from '../../state/navigation';
 import { useNote } from '../../state/notes';
 import { useServices } from '../../state/services';
+import { useShortcut } from '../../state/shortcuts';
 import { Button, IconButton } from '../../ui/Button';
 import { EmptyState, Loading } from '../../ui/EmptyState';
 import { Body, Screen } from '../../ui/Screen';
@@ -50,6 +51,9 @@ function NoteDetail({ note }: { note: Note }): ReactNode {
   const copy = useCopy();
   const togglePin = (): void =>
     void update(vault, [note.id], (now) => ({ ...now, pinned: !note.pinned })).catch(toastFailure);
+  const startEditing = (): void =>
+    edit({ kind: 'note', opened: vault.doc(note.id), content: note }, 'above');
+  useShortcut('edit', startEditing);
   const actions = (
     <>
       <IconButton
@@ -59,11 +63,7 @@ function NoteDetail({ note }: { note: Note }): ReactNode {
         onPress={togglePin}
       />
       <IconButton icon={Share} label={t`Share`} onPress={share} />
-      <Button
-        look="plain"
-        label={t`Edit`}
-        onPress={() => edit({ kind: 'note', opened: vault.doc(note.id), content: note }, 'above')}
-      />
+      <Button look="plain" label={t`Edit`} onPress={startEditing} />
     </>
   );
   return (
