@@ -12,6 +12,7 @@ import {
 } from './app';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import Svg from 'react-native-svg';
 import { create } from '../../src/core/vault/edits';
 import { device } from '../fakes/expo-notifications';
 import { shared } from '../fakes/expo-sharing';
@@ -93,7 +94,7 @@ test('an expiry 5 days ahead has a badge with an icon, and its template’s remi
   await tap('Back');
   const badge = within(await screen.findByTestId('expiry-badge', {}, PATIENT));
   expect(badge.getByText('Expires in 5 d')).toBeOnTheScreen();
-  expect(badge.UNSAFE_getAllByType('RNSVGSvgView')).toHaveLength(1);
+  expect(badge.UNSAFE_getAllByType(Svg)).toHaveLength(1);
 });
 
 test('of two reminders at one hour, the one tapped from a cold start opens its own note', async () => {

@@ -32,7 +32,7 @@ export function firstOpenDay({ now, hour }: Moment): Day {
   return instantOf(today, hour) > now ? today : addDays(today, 1);
 }
 
-export const dueAt = (day: GivenDay, offset: number, hour: number): number =>
+const dueAt = (day: GivenDay, offset: number, hour: number): number =>
   instantOf(addDays(day.date, -offset), hour);
 
 export const reminderOf = (

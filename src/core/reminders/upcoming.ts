@@ -19,7 +19,7 @@ export interface UpcomingEntry {
   readonly reminders: ReminderStatus;
 }
 
-export interface UpcomingMonth {
+interface UpcomingMonth {
   readonly month: Month;
   readonly entries: readonly UpcomingEntry[];
 }
