@@ -7,6 +7,12 @@ const CLAIM_MILLISECONDS = 700;
 
 const channel = new BroadcastChannel(NAME);
 let held = false;
+
+/** The page that handed over must not snatch the lock back while the other one reloads. */
+const HANDED_OVER = 'handed-over';
+const hasHandedOver = sessionStorage.getItem(HANDED_OVER) !== null;
+sessionStorage.removeItem(HANDED_OVER);
+
 let finish = (): Promise<void> => Promise.resolve();
 
 /** Resolves once the lock is this page's, which it then stays until the page goes. */
@@ -23,17 +29,28 @@ const hold = (signal?: AbortSignal): Promise<void> =>
 
 // SQLite's worker keeps its files open for as long as the page lives, so letting go is a reload.
 channel.onmessage = () => {
-  if (held) void finish().finally(() => location.reload());
+  if (!held) return;
+  held = false;
+  sessionStorage.setItem(HANDED_OVER, '');
+  void finish().finally(() => location.reload());
 };
+
+// Asked for as this module loads, so that the answer is there by the first render.
+const firstClaim = hasHandedOver
+  ? undefined
+  : hold(AbortSignal.timeout(CLAIM_MILLISECONDS)).catch(() => undefined);
 
 export const instance: Instance = {
   async claim() {
-    if (!held) await hold(AbortSignal.timeout(CLAIM_MILLISECONDS)).catch(() => undefined);
+    await firstClaim;
     return held;
   },
   takeOver() {
-    const holding = hold();
-    channel.postMessage('let go');
+    // Asked again, since the other tab may be between two pages, or a third may get in first.
+    const ask = (): void => channel.postMessage('let go');
+    const asking = setInterval(ask, CLAIM_MILLISECONDS);
+    const holding = hold().finally(() => clearInterval(asking));
+    ask();
     return holding;
   },
   beforeHandOver(task) {

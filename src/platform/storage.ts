@@ -1,42 +1,66 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import {
+  cancelAllScheduledNotificationsAsync,
+  dismissAllNotificationsAsync,
+} from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import { newId } from '../core/ids';
-import type { Secrets } from '../core/ports';
-import type { Storage } from '../core/vault/ports';
+import type { Catalogue, KeyStore, Storage } from '../core/vault/ports';
+import { Shelf } from '../core/vault/shelf';
+import { clock } from './clock';
 import { cryptography } from './cryptography';
-import { openDatabase, refuseNewKeyOverNotes } from './database';
+import { databaseFiles } from './database';
+import { files } from './files';
+import { keychainSecrets, removeAllSecrets } from './keychain-secrets';
+import { startSqlite } from './sqlite-start';
 
+const ENTRY = 'storage-key';
 const KEY_BYTES = 32;
 
 /** Moves with an encrypted device backup, so that a new iPhone still opens its notes. */
 const MOVES = { keychainAccessible: SecureStore.WHEN_UNLOCKED };
-const STAYS = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 
-const secrets: Secrets = {
-  get: (name) => SecureStore.getItemAsync(name, STAYS),
-  set: (name, value) => SecureStore.setItemAsync(name, value, STAYS),
-  remove: (name) => SecureStore.deleteItemAsync(name, STAYS),
+/** An entry that no longer reads as a catalogue is as good as missing. */
+function parsed(text: string | null): Catalogue<string> | undefined {
+  try {
+    const catalogue = JSON.parse(text ?? '') as Catalogue<string>;
+    return catalogue.current.file ? catalogue : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+const keys: KeyStore<string> = {
+  read: async () => parsed(await SecureStore.getItemAsync(ENTRY, MOVES)),
+  write: (catalogue) => SecureStore.setItemAsync(ENTRY, JSON.stringify(catalogue), MOVES),
+  newKey: async () => toBase64(cryptography.randomBytes(KEY_BYTES)),
+  cipherOf: (key) => cryptography.cipher(fromBase64(key)),
 };
 
-async function installId(): Promise<string> {
-  const known = await secrets.get('install');
-  if (known) return known;
-  const id = newId(cryptography);
-  await secrets.set('install', id);
-  return id;
+/** On Android, Google's own library remembers the account too. */
+async function signOutOfGoogle(): Promise<void> {
+  const { googleDrive } = await import('./drive/google-drive');
+  await (await googleDrive({ secrets: keychainSecrets, clock })).signIn.forget();
 }
 
 export const storage: Storage = {
-  async open() {
-    let key = await SecureStore.getItemAsync('storage-key', MOVES);
-    const database = await openDatabase();
-    if (!key) {
-      await refuseNewKeyOverNotes(database);
-      key = toBase64(cryptography.randomBytes(KEY_BYTES));
-      await SecureStore.setItemAsync('storage-key', key, MOVES);
-    }
-    const cipher = await cryptography.cipher(fromBase64(key));
-    return { database, cipher, installId: await installId() };
+  shelf: new Shelf({ keys, files: databaseFiles, random: cryptography, clock }),
+  prepare: startSqlite,
+  async installId() {
+    const known = await keychainSecrets.get('install');
+    if (known) return known;
+    const id = newId(cryptography);
+    await keychainSecrets.set('install', id);
+    return id;
   },
-  secrets: () => secrets,
+  secrets: () => keychainSecrets,
+  async eraseTraces() {
+    // The tokens go with the other secrets, whether or not this works.
+    await signOutOfGoogle().catch(() => undefined);
+    await removeAllSecrets();
+    await SecureStore.deleteItemAsync('settings');
+    await cancelAllScheduledNotificationsAsync();
+    await dismissAllNotificationsAsync();
+    files.sweep();
+  },
 };

@@ -1,28 +1,55 @@
-import { createStore, get, set } from 'idb-keyval';
-import type { Storage } from '../core/vault/ports';
-import { openDatabase, refuseNewKeyOverNotes } from './database';
+import { get, promisifyRequest, set, type UseStore } from 'idb-keyval';
+import type { KeyStore, Storage } from '../core/vault/ports';
+import { Shelf } from '../core/vault/shelf';
+import { clock } from './clock';
+import { cryptography } from './cryptography';
+import { databaseFiles } from './database';
+import { notifications } from './notifications';
+import { startSqlite } from './sqlite-start';
 import { cipherOf } from './web-cryptography';
 
-const keys = createStore('secure-notes', 'keys');
+const ENTRY = 'storage';
+
+// Not idb-keyval's own store. By default a browser reports a write before it is on disk, and the
+// old database is deleted right after this one.
+const store: UseStore = async (mode, use) => {
+  const request = indexedDB.open('secure-notes');
+  request.onupgradeneeded = () => request.result.createObjectStore('keys');
+  const database = await promisifyRequest(request);
+  try {
+    return await use(
+      database.transaction('keys', mode, { durability: 'strict' }).objectStore('keys'),
+    );
+  } finally {
+    database.close();
+  }
+};
+
+const keys: KeyStore<CryptoKey> = {
+  read: () => get(ENTRY, store),
+  write: (catalogue) => set(ENTRY, catalogue, store),
+  newKey: () =>
+    crypto.subtle.generateKey({ name: 'AES-GCM', length: 256 }, false, ['encrypt', 'decrypt']),
+  cipherOf: async (key) => cipherOf(crypto, key),
+};
 
 export const storage: Storage = {
-  async open() {
+  shelf: new Shelf({ keys, files: databaseFiles, random: cryptography, clock }),
+  prepare() {
     // Without this a browser may clear the origin's storage when the disk runs low.
     void navigator.storage.persist();
-    const [known, database] = await Promise.all([get<CryptoKey>('storage', keys), openDatabase()]);
-    let key = known;
-    if (!key) {
-      await refuseNewKeyOverNotes(database);
-      const algorithm = { name: 'AES-GCM', length: 256 };
-      key = await crypto.subtle.generateKey(algorithm, false, ['encrypt', 'decrypt']);
-      await set('storage', key, keys);
-    }
-    // A copied browser profile cannot be told from its original.
-    return { database, cipher: cipherOf(crypto, key), installId: 'browser' };
+    return startSqlite();
   },
+  // A copied browser profile cannot be told from its original.
+  installId: async () => 'browser',
   secrets: (device) => ({
     get: async (name) => (await device.get<string>(`secret:${name}`)) ?? null,
     set: (name, value) => device.set({ [`secret:${name}`]: value }),
     remove: (name) => device.set({ [`secret:${name}`]: undefined }),
   }),
+  async eraseTraces() {
+    localStorage.clear();
+    sessionStorage.clear();
+    for (const { id } of await notifications.pending()) await notifications.cancel(id);
+  },
 };

@@ -1,49 +1,52 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { OtherTab } from '../features/recovery/OtherTab';
-import { StartFailure } from '../features/recovery/StartFailure';
-import { instance } from '../platform/instance';
-import type { Services } from '../state/services';
-import { closeServices, openServices } from './open-services';
+import { ScreenBoundary } from '../features/recovery/ScreenBoundary';
+import { hideSplash } from '../platform/launch';
+import { onDemand, useOnDemand, type OnDemand } from '../state/on-demand';
+import { useSession } from '../state/session';
+import { DialogHost } from '../ui/dialogs';
+import { Loading } from '../ui/EmptyState';
+import type { AppSession } from './app-session';
 import { OpenApp } from './OpenApp';
 
-type Stage =
-  | { name: 'opening' | 'other-tab' }
-  | { name: 'failed'; error: unknown }
-  | { name: 'open'; services: Services };
+const unlockScreen = onDemand(
+  async () => (await import('../features/lock/AppLockScreen')).UnlockScreen,
+);
+const failureScreen = onDemand(
+  async () => (await import('../features/recovery/RecoveryScreen')).StartFailure,
+);
 
-async function start(): Promise<Stage> {
-  try {
-    if (!(await instance.claim())) return { name: 'other-tab' };
-    const services = await openServices();
-    instance.beforeHandOver(() => closeServices(services));
-    return { name: 'open', services };
-  } catch (error) {
-    return { name: 'failed', error };
-  }
+function Fetched({ screen }: { screen: OnDemand<() => ReactNode> }): ReactNode {
+  const Screen = useOnDemand(screen);
+  return <DialogHost>{Screen && <Screen />}</DialogHost>;
 }
 
-/** Opens the vault, or says why it cannot. */
-export function Startup(): ReactNode {
-  const [stage, setStage] = useState<Stage>({ name: 'opening' });
-  const restart = (): Promise<void> => start().then(setStage);
-  useEffect(() => {
-    const starting = start();
-    void starting.then(setStage);
-    return () => {
-      void starting.then((last) =>
-        last.name === 'open' ? closeServices(last.services) : undefined,
-      );
-    };
-  }, []);
+/** A component of its own, so that React lets go of the notes when it unmounts. */
+const Opened = ({ session }: { session: AppSession }): ReactNode =>
+  session.services && <OpenApp services={session.services} />;
 
-  switch (stage.name) {
+/** The app once its vault is open, or else what stands in the way. */
+export function Startup({ session }: { session: AppSession }): ReactNode {
+  const [, { stage }] = useSession();
+  useEffect(() => {
+    if (stage !== 'opening') hideSplash();
+  }, [stage]);
+
+  switch (stage) {
     case 'opening':
       return null;
+    case 'working':
+      return <Loading />;
     case 'other-tab':
-      return <OtherTab onTakeOver={() => instance.takeOver().then(restart)} />;
+      return <OtherTab onTakeOver={() => session.takeOver()} />;
+    case 'locked':
     case 'failed':
-      return <StartFailure error={stage.error} onRetry={restart} />;
+      return (
+        <ScreenBoundary key={stage}>
+          <Fetched screen={stage === 'locked' ? unlockScreen : failureScreen} />
+        </ScreenBoundary>
+      );
     case 'open':
-      return <OpenApp services={stage.services} />;
+      return <Opened session={session} />;
   }
 }

@@ -1,3 +1,5 @@
+import type { Cipher } from '../core/ports';
+import type { Shelved } from '../core/vault/ports';
 import { Vault } from '../core/vault/vault';
 import { clipboard } from '../platform/clipboard';
 import { clock } from '../platform/clock';
@@ -12,8 +14,12 @@ import type { Services } from '../state/services';
 import { VaultView } from '../state/view';
 import { toastCopy } from '../ui/toast';
 
-export async function openServices(): Promise<Services> {
-  const parts = await storage.open();
+export async function openServices(
+  shelved: Shelved<unknown>,
+  unlocked?: Cipher,
+): Promise<Services> {
+  const installId = await storage.installId();
+  const parts = { installId, ...(await storage.shelf.open(shelved, unlocked)) };
   const vault = await Vault.open({ ...parts, clock, random: cryptography }).catch(
     async (error: unknown) => {
       await parts.database.close();

@@ -136,3 +136,7 @@ export const getLastNotificationResponse = () => device.lastResponse;
 export function clearLastNotificationResponse() {
   device.lastResponse = null;
 }
+
+export const cancelAllScheduledNotificationsAsync = async () => device.pending.clear();
+
+export const dismissAllNotificationsAsync = async () => void device.shown.splice(0);

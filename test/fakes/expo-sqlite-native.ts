@@ -1,5 +1,5 @@
 /** expo-sqlite's native module over real SQLite files. The package's JavaScript runs unchanged. */
-import { rmSync } from 'node:fs';
+import { existsSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { openSqlite, scratchFolder } from './sqlite';
 
@@ -19,8 +19,9 @@ export const sqliteFiles = {
 };
 
 class NativeDatabase {
-  constructor(file) {
-    this.raw = openSqlite(path.join(sqliteFiles.folder, path.basename(file)));
+  constructor(name) {
+    const file = path.join(sqliteFiles.folder, path.basename(name));
+    this.raw = Object.assign(openSqlite(file), { file });
     sqliteFiles.connections.push(this.raw);
   }
   initAsync = async () => {};
@@ -46,5 +47,12 @@ export default {
   NativeStatement,
   defaultDatabaseDirectory: '/databases',
   ensureDatabasePathExistsAsync: async () => {},
-  deleteDatabaseAsync: async (file) => rmSync(path.join(sqliteFiles.folder, path.basename(file))),
+  async deleteDatabaseAsync(name) {
+    const file = path.join(sqliteFiles.folder, path.basename(name));
+    if (sqliteFiles.connections.some((raw) => raw.isOpen && raw.file === file)) {
+      throw new Error(`Unable to delete the database '${name}' that is currently open.`);
+    }
+    if (!existsSync(file)) throw new Error(`Database '${name}' not found`);
+    rmSync(file);
+  },
 };

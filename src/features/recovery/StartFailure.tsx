@@ -1,24 +1,59 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { StorageError } from '../../core/vault/errors';
+import type { StorageProblem } from '../../core/vault/errors';
+import { useSession } from '../../state/session';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { useStartOver } from '../../ui/start-over';
+import { toastFailure } from '../../ui/toast';
+import { WholeScreen } from '../../ui/WholeScreen';
 
-export function StartFailure(props: { error: unknown; onRetry: () => Promise<void> }): ReactNode {
+const WHAT_HAPPENED: Record<StorageProblem, MessageDescriptor> = {
+  'key-missing': msg`The key that opens them is no longer on this device. This can happen after moving to a new device or clearing its data.`,
+  damaged: msg`The database on this device is damaged. Every note that still opens can be carried over to a new one.`,
+  'newer-version': msg`A newer version of the app saved them. Update the app to open them.`,
+  'disk-full': msg`This device is full. Free some space, then try again. Nothing has been deleted.`,
+  failed: msg`The storage did not answer. Nothing has been changed or deleted.`,
+};
+
+export function StartFailure(): ReactNode {
   const { t } = useLingui();
-  const problem = props.error instanceof StorageError ? props.error.problem : 'failed';
+  const [session, { problem = 'failed', setAside }] = useSession();
+  const askToStartOver = useStartOver(setAside.length);
+  // A passing failure is no reason to leave a database behind.
+  const reason = problem === 'failed' || problem === 'disk-full' ? undefined : problem;
+
+  const recover = async (): Promise<void> => {
+    if (!reason) return;
+    const choice = await askToStartOver(
+      t`Recover your notes`,
+      t`The old database is set aside on this device, not deleted.`,
+    );
+    if (choice) await session.setAside(reason, choice.next);
+  };
   return (
-    <EmptyState
-      icon={TriangleAlert}
-      title={t`Your notes could not be opened`}
-      message={
-        problem === 'newer-version'
-          ? t`A newer version of the app saved them. Update the app to open them.`
-          : t`Nothing has been changed or deleted.`
-      }
-    >
-      <Button look="primary" label={t`Try again`} onPress={() => void props.onRetry()} />
-    </EmptyState>
+    <WholeScreen>
+      <EmptyState
+        icon={TriangleAlert}
+        title={t`Your notes could not be opened`}
+        message={t(WHAT_HAPPENED[problem])}
+      >
+        {reason && (
+          <Button
+            look={reason === 'newer-version' ? 'secondary' : 'primary'}
+            label={t`Recover your notes`}
+            onPress={() => void recover().catch(toastFailure)}
+          />
+        )}
+        <Button
+          look={reason ? 'plain' : 'primary'}
+          label={t`Try again`}
+          onPress={() => void session.retry()}
+        />
+      </EmptyState>
+    </WholeScreen>
   );
 }

@@ -1,0 +1,61 @@
+import { useLingui } from '@lingui/react/macro';
+import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
+import Lock from 'lucide-react-native/icons/lock';
+import { useContext, type ReactNode } from 'react';
+import { openWithPasskey, openWithPassphrase } from '../../core/lock/passphrase-lock';
+import { lockFailureMessage } from '../../locale/lock-failures';
+import { PasskeysContext } from '../../state/lock';
+import { useSession } from '../../state/session';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { LockPassphrase } from '../../ui/LockPassphrase';
+import { useStartOver } from '../../ui/start-over';
+import { toastFailure, toastProblem } from '../../ui/toast';
+import { WholeScreen } from '../../ui/WholeScreen';
+
+/** A browser's lock screen. Nothing is behind it: the vault is closed. */
+export function UnlockScreen(): ReactNode {
+  const { t } = useLingui();
+  const [session, { lock, setAside }] = useSession();
+  const passkeys = useContext(PasskeysContext);
+  const askToStartOver = useStartOver(setAside.length);
+  if (!lock) return null;
+  const { cryptography } = session;
+
+  const forgot = async (): Promise<void> => {
+    const choice = await askToStartOver(
+      t`Forgot the passphrase?`,
+      t`Nobody can reset it. The locked notes are set aside, and can be brought back if you remember it.`,
+    );
+    if (choice) await session.setAside('forgotten', choice.next);
+  };
+  return (
+    <WholeScreen>
+      <EmptyState icon={Lock} title={t`Your notes are locked`}>
+        <LockPassphrase
+          action={t`Unlock`}
+          onSubmit={async (passphrase) =>
+            session.unlock(await openWithPassphrase(lock, passphrase, cryptography))
+          }
+        />
+        {lock.passkey && passkeys && (
+          <Button
+            icon={FingerprintPattern}
+            label={t`Unlock with a passkey`}
+            onPress={() =>
+              void openWithPasskey(lock, passkeys, cryptography).then(
+                (cipher) => session.unlock(cipher),
+                (error: unknown) => toastProblem(lockFailureMessage(error)),
+              )
+            }
+          />
+        )}
+        <Button
+          look="plain"
+          label={t`Forgot the passphrase?`}
+          onPress={() => void forgot().catch(toastFailure)}
+        />
+      </EmptyState>
+    </WholeScreen>
+  );
+}

@@ -1,0 +1,64 @@
+import { t } from '@lingui/core/macro';
+import { useEffect, useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { DeviceLock } from '../core/lock/device-lock';
+import { LockCover } from '../features/lock/LockCover';
+import { foreground } from '../platform/foreground';
+import { hideSplash } from '../platform/launch';
+import { lockPreferences } from '../platform/lock-preferences';
+import { ownerCheck } from '../platform/owner-check';
+import { screenPrivacy } from '../platform/screen-privacy';
+import { twoClocks } from '../platform/two-clocks';
+import { DeviceLockContext, LockContext } from '../state/lock';
+import { RevealContext } from '../ui/reveal';
+import type { AppSession } from './app-session';
+
+export interface LockWiringProps {
+  session: AppSession;
+  children: ReactNode;
+}
+
+const createLock = (): DeviceLock =>
+  new DeviceLock({
+    store: lockPreferences,
+    owner: ownerCheck,
+    clocks: twoClocks,
+    reason: () => t`Unlock your notes`,
+  });
+
+/** On a phone the lock stands in front of everything, the recovery screen included. */
+export function LockWiring({ children }: LockWiringProps): ReactNode {
+  const [lock] = useState(createLock);
+  const { enabled, locked, away, hideInSwitcher } = useSyncExternalStore(
+    lock.subscribe,
+    lock.state,
+  );
+
+  useEffect(() => {
+    if (lock.state().locked) {
+      hideSplash();
+      void lock.confirmOwner();
+    }
+    return foreground.subscribe((active) => (active ? lock.comeBack() : lock.leave()));
+  }, [lock]);
+  useEffect(() => {
+    if (!away) screenPrivacy.hideInSwitcher(hideInSwitcher);
+  }, [away, hideInSwitcher]);
+
+  const shared = useMemo(() => ({ enabled, lockNow: lock.lockNow }), [enabled, lock]);
+  const guard = useMemo(() => ({ locked, blockCapture: screenPrivacy.blockCapture }), [locked]);
+  return (
+    <DeviceLockContext value={lock}>
+      <LockContext value={shared}>
+        <RevealContext value={guard}>
+          <LockCover
+            locked={locked}
+            away={enabled && away}
+            onUnlock={() => void lock.confirmOwner()}
+          >
+            {children}
+          </LockCover>
+        </RevealContext>
+      </LockContext>
+    </DeviceLockContext>
+  );
+}

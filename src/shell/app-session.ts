@@ -1,0 +1,170 @@
+import type { OpenLock, PassphraseLock } from '../core/lock/passphrase-lock';
+import type { Cipher } from '../core/ports';
+import { createQueue } from '../core/queue';
+import { readSettings } from '../core/settings';
+import { bringBack } from '../core/vault/bring-back';
+import { StorageError } from '../core/vault/errors';
+import type { SetAside, SetAsideReason } from '../core/vault/ports';
+import { clock } from '../platform/clock';
+import { cryptography } from '../platform/cryptography';
+import { instance } from '../platform/instance';
+import { forgetPlace } from '../platform/launch';
+import { storage } from '../platform/storage';
+import type { Services } from '../state/services';
+import type { RestoreScreen, Session, SessionState } from '../state/session';
+import type { SettingsStore } from '../state/settings';
+import { closeServices, openServices } from './open-services';
+
+const { shelf } = storage;
+
+/** Opens and closes the vault, one change at a time. */
+export class AppSession implements Session {
+  readonly cryptography = cryptography;
+  /** Set while the stage is `open`. */
+  services: Services | undefined;
+
+  private current: SessionState = { stage: 'opening', setAside: [] };
+  /** The key inside the lock, while the lock is open. */
+  private unlocked: Cipher | undefined;
+  private nextScreen: RestoreScreen | undefined;
+  private readonly queue = createQueue();
+  private readonly listeners = new Set<() => void>();
+
+  constructor(private readonly settings: SettingsStore) {
+    instance.beforeHandOver(() => this.end());
+    void this.retry();
+  }
+
+  readonly state = (): SessionState => this.current;
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  retry(): Promise<void> {
+    return this.queue(() => this.open());
+  }
+
+  async takeOver(): Promise<void> {
+    await instance.takeOver();
+    await this.retry();
+  }
+
+  end(): Promise<void> {
+    return this.queue(() => this.close('opening'));
+  }
+
+  readonly lockNow = (): void => {
+    if (!this.unlocked) return;
+    // The screens go at once. The key goes when the writes that are under way have ended.
+    this.show({ stage: 'locked' });
+    void this.queue(async () => {
+      await this.close(this.current.lock ? 'locked' : 'working');
+      this.unlocked = undefined;
+      await this.open();
+    });
+  };
+
+  unlock(cipher: Cipher): Promise<void> {
+    return this.queue(async () => {
+      if (this.current.stage !== 'locked') return;
+      this.unlocked = cipher;
+      await this.open();
+    });
+  }
+
+  changeLock(next: OpenLock | undefined): Promise<void> {
+    return this.whileClosed(async () => {
+      await shelf.changeKey(this.unlocked, next);
+      this.unlocked = next?.cipher;
+    });
+  }
+
+  updateLock(lock: PassphraseLock): Promise<void> {
+    return this.queue(async () => {
+      await shelf.updateLock(lock);
+      this.show({ lock });
+    });
+  }
+
+  setAside(reason: SetAsideReason, next?: RestoreScreen): Promise<void> {
+    return this.whileClosed(async () => {
+      await shelf.setAside(reason, this.unlocked);
+      this.nextScreen = next;
+      forgetPlace();
+    });
+  }
+
+  takeNextScreen(): RestoreScreen | undefined {
+    const next = this.nextScreen;
+    this.nextScreen = undefined;
+    return next;
+  }
+
+  bringBack(old: SetAside, unlocked?: Cipher): Promise<number> {
+    return this.queue(async () => {
+      const cipher = await shelf.cipherOf(old, unlocked);
+      if (!cipher || !this.services) throw new StorageError('key-missing');
+      // Refused until the app has been updated.
+      if (old.reason === 'newer-version') await (await shelf.open(old, cipher)).database.close();
+      return bringBack(this.services.vault, await shelf.salvage(old, cipher), cipher);
+    });
+  }
+
+  discard({ file }: SetAside): Promise<void> {
+    return this.queue(async () => {
+      await shelf.discard(file);
+      this.show({ setAside: (await shelf.catalogue()).setAside });
+    });
+  }
+
+  eraseEverything(): Promise<void> {
+    return this.whileClosed(async () => {
+      await shelf.erase();
+      this.unlocked = undefined;
+      forgetPlace();
+      await storage.eraseTraces();
+      this.settings.store.setValues(readSettings(null));
+    });
+  }
+
+  /** The vault opens again whether or not the job worked. */
+  private whileClosed(job: () => Promise<void>): Promise<void> {
+    return this.queue(async () => {
+      await this.close('working');
+      await job().finally(() => this.open());
+    });
+  }
+
+  private async open(): Promise<void> {
+    try {
+      if (!(await instance.claim())) return this.show({ stage: 'other-tab' });
+      const [{ current, setAside }] = await Promise.all([shelf.catalogue(), storage.prepare()]);
+      const known = { lock: current.lock, setAside };
+      if (current.lock && !this.unlocked) return this.show({ ...known, stage: 'locked' });
+      this.show(known);
+      this.services ??= await openServices(current, this.unlocked);
+      this.show({ stage: 'open' });
+    } catch (error) {
+      const problem = error instanceof StorageError ? error.problem : 'failed';
+      this.show({ stage: 'failed', problem });
+    }
+  }
+
+  private async close(stage: SessionState['stage']): Promise<void> {
+    const { services } = this;
+    this.show({ stage });
+    this.services = undefined;
+    if (!services) return;
+    // The screens unmount meanwhile, which stops sync and the reminders.
+    await Promise.all([services.drafts.flush(), clock.pause()]);
+    // Every write has reported its own outcome by now.
+    await closeServices(services).catch(() => undefined);
+  }
+
+  private show(change: Partial<SessionState>): void {
+    this.current = { ...this.current, ...change };
+    for (const listener of this.listeners) listener();
+  }
+}

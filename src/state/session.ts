@@ -1,0 +1,43 @@
+/** What closes the vault and opens it again: the browser's lock, recovery, and erasing. */
+import { createContext, useContext, useSyncExternalStore } from 'react';
+import type { OpenLock, PassphraseLock } from '../core/lock/passphrase-lock';
+import type { Cipher, Cryptography } from '../core/ports';
+import type { StorageProblem } from '../core/vault/errors';
+import type { SetAside, SetAsideReason } from '../core/vault/ports';
+
+export type RestoreScreen = 'Sync' | 'Import';
+
+/** It holds no note and no usable locked key, since React keeps an earlier state around. */
+export interface SessionState {
+  readonly stage: 'opening' | 'working' | 'other-tab' | 'locked' | 'failed' | 'open';
+  readonly problem?: StorageProblem;
+  readonly lock?: PassphraseLock;
+  readonly setAside: readonly SetAside[];
+}
+
+export interface Session {
+  readonly cryptography: Cryptography;
+  readonly state: () => SessionState;
+  readonly subscribe: (listener: () => void) => () => void;
+  retry(): Promise<void>;
+  unlock(cipher: Cipher): Promise<void>;
+  /** Seals everything again: under the key in this lock, or under a bare one. */
+  changeLock(next: OpenLock | undefined): Promise<void>;
+  updateLock(lock: PassphraseLock): Promise<void>;
+  /** Goes on with a new database, which holds every note that still opens. */
+  setAside(reason: SetAsideReason, next?: RestoreScreen): Promise<void>;
+  /** The screen that `setAside` was to lead to, once. */
+  takeNextScreen(): RestoreScreen | undefined;
+  /** Resolves with how many notes and templates came back. */
+  bringBack(old: SetAside, unlocked?: Cipher): Promise<number>;
+  discard(old: SetAside): Promise<void>;
+  eraseEverything(): Promise<void>;
+}
+
+export const SessionContext = createContext<Session | undefined>(undefined);
+
+export function useSession(): [Session, SessionState] {
+  const session = useContext(SessionContext);
+  if (!session) throw new Error('SessionContext is missing');
+  return [session, useSyncExternalStore(session.subscribe, session.state)];
+}

@@ -1,0 +1,29 @@
+/** expo-screen-capture, after its JavaScript, Swift and Kotlin sources. */
+import { Platform } from 'react-native';
+
+const keys = new Set();
+
+export const appWindow = {
+  /** Android's FLAG_SECURE: no screenshots, and a blank card in the app switcher. */
+  secure: false,
+  /** How strongly iOS blurs the app in its switcher. */
+  blur: 0,
+};
+
+export async function preventScreenCaptureAsync(key = 'default') {
+  if (!keys.has(key)) appWindow.secure = true;
+  keys.add(key);
+}
+
+export async function allowScreenCaptureAsync(key = 'default') {
+  keys.delete(key);
+  if (keys.size === 0) appWindow.secure = false;
+}
+
+function blur(intensity) {
+  if (Platform.OS !== 'ios') throw new Error('App switcher protection is not available');
+  appWindow.blur = intensity;
+}
+
+export const enableAppSwitcherProtectionAsync = async (intensity = 0.5) => blur(intensity);
+export const disableAppSwitcherProtectionAsync = async () => blur(0);
