@@ -1,0 +1,302 @@
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { openSqlite, scratchFolder } from '../fakes/sqlite';
+import { expect, test } from './fixtures';
+import {
+  choosePassphrase,
+  databaseFiles,
+  expectLocked,
+  givePassphrase,
+  openLockSettings,
+  PASSPHRASE,
+  storedKeys,
+  toggle,
+  turnLockOn,
+} from './lock-steps';
+import { DESKTOP } from './profile';
+import { button, clipboardOf, createNote, input, openNote, openTab, text } from './steps';
+
+const TITLE = 'Quokka bank';
+const SECRET = 'zebra-7731-plum';
+
+async function withNote(launch, options = {}) {
+  const profile = await launch({ viewport: DESKTOP, ...options });
+  await createNote(profile.page, 'Internet account', TITLE, { Password: SECRET });
+  return profile;
+}
+
+async function expectNote(page) {
+  await openTab(page, 'Notes');
+  await expect(text(page, TITLE).first()).toBeVisible();
+}
+
+function rowsOf({ bytes }) {
+  const folder = scratchFolder();
+  writeFileSync(path.join(folder, 'copy.db'), Buffer.from(bytes));
+  const raw = openSqlite(path.join(folder, 'copy.db'));
+  const rows = ['records', 'device'].flatMap((table) =>
+    raw.all(`SELECT * FROM ${table}`).map((row) => ({ name: `${table}/${row.id}`, bytes: [...row.bytes] })),
+  );
+  raw.close();
+  rmSync(folder, { recursive: true });
+  return rows;
+}
+
+/** How many stored rows open with a key that the browser's storage holds, or ever held. */
+async function rowsThatOpen(page) {
+  const rows = (await page.evaluate(databaseFiles)).flatMap(rowsOf);
+  expect(rows.length).toBeGreaterThan(0);
+  return page.evaluate(async (rows) => {
+    const tries = rows.flatMap(({ name, bytes }) =>
+      window.everStored.map((key) => {
+        const [iv, additionalData] = [Uint8Array.from(bytes.slice(0, 12)), new TextEncoder().encode(name)];
+        const sealed = Uint8Array.from(bytes.slice(12));
+        return crypto.subtle.decrypt({ name: 'AES-GCM', iv, additionalData }, key, sealed);
+      }),
+    );
+    return (await Promise.allSettled(tries)).filter(({ status }) => status === 'fulfilled').length;
+  }, rows);
+}
+
+async function memoryOf(page) {
+  const session = await page.context().newCDPSession(page);
+  const chunks = [];
+  session.on('HeapProfiler.addHeapSnapshotChunk', ({ chunk }) => chunks.push(chunk));
+  await session.send('HeapProfiler.takeHeapSnapshot');
+  return chunks.join('');
+}
+
+test('a locked profile cannot be opened with what its storage holds', async ({ launch }) => {
+  const profile = await withNote(launch);
+  let { page } = profile;
+  await page.evaluate(storedKeys);
+  expect(await rowsThatOpen(page)).toBeGreaterThan(0);
+  await turnLockOn(page);
+  await button(page, 'Lock now').click();
+  await expectLocked(page);
+  expect(await page.evaluate(storedKeys)).toEqual({ keys: 0, iterations: 600_000 });
+  expect(await rowsThatOpen(page)).toBe(0);
+
+  await profile.context.close();
+  const telling = [TITLE, SECRET, PASSPHRASE].flatMap((words) => [
+    Buffer.from(words),
+    Buffer.from(words, 'utf16le'),
+  ]);
+  const leaks = readdirSync(profile.folder, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => path.join(entry.parentPath, entry.name))
+    .filter((file) => telling.some((bytes) => readFileSync(file).includes(bytes)));
+  expect(leaks).toEqual([]);
+
+  page = await profile.start();
+  await givePassphrase(page, 'not the passphrase');
+  await expect(text(page, 'That is not the lock passphrase.')).toBeVisible();
+  await givePassphrase(page, 'olive harbour ٢٠١٩');
+  await expectNote(page);
+});
+
+test('locking drops the notes from memory', async ({ launch }) => {
+  const { page } = await withNote(launch);
+  await turnLockOn(page);
+  // Playwright's own script in the page remembers what it typed.
+  await page.reload();
+  await givePassphrase(page);
+  await openTab(page, 'Notes');
+  await openNote(page, 'Quok');
+  await button(page, 'Show Password').click();
+  await openLockSettings(page);
+  expect((await memoryOf(page)).includes(SECRET)).toBe(true);
+  await button(page, 'Lock now').click();
+  await expectLocked(page);
+  await expect.poll(async () => (await memoryOf(page)).includes(SECRET)).toBe(false);
+});
+
+test('an idle page locks, keeps the edit, and still clears the clipboard', async ({ launch }) => {
+  const { page } = await withNote(launch, { prepare: (page) => page.clock.install() });
+  await turnLockOn(page);
+  await page.getByRole('button', { name: /Lock when not in use/ }).click();
+  await page.getByRole('radio', { name: 'After 1 minute' }).click();
+  await openTab(page, 'Notes');
+  await openNote(page, TITLE);
+  await button(page, 'Edit').click();
+  await input(page, 'Title').fill('Half typed');
+  await page.clock.fastForward('01:05');
+  await expectLocked(page);
+  await givePassphrase(page);
+  await expect(input(page, 'Title')).toHaveValue('Half typed');
+
+  await button(page, 'Save').click();
+  await page.getByRole('button', { name: /^(Copy )?Password/ }).first().click();
+  await expect.poll(() => clipboardOf(page)).toBe(SECRET);
+  await openLockSettings(page);
+  await button(page, 'Lock now').click();
+  await expectLocked(page);
+  await page.clock.fastForward('01:05');
+  await expect.poll(() => clipboardOf(page)).toBe('');
+});
+
+test('a passkey unlocks until the passphrase changes, and turning off needs it', async ({ launch }) => {
+  const { page, context } = await withNote(launch);
+  const devtools = await context.newCDPSession(page);
+  await devtools.send('WebAuthn.enable');
+  const { authenticatorId } = await devtools.send('WebAuthn.addVirtualAuthenticator', {
+    options: {
+      protocol: 'ctap2',
+      transport: 'internal',
+      hasResidentKey: true,
+      hasUserVerification: true,
+      isUserVerified: true,
+      hasPrf: true,
+    },
+  });
+  const verifies = (isUserVerified) =>
+    devtools.send('WebAuthn.setUserVerified', { authenticatorId, isUserVerified });
+  await turnLockOn(page);
+  await toggle(page, 'Unlock with a passkey').click();
+  await givePassphrase(page);
+  await expect(toggle(page, 'Unlock with a passkey')).toBeChecked();
+  await page.reload();
+  await button(page, 'Unlock with a passkey').click();
+  await button(page, 'Lock now').click();
+  await verifies(false);
+  await button(page, 'Unlock with a passkey').click();
+  await expect(text(page, 'The passkey was not accepted.')).toBeVisible();
+
+  await givePassphrase(page);
+  await button(page, 'Change the passphrase').click();
+  await givePassphrase(page);
+  await choosePassphrase(page, 'a second passphrase');
+  await expect(text(page, 'Passphrase changed')).toBeVisible();
+  await expect(toggle(page, 'Unlock with a passkey')).not.toBeChecked();
+  await toggle(page, 'Lock the app').click();
+  await givePassphrase(page);
+  await expect(text(page, 'That is not the lock passphrase.')).toBeVisible();
+  await givePassphrase(page, 'a second passphrase');
+  await expect(text(page, 'App lock is off')).toBeVisible();
+  await page.reload();
+  await expectNote(page);
+});
+
+test('a forgotten passphrase leads to a restore, and erasing removes what was set aside', async ({ launch }) => {
+  const { page } = await withNote(launch);
+  await turnLockOn(page);
+  // Three times, which takes every file that the browser's SQLite has.
+  for (let times = 0; times < 3; times++) {
+    if (times > 0) await turnLockOn(page);
+    await button(page, 'Lock now').click();
+    await button(page, 'Forgot the passphrase?').click();
+    await button(page, 'Restore from a backup').click();
+    await expect(page).toHaveURL(/settings\/import/);
+    await expect(text(page, 'No notes yet')).toBeVisible();
+    await openTab(page, 'Settings');
+    await button(page, 'Recovery').click();
+    await button(page, 'Bring back its notes').first().click();
+    await givePassphrase(page);
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await expectNote(page);
+  }
+  await openTab(page, 'Settings');
+  await page.evaluate(() => (localStorage.settings = '{"sort":"title"}'));
+  await button(page, 'Erase everything on this device').click();
+  await button(page, 'Erase everything').click();
+  await expect(text(page, 'No notes yet')).toBeVisible();
+  const rows = (await page.evaluate(databaseFiles)).flatMap(rowsOf);
+  expect(rows.filter(({ name }) => name.startsWith('records/'))).toEqual([]);
+  expect(await page.evaluate(() => localStorage.settings)).toBeUndefined();
+});
+
+test('a flipped byte and a missing key are each explained, and lose nothing else', async ({ launch }) => {
+  const { page } = await withNote(launch);
+  const id = page.url().split('/').at(-1);
+  await createNote(page, 'Vehicle', 'Family car');
+  const [file] = await page.evaluate(databaseFiles);
+  const { bytes } = rowsOf(file).find(({ name }) => name === `records/${id}`);
+  const at = Buffer.from(file.bytes).indexOf(Buffer.from(bytes.slice(0, 12)));
+  const home = new URL('/', page.url()).href;
+  await page.goto(`${home}manifest.webmanifest`);
+  const flip = async ([name, position, byte]) => {
+    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    const stream = await (await pool.getFileHandle(name)).createWritable({ keepExistingData: true });
+    await stream.write({ type: 'write', position, data: Uint8Array.of(byte) });
+    await stream.close();
+  };
+  await expect(() => page.evaluate(flip, [file.name, 4096 + at, bytes[0] ^ 1])).toPass();
+  await page.goto(home);
+  await expect(page.getByText(/1 note is damaged/)).toBeVisible();
+  await button(page, 'Recover').click();
+  await button(page, 'Move to a new database').click();
+  await button(page, 'Continue without restoring').click();
+  await expect(page.getByText(/1 note is damaged/)).toHaveCount(0);
+  await expect(text(page, 'Family car')).toBeVisible();
+
+  await page.evaluate(storedKeys, true);
+  await page.reload();
+  await expect(page.getByText(/The key that opens them is no longer/)).toBeVisible();
+  await button(page, 'Recover your notes').click();
+  await button(page, 'Restore from sync').click();
+  await expect(page).toHaveURL(/settings\/sync/);
+  expect(await page.evaluate(databaseFiles)).toHaveLength(3);
+});
+
+test('a second tab takes over with the edit, and gives it back', async ({ launch }) => {
+  const { page, context, url } = await withNote(launch);
+  await button(page, 'Edit').click();
+  await input(page, 'Title').fill('Half typed');
+  const second = await context.newPage();
+  await second.goto(url);
+  for (const [taker, giver] of [
+    [second, page],
+    [page, second],
+  ]) {
+    await button(taker, 'Use here').click();
+    await expect(input(taker, 'Title')).toHaveValue('Half typed');
+    await expect(text(giver, 'Open in another window')).toBeVisible();
+  }
+});
+
+test('start-up waits for a worker that still holds the files', async ({ launch }) => {
+  const { page, context, url } = await withNote(launch);
+  await page.goto('about:blank');
+  const holder = await context.newPage();
+  await holder.route('**/holder', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await holder.goto(new URL('/holder', url).href);
+  const hold = async () => {
+    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    const { value: file } = await pool.values().next();
+    self.held = await file.createSyncAccessHandle();
+  };
+  const [worker] = await Promise.all([
+    holder.waitForEvent('worker'),
+    holder.evaluate(() => void (window.kept = new Worker(URL.createObjectURL(new Blob(['onmessage=()=>{}']))))),
+  ]);
+  await expect(() => worker.evaluate(hold)).toPass();
+  let loads = 0;
+  page.on('request', (request) => {
+    if (request.isNavigationRequest() && ++loads === 2) void holder.close();
+  });
+  await page.goto(url, { waitUntil: 'commit' });
+  await expect(text(page, TITLE)).toBeVisible();
+  expect(loads).toBeGreaterThan(1);
+});
+
+test('no title or value reaches an address, the page title or the console', async ({ launch }) => {
+  const seen = [];
+  const prepare = async (page) => {
+    page.on('console', (message) => seen.push(message.text()));
+    page.on('request', (request) => seen.push(request.url(), request.postData()));
+  };
+  const { page, context } = await withNote(launch, { prepare });
+  await button(page, 'Show Password').click();
+  await expect(text(page, SECRET)).toBeVisible();
+  await button(page, 'Edit').click();
+  await button(page, 'Cancel').click();
+  await expect(button(page, 'Show Password')).toBeVisible();
+  await openTab(page, 'Search');
+  await page.getByRole('searchbox').fill(TITLE);
+  await openNote(page, TITLE);
+  const devtools = await context.newCDPSession(page);
+  const { entries } = await devtools.send('Page.getNavigationHistory');
+  const state = await page.evaluate(() => [history.state, { ...localStorage }, { ...sessionStorage }]);
+  expect(entries.length).toBeGreaterThan(2);
+  expect(JSON.stringify([seen, entries, state])).not.toMatch(/quokka|zebra/i);
+});
