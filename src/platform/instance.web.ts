@@ -15,17 +15,24 @@ sessionStorage.removeItem(HANDED_OVER);
 
 let finish = (): Promise<void> => Promise.resolve();
 
-/** Resolves once the lock is this page's, which it then stays until the page goes. */
-const hold = (signal?: AbortSignal): Promise<void> =>
+/** Resolves once the request is answered. A lock that is granted stays until the page goes. */
+const hold = (options: LockOptions = {}): Promise<void> =>
   new Promise((resolve, reject) => {
     navigator.locks
-      .request(NAME, { signal }, () => {
-        held = true;
+      .request(NAME, options, (lock) => {
+        held = lock !== null;
         resolve();
-        return new Promise(() => undefined);
+        return lock && new Promise(() => undefined);
       })
       .catch(reject);
   });
+
+/** A busy computer can run out the wait before it is answered, so the wait never has the last word. */
+async function claim(): Promise<void> {
+  await hold({ ifAvailable: true });
+  if (!held) await hold({ signal: AbortSignal.timeout(CLAIM_MILLISECONDS) }).catch(() => undefined);
+  if (!held) await hold({ ifAvailable: true });
+}
 
 // SQLite's worker keeps its files open for as long as the page lives, so letting go is a reload.
 channel.onmessage = () => {
@@ -36,9 +43,7 @@ channel.onmessage = () => {
 };
 
 // Asked for as this module loads, so that the answer is there by the first render.
-const firstClaim = hasHandedOver
-  ? undefined
-  : hold(AbortSignal.timeout(CLAIM_MILLISECONDS)).catch(() => undefined);
+const firstClaim = hasHandedOver ? undefined : claim();
 
 export const instance: Instance = {
   async claim() {
