@@ -32,7 +32,8 @@ export const expectLocked = (page) => expect(text(page, 'Your notes are locked')
 
 /** Runs in the page. With `remove`, the key goes, as when part of the site's data is cleared. */
 export async function storedKeys(remove) {
-  const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+  const done = (request) =>
+    new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
   const database = await done(indexedDB.open('secure-notes'));
   const store = database.transaction('keys', 'readwrite').objectStore('keys');
   const entries = await done(store.getAll());

@@ -35,7 +35,9 @@ function rowsOf({ bytes }) {
   writeFileSync(path.join(folder, 'copy.db'), Buffer.from(bytes));
   const raw = openSqlite(path.join(folder, 'copy.db'));
   const rows = ['records', 'device'].flatMap((table) =>
-    raw.all(`SELECT * FROM ${table}`).map((row) => ({ name: `${table}/${row.id}`, bytes: [...row.bytes] })),
+    raw
+      .all(`SELECT * FROM ${table}`)
+      .map((row) => ({ name: `${table}/${row.id}`, bytes: [...row.bytes] })),
   );
   raw.close();
   rmSync(folder, { recursive: true });
@@ -49,7 +51,10 @@ async function rowsThatOpen(page) {
   return page.evaluate(async (rows) => {
     const tries = rows.flatMap(({ name, bytes }) =>
       window.everStored.map((key) => {
-        const [iv, additionalData] = [Uint8Array.from(bytes.slice(0, 12)), new TextEncoder().encode(name)];
+        const [iv, additionalData] = [
+          Uint8Array.from(bytes.slice(0, 12)),
+          new TextEncoder().encode(name),
+        ];
         const sealed = Uint8Array.from(bytes.slice(12));
         return crypto.subtle.decrypt({ name: 'AES-GCM', iv, additionalData }, key, sealed);
       }),
@@ -126,7 +131,10 @@ test('an idle page locks, keeps the edit, and still clears the clipboard', async
   await expect(input(page, 'Title')).toHaveValue('Half typed');
 
   await button(page, 'Save').click();
-  await page.getByRole('button', { name: /^(Copy )?Password/ }).first().click();
+  await page
+    .getByRole('button', { name: /^(Copy )?Password/ })
+    .first()
+    .click();
   await expect.poll(() => clipboardOf(page)).toBe(SECRET);
   await openLockSettings(page);
   await button(page, 'Lock now').click();
@@ -135,7 +143,9 @@ test('an idle page locks, keeps the edit, and still clears the clipboard', async
   await expect.poll(() => clipboardOf(page)).toBe('');
 });
 
-test('a passkey unlocks until the passphrase changes, and turning off needs it', async ({ launch }) => {
+test('a passkey unlocks until the passphrase changes, and turning off needs it', async ({
+  launch,
+}) => {
   const { page, context } = await withNote(launch);
   const devtools = await context.newCDPSession(page);
   await devtools.send('WebAuthn.enable');
@@ -177,7 +187,9 @@ test('a passkey unlocks until the passphrase changes, and turning off needs it',
   await expectNote(page);
 });
 
-test('a forgotten passphrase leads to a restore, and erasing removes what was set aside', async ({ launch }) => {
+test('a forgotten passphrase leads to a restore, and erasing removes what was set aside', async ({
+  launch,
+}) => {
   const { page } = await withNote(launch);
   await turnLockOn(page);
   // Three times, which takes every file that the browser's SQLite has.
@@ -205,7 +217,9 @@ test('a forgotten passphrase leads to a restore, and erasing removes what was se
   expect(await page.evaluate(() => localStorage.settings)).toBeUndefined();
 });
 
-test('a flipped byte and a missing key are each explained, and lose nothing else', async ({ launch }) => {
+test('a flipped byte and a missing key are each explained, and lose nothing else', async ({
+  launch,
+}) => {
   const { page } = await withNote(launch);
   const id = page.url().split('/').at(-1);
   await createNote(page, 'Vehicle', 'Family car');
@@ -216,7 +230,9 @@ test('a flipped byte and a missing key are each explained, and lose nothing else
   await page.goto(`${home}manifest.webmanifest`);
   const flip = async ([name, position, byte]) => {
     const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
-    const stream = await (await pool.getFileHandle(name)).createWritable({ keepExistingData: true });
+    const stream = await (
+      await pool.getFileHandle(name)
+    ).createWritable({ keepExistingData: true });
     await stream.write({ type: 'write', position, data: Uint8Array.of(byte) });
     await stream.close();
   };
@@ -267,7 +283,9 @@ test('start-up waits for a worker that still holds the files', async ({ launch }
   };
   const [worker] = await Promise.all([
     holder.waitForEvent('worker'),
-    holder.evaluate(() => void (window.kept = new Worker(URL.createObjectURL(new Blob(['onmessage=()=>{}']))))),
+    holder.evaluate(
+      () => void (window.kept = new Worker(URL.createObjectURL(new Blob(['onmessage=()=>{}'])))),
+    ),
   ]);
   await expect(() => worker.evaluate(hold)).toPass();
   let loads = 0;
@@ -296,7 +314,11 @@ test('no title or value reaches an address, the page title or the console', asyn
   await openNote(page, TITLE);
   const devtools = await context.newCDPSession(page);
   const { entries } = await devtools.send('Page.getNavigationHistory');
-  const state = await page.evaluate(() => [history.state, { ...localStorage }, { ...sessionStorage }]);
+  const state = await page.evaluate(() => [
+    history.state,
+    { ...localStorage },
+    { ...sessionStorage },
+  ]);
   expect(entries.length).toBeGreaterThan(2);
   expect(JSON.stringify([seen, entries, state])).not.toMatch(/quokka|zebra/i);
 });

@@ -108,6 +108,24 @@ test('an edit and an open sheet are out of reach while locked, and there afterwa
   expect(screen.getByDisplayValue('Half typed')).toBeOnTheScreen();
 });
 
+test.each(['running', 'not running'])(
+  'a notification tapped while locked opens its note only after unlocking (%s)',
+  async (app) => {
+    withLock();
+    await launch();
+    const noteId = await add('Passport');
+    const reminder = { identifier: 'reminder', at: 1, content: { data: { at: 1, noteId } } };
+    owner.passes = false;
+    if (app === 'running') await leaveAndReturn();
+    else await relaunch(locked);
+    await act(async () => device.tap(reminder));
+    expect(screen.queryByText('Passport')).toBeNull();
+    owner.passes = true;
+    await tap('Unlock');
+    expect(await screen.findByRole('button', { name: 'Show PIN' }, PATIENT)).toBeOnTheScreen();
+  },
+);
+
 test('the app switcher shows nothing, and a revealed secret blocks screenshots until it hides', async () => {
   await launch();
   expect(appWindow).toEqual(isAndroid ? { secure: true, blur: 0 } : { secure: false, blur: 1 });
