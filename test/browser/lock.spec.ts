@@ -74,6 +74,8 @@ async function memoryOf(page) {
 test('a locked profile cannot be opened with what its storage holds', async ({ launch }) => {
   const profile = await withNote(launch);
   let { page } = profile;
+  const others = ['Family car', 'Work van'];
+  for (const title of others) await createNote(page, 'Vehicle', title);
   await page.evaluate(storedKeys);
   expect(await rowsThatOpen(page)).toBeGreaterThan(0);
   await turnLockOn(page);
@@ -98,6 +100,10 @@ test('a locked profile cannot be opened with what its storage holds', async ({ l
   await expect(text(page, 'That is not the lock passphrase.')).toBeVisible();
   await givePassphrase(page, 'olive harbour ٢٠١٩');
   await expectNote(page);
+  for (const title of others) {
+    await openNote(page, title);
+    await expect(page.getByRole('heading', { name: title })).toBeVisible();
+  }
 });
 
 test('locking drops the notes from memory', async ({ launch }) => {
@@ -106,14 +112,16 @@ test('locking drops the notes from memory', async ({ launch }) => {
   // Playwright's own script in the page remembers what it typed.
   await page.reload();
   await givePassphrase(page);
-  await openTab(page, 'Notes');
+  await openTab(page, 'Search');
+  await page.getByRole('searchbox').fill('Quok');
   await openNote(page, 'Quok');
   await button(page, 'Show Password').click();
   await openLockSettings(page);
   expect((await memoryOf(page)).includes(SECRET)).toBe(true);
   await button(page, 'Lock now').click();
   await expectLocked(page);
-  await expect.poll(async () => (await memoryOf(page)).includes(SECRET)).toBe(false);
+  const content = new RegExp(`${TITLE}|${SECRET}`, 'gi');
+  await expect.poll(async () => (await memoryOf(page)).match(content)).toBeNull();
 });
 
 test('an idle page locks, keeps the edit, and still clears the clipboard', async ({ launch }) => {
