@@ -121,11 +121,12 @@ export class AppSession implements Session {
 
   eraseEverything(): Promise<void> {
     return this.whileClosed(async () => {
+      // The notes go last: if this is cut short, the user sees that it has to be done again.
+      await storage.eraseTraces();
+      this.settings.store.setValues(readSettings(null));
       await shelf.erase();
       this.unlocked = undefined;
       forgetPlace();
-      await storage.eraseTraces();
-      this.settings.store.setValues(readSettings(null));
     });
   }
 

@@ -8,7 +8,7 @@ import { useDialogs } from './dialogs';
 type AskToStartOver = (
   title: string,
   message: string,
-) => Promise<{ next?: 'Sync' | 'Import' } | undefined>;
+) => Promise<{ screen?: 'Sync' | 'Import' } | undefined>;
 
 /** Asks where the notes should come from once the database is set aside. */
 export function useStartOver(alreadySetAside: number): AskToStartOver {
@@ -16,12 +16,12 @@ export function useStartOver(alreadySetAside: number): AskToStartOver {
   const dialogs = useDialogs();
   const noRoom = t`Two databases are already set aside. The older one will be deleted.`;
   return (title, message) =>
-    dialogs.choose<{ next?: 'Sync' | 'Import' }>({
+    dialogs.choose<{ screen?: 'Sync' | 'Import' }>({
       title,
       message: alreadySetAside < MOST_SET_ASIDE ? message : `${message} ${noRoom}`,
       choices: [
-        { value: { next: 'Sync' }, icon: RefreshCw, title: t`Restore from sync` },
-        { value: { next: 'Import' }, icon: Download, title: t`Restore from a backup` },
+        { value: { screen: 'Sync' }, icon: RefreshCw, title: t`Restore from sync` },
+        { value: { screen: 'Import' }, icon: Download, title: t`Restore from a backup` },
         { value: {}, icon: FilePlus, title: t`Continue without restoring` },
       ],
     });

@@ -27,7 +27,7 @@ export function UnlockScreen(): ReactNode {
       t`Forgot the passphrase?`,
       t`Nobody can reset it. The locked notes are set aside, and can be brought back if you remember it.`,
     );
-    if (choice) await session.setAside('forgotten', choice.next);
+    if (choice) await session.setAside('forgotten', choice.screen);
   };
   return (
     <WholeScreen>

@@ -30,7 +30,7 @@ export function RecoveryScreen({ navigation }: ScreenProps<'Recovery'>): ReactNo
       t`Move to a new database`,
       t`Every note that still opens is carried over. The old database is set aside, not deleted.`,
     );
-    if (choice) await session.setAside('damaged', choice.next);
+    if (choice) await session.setAside('damaged', choice.screen);
   };
   return (
     <Screen title={t`Recovery`}>
