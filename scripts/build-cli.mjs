@@ -15,6 +15,7 @@ await build({
   bundle: true,
   splitting: true,
   minify: true,
+  charset: 'utf8',
   platform: 'node',
   target: 'node20',
   format: 'esm',

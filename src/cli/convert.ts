@@ -2,7 +2,7 @@ import type { Doc } from '../core/merge/doc';
 import { writeFile, type ExportFormat } from '../core/transfer/write-file';
 import { Failure } from './failure';
 import { machine } from './machine';
-import { liveNotes, openFile, type FileOptions } from './open-file';
+import { docsIn, liveNotes, openFile, type FileOptions } from './open-file';
 import { choosePassphrase } from './passphrase';
 import { escapeControls, print } from './terminal';
 
@@ -27,7 +27,7 @@ async function written(docs: readonly Doc[], options: ConvertOptions): Promise<U
 }
 
 export async function convert(file: string, options: ConvertOptions): Promise<void> {
-  const { docs } = await openFile(file, options);
+  const docs = await docsIn(await openFile(file), options);
   const bytes = await written(docs, options);
   // A file or a pipe gets the exact bytes.
   await print(process.stdout.isTTY ? escapeControls(Buffer.from(bytes).toString()) : bytes);

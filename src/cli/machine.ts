@@ -1,9 +1,15 @@
+import { createGunzip } from 'node:zlib';
 import type { Clock, Cryptography } from '../core/ports';
+import type { Inflate } from '../core/vault/packed-json';
 import { timers } from '../platform/timers';
 import { webCryptography } from '../platform/web-cryptography';
 
+/** Each piece is a trip to the thread pool, which unpacks the next while this one is parsed. */
+const PIECE_BYTES = 1 << 20;
+
 /** The core's ports on Node. There is no screen to pause for. */
-export const machine: { clock: Clock; cryptography: Cryptography } = {
+export const machine: { clock: Clock; cryptography: Cryptography; inflate: Inflate } = {
   clock: { ...timers, pause: () => Promise.resolve() },
   cryptography: webCryptography(crypto),
+  inflate: (packed) => createGunzip({ chunkSize: PIECE_BYTES }).end(packed),
 };

@@ -7,7 +7,6 @@ import type { Note } from '../core/notes/note';
 import { readNote } from '../core/notes/read';
 import type { ColumnOrder } from '../core/transfer/format';
 import { checkSize, MAX_BYTES } from '../core/transfer/limits';
-import { readFile, type ImportedFile } from '../core/transfer/read-file';
 import { ImportError } from '../core/transfer/report';
 import { isVaultFile } from '../core/vault/vault-file';
 import { codeOf, Failure } from './failure';
@@ -40,24 +39,9 @@ async function bytesOf(file: string): Promise<Uint8Array> {
   return new Uint8Array(read.buffer, read.byteOffset, read.length);
 }
 
-/**
- * Reads any file that the app imports, and reports what could not be carried over. With
- * `trustBackup`, an encrypted file is read as sync reads it, skipping its second, plain-record copy.
- */
-export async function openFile(
-  file: string,
-  { encoding, dayOrder, language }: FileOptions,
-  { trustBackup = false } = {},
-): Promise<ImportedFile> {
+async function inPlainWords<T>(file: string, job: () => Promise<T>): Promise<T> {
   try {
-    const bytes = await bytesOf(file);
-    const backup = isVaultFile(bytes) && {
-      passphrase: await askPassphrase(),
-      trustMerge: trustBackup,
-    };
-    const read = await readFile(bytes, { ...machine, encoding, dayOrder, language, ...backup });
-    for (const problem of read.problems) report(problemSentence(problem));
-    return read;
+    return await job();
   } catch (error) {
     const sentence =
       error instanceof ImportError
@@ -65,6 +49,32 @@ export async function openFile(
         : DISK_ERRORS[codeOf(error) ?? ''];
     throw sentence ? new Failure(`${file}: ${sentence}`) : error;
   }
+}
+
+export interface OpenedFile {
+  readonly name: string;
+  readonly bytes: Uint8Array;
+  /** Only an encrypted file has one. */
+  readonly passphrase: string | undefined;
+}
+
+export async function openFile(name: string): Promise<OpenedFile> {
+  const bytes = await inPlainWords(name, () => bytesOf(name));
+  return { name, bytes, passphrase: isVaultFile(bytes) ? await askPassphrase() : undefined };
+}
+
+/** Reads any file that the app imports, and reports what could not be carried over. */
+export async function docsIn(
+  { name, bytes, passphrase }: OpenedFile,
+  { encoding, dayOrder, language }: FileOptions,
+): Promise<readonly Doc[]> {
+  // Loaded here, because searching a backup has no use for the importers.
+  const { readFile } = await import('../core/transfer/read-file');
+  const { docs, problems } = await inPlainWords(name, () =>
+    readFile(bytes, { ...machine, encoding, dayOrder, language, passphrase }),
+  );
+  for (const problem of problems) report(problemSentence(problem));
+  return docs;
 }
 
 /** Without templates and the trash. */

@@ -1,21 +1,13 @@
-import { createInterface } from 'node:readline';
 import type { Hit } from '../core/search/hit';
-import { SearchIndex, type SearchResult } from '../core/search/search-index';
-import { liveNotes, openFile, type FileOptions } from './open-file';
+import type { SearchResult } from '../core/search/search-index';
+import type { NoteSource } from '../core/search/single-query';
+import { openFile, type FileOptions } from './open-file';
+import { searchedNotes } from './searched-notes';
 import { escapeControls, plainLine, print, report } from './terminal';
 
 export interface SearchOptions extends FileOptions {
   json?: boolean;
   limit: number;
-}
-
-async function indexOf(file: string, options: FileOptions): Promise<SearchIndex> {
-  const { docs } = await openFile(file, options, { trustBackup: true });
-  const notes = liveNotes(docs);
-  const index = new SearchIndex();
-  // Among equal matches the note set last comes first, as the newest does in the app.
-  for (const note of notes.sort((a, b) => a.updatedAt - b.updatedAt)) index.set(note);
-  return index;
 }
 
 function asJson({ hits, partial }: SearchResult): string {
@@ -48,13 +40,34 @@ function asLines({ hits, partial }: SearchResult): string {
   return hits.map(hitLine).join('');
 }
 
-export async function search(file: string, query: string, options: SearchOptions): Promise<void> {
-  const index = await indexOf(file, options);
-  const answer = (text: string): string =>
-    (options.json ? asJson : asLines)(index.search(text, { limit: options.limit }));
-  if (query !== '-') return print(answer(query));
-  for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
-    // An empty line ends each answer, so that a reader can tell them apart.
-    await print(answer(line) + (options.json ? '' : '\n'));
-  }
+type Answering = (source: NoteSource) => Promise<void>;
+
+async function answeringOne(query: string, { json, limit }: SearchOptions): Promise<Answering> {
+  const { singleQuery } = await import('../core/search/single-query');
+  const answer = singleQuery(query, limit);
+  return async (source) => print((json ? asJson : asLines)(await answer(source)));
+}
+
+async function answeringEachLine({ json, limit }: SearchOptions): Promise<Answering> {
+  const { SearchIndex } = await import('../core/search/search-index');
+  const { createInterface } = await import('node:readline');
+  return async (source) => {
+    const index = new SearchIndex();
+    for (const note of await source()) index.set(note);
+    for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
+      const result = index.search(line, { limit });
+      // An empty line ends each answer, so that a reader can tell them apart.
+      await print(json ? asJson(result) : `${asLines(result)}\n`);
+    }
+  };
+}
+
+export async function search(name: string, query: string, options: SearchOptions): Promise<void> {
+  const file = await openFile(name);
+  // The engine and its vocabulary load while other threads derive the key and decrypt.
+  const [source, answer] = await Promise.all([
+    searchedNotes(file, options),
+    query === '-' ? answeringEachLine(options) : answeringOne(query, options),
+  ]);
+  await answer(source);
 }

@@ -14,10 +14,13 @@ import {
   FIELD_TYPES,
   type Address,
   type Field,
+  type FieldType,
   type ImportantDate,
   type Note,
 } from './note';
 import { DATE, FIELD, REMINDER, TAG } from './records';
+
+const LONGEST_SCANNED = 50;
 
 const text = (value: unknown): string => (typeof value === 'string' ? value : '');
 
@@ -31,11 +34,13 @@ export function readDay(value: unknown): Pick<ImportantDate, 'date' | 'hijri'> {
   return { date: text(day.date), hijri: text(day.hijri) || null };
 }
 
+const isFieldType = (type: unknown): type is FieldType => FIELD_TYPES.includes(type as FieldType);
+
 export const readField = (record: Change): Field => ({
   id: record.of.slice(FIELD.length),
   label: text(record.label),
   // A type from a later release may be a sensitive one, so it is masked.
-  type: FIELD_TYPES.find((type) => type === record.type) ?? 'secret',
+  type: isFieldType(record.type) ? record.type : 'secret',
   value: text(record.value),
 });
 
@@ -58,9 +63,15 @@ export function readDate(record: Change): ImportantDate {
 /** Items that the order does not name go last. */
 function ordered<T extends { id: string }>(items: T[], order: Json | undefined): T[] {
   if (items.length < 2 || !Array.isArray(order)) return items;
-  const positions = new Map<unknown, number>(order.map((id, index) => [id, index]));
-  const position = (item: T): number => positions.get(item.id) ?? order.length;
-  return items.sort((a, b) => position(a) - position(b));
+  // A short order is scanned, which costs less than making a map of it.
+  const positions =
+    order.length > LONGEST_SCANNED && new Map<unknown, number>(order.map((id, at) => [id, at]));
+  const places = new Array<T | undefined>(order.length);
+  for (const item of items) {
+    const at = positions ? (positions.get(item.id) ?? -1) : order.lastIndexOf(item.id);
+    places[at < 0 ? places.length : at] = item;
+  }
+  return places.filter((item) => item !== undefined);
 }
 
 const onlyPins = ({ changes }: Edit): boolean =>

@@ -1,5 +1,5 @@
 import { compact } from './normalize';
-import type { NoteSet } from './note-set';
+import { addSlot, type NoteSet } from './note-set';
 import { WordList } from './word-list';
 
 /** Values that hardly ever repeat, such as numbers, secrets and links: scanned, without gaps. */
@@ -28,10 +28,19 @@ export class CodeTier {
     }
   }
 
+  /** For a part that most codes hold, which makes a list of them too costly. */
+  markHolding(part: string, notes: NoteSet, texts = this.words.words): void {
+    const { slots } = this;
+    for (let id = texts.length - 1; id >= 0; id--) {
+      if (!(texts[id] as string).includes(part)) continue;
+      const slot = slots[id] as number;
+      addSlot(notes, slot);
+      // The note's other codes need no look.
+      while (slots[id - 1] === slot) id--;
+    }
+  }
+
   markLiteral(literal: string, notes: NoteSet): void {
-    this.mark(
-      this.originals.flatMap((text, id) => (text.includes(literal) ? [id] : [])),
-      notes,
-    );
+    this.markHolding(literal, notes, this.originals);
   }
 }

@@ -8,10 +8,13 @@ import {
   anyNameInLink,
   anyTerm,
   anyWord,
+  clueToNumber,
+  clueToTerm,
   containing,
   literal,
   otherPhoneForm,
   spacedOut,
+  wholeCode,
   type Pattern,
 } from './patterns';
 import type { QueryWord } from './query';
@@ -41,6 +44,8 @@ const SHORTEST_COMPLETED = 3;
 interface Way {
   readonly quality: number;
   readonly patterns: (tier: Tier) => Pattern[];
+  /** Whatever it matches holds one of these, gaps aside. Absent when that cannot be told. */
+  readonly clues?: () => readonly string[];
   readonly reason?: Reason;
   readonly typed?: string;
   /** Only what was typed is looked for among numbers and secrets, so no guess hints at one. */
@@ -98,13 +103,16 @@ function inEveryTier({ tiers, notes }: Corpus, ways: readonly Way[], typed: stri
 
 function asTyped({ word, minor, accompanied }: QueryWord): [whole: Way, ...partly: Way[]] {
   const definite = `ال${word}`;
+  const clues = (): string[] => [word];
   const whole: Way = {
     quality: QUALITY.whole,
+    clues,
     patterns: (tier) => anyWord(tier, tier.idsOf([word])),
   };
   const starts = (each: string): boolean => each.startsWith(word) || each.startsWith(definite);
   const start: Way = {
     quality: QUALITY.start,
+    clues,
     patterns(tier) {
       if (word.length > 1) return containing(tier, word, (each) => each !== word && starts(each));
       const ids = tier.words.idsContaining(` ${word}`);
@@ -120,10 +128,15 @@ function asTyped({ word, minor, accompanied }: QueryWord): [whole: Way, ...partl
   const asPhone = (tier: Tier | CodeTier): Pattern[] =>
     isNumber ? otherPhoneForm(tier, word) : [];
   return [
-    { ...whole, inCodes: (tier) => containing(tier, word, (code) => code === word) },
+    {
+      ...whole,
+      inCodes: (tier) =>
+        word.length === 1 ? wholeCode(tier, word) : containing(tier, word, (code) => code === word),
+    },
     start,
     {
       quality: QUALITY.inside,
+      clues: () => [isNumber ? clueToNumber(word) : part],
       patterns: (tier) =>
         containing(tier, part, (each) => !starts(each)).concat(
           asPhone(tier),
@@ -142,13 +155,18 @@ export function matchesOf(corpus: Corpus, query: QueryWord, guessing: boolean): 
   const { word, typed, unfinished, accompanied } = query;
   const [whole, ...partly] = asTyped(query);
   const ways = [whole, ...partly];
-  const terms = (keys: () => readonly string[], loosely = false): Way['patterns'] => {
+  const terms = (
+    keys: () => readonly string[],
+    loosely = false,
+  ): Pick<Way, 'patterns' | 'clues'> => {
     let resolved: Way['patterns'] | undefined;
-    return (tier) => (resolved ??= anyTerm(corpus.words, keys(), loosely, word))(tier);
+    return {
+      patterns: (tier) => (resolved ??= anyTerm(corpus.words, keys(), loosely, word))(tier),
+      clues: () => keys().map(clueToTerm),
+    };
   };
   const translate = (quality: number, keys: () => readonly string[], from = typed): void => {
-    const patterns = terms(() => synonymsOf(keys()));
-    ways.push({ quality, patterns, reason: 'synonym', typed: from });
+    ways.push({ quality, ...terms(() => synonymsOf(keys())), reason: 'synonym', typed: from });
   };
 
   for (const from of new Set(query.phrases.map((phrase) => phrase.typed))) {
@@ -159,11 +177,11 @@ export function matchesOf(corpus: Corpus, query: QueryWord, guessing: boolean): 
 
   const { sure, possible, known, ordinary } = readingOf(word);
   const bare = withoutArticle(word);
-  ways.splice(1, 0, { quality: QUALITY.form, patterns: terms(() => sure) });
+  ways.splice(1, 0, { quality: QUALITY.form, ...terms(() => sure) });
   const synonyms = once(() => synonymsOf(sure));
   ways.push({
     quality: QUALITY.synonym,
-    patterns: terms(synonyms),
+    ...terms(synonyms),
     inLinks: (tier) =>
       anyNameInLink(
         tier,
@@ -180,10 +198,11 @@ export function matchesOf(corpus: Corpus, query: QueryWord, guessing: boolean): 
       accompanied || (key !== `${bare}ه` && `${key}ه` !== bare);
     const keys = (): string[] =>
       synonymsOf(relativesOf(word).filter(fits)).concat(possible.filter(fits));
-    ways.push({ quality: QUALITY.relative, patterns: terms(keys, accompanied), reason: 'synonym' });
+    ways.push({ quality: QUALITY.relative, ...terms(keys, accompanied), reason: 'synonym' });
   }
   if (guessing || !ordinary) {
-    const patterns = terms(() => corpus.words.spellingsOf(word));
+    const spellings = once(() => corpus.words.spellingsOf(word));
+    const patterns = (tier: Tier): Pattern[] => anyWord(tier, tier.idsOf(spellings()));
     ways.push({ quality: QUALITY.name, patterns, reason: 'name' });
   }
   if (guessing && !known && !/\d/.test(word)) {
@@ -192,7 +211,7 @@ export function matchesOf(corpus: Corpus, query: QueryWord, guessing: boolean): 
       [title, label, value]
         .flatMap(({ words }) => corrections(bare, words, unfinished))
         .concat(synonymsOf(corrections(bare, vocabularyWords(), false)));
-    ways.push({ quality: QUALITY.typo, patterns: terms(keys), reason: 'typo' });
+    ways.push({ quality: QUALITY.typo, patterns: terms(keys).patterns, reason: 'typo' });
   }
   return inEveryTier(corpus, ways, typed);
 }

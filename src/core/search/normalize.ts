@@ -3,7 +3,9 @@ import { toLatinDigits } from '../characters';
 /** Everything but ASCII and the Arabic letters that need no folding. */
 const FOLDED = /(?:ئ|ي\u0654)و|[\ud800-\udbff][\udc00-\udfff]|[^\0-&(-\x7fءابت-غف-وي]/g;
 const GAPS = /[\0-/:-`{-\x7f]{2,}|[\0-\x1f!-/:-`{-\x7f]/g; // eslint-disable-line no-control-regex
-const ALL_GAPS = /[\0-/:-`{-\x7f]+/g;
+/** For regular expressions: a character of folded text that belongs to no word. */
+export const GAP = '[\\0-/:-`{-\\x7f]';
+const ALL_GAPS = new RegExp(`${GAP}+`, 'g');
 const ONLY_DIGITS = /^\d*$/;
 const GAP_IN_NUMBER = /(\d) (?=\d)/g;
 

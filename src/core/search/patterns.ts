@@ -3,7 +3,7 @@ import { CodeTier } from './code-tier';
 import { FUNCTION_WORDS } from './morphology';
 import { originalRange, type Range } from './normalize';
 import type { NoteSet } from './note-set';
-import type { SavedWords } from './saved-words';
+import { coreOf, type SavedWords } from './saved-words';
 import { JOINER } from './synonyms';
 import type { Tier } from './tier';
 
@@ -42,12 +42,25 @@ export function containing(
   part: string,
   accepts?: (word: string) => boolean,
 ): Pattern[] {
+  if (tier instanceof CodeTier && part.length === 1 && !accepts) {
+    const find: Pattern['find'] = (text, code) => locate(part, text, code);
+    return [{ mark: (notes) => tier.markHolding(part, notes), find }];
+  }
   const { words } = tier.words;
   const all = tier.words.idsContaining(part);
   const ids = accepts ? all.filter((id) => accepts(words[id] as string)) : all;
   if (!(tier instanceof CodeTier)) return anyWord(tier, ids, part);
   const find: Pattern['find'] = (text, code) =>
     (accepts?.(code) ?? true) ? locate(part, text, code) : null;
+  return ids.length === 0 ? [] : [{ mark: (notes) => tier.mark(ids, notes), find }];
+}
+
+/** The codes that are exactly this. */
+export function wholeCode(tier: CodeTier, code: string): Pattern[] {
+  const { words } = tier.words;
+  const ids: number[] = [];
+  for (let id = words.indexOf(code); id >= 0; id = words.indexOf(code, id + 1)) ids.push(id);
+  const find: Pattern['find'] = (text, saved) => (saved === code ? locate(code, text, code) : null);
   return ids.length === 0 ? [] : [{ mark: (notes) => tier.mark(ids, notes), find }];
 }
 
@@ -125,6 +138,13 @@ export function anyTerm(
   };
 }
 
+/** Whatever `anyTerm` finds for the key holds this. */
+export const clueToTerm = (key: string): string =>
+  key
+    .split(JOINER)
+    .map(coreOf)
+    .reduce((longest, each) => (each.length > longest.length ? each : longest));
+
 const LONGEST_SPACED = 40;
 
 /** `typed` saved with gaps in it, from the start of a word: "wifi" in "Wi-Fi". */
@@ -158,6 +178,10 @@ function canFollow(tier: Tier, rest: string): boolean {
 
 const INTERNATIONAL = /^(?:00)?[1-9]\d{9,13}$/;
 const COUNTRY_CODE_LENGTHS = [1, 2, 3];
+
+/** Whatever `otherPhoneForm` finds holds this, as does the number itself. */
+export const clueToNumber = (digits: string): string =>
+  digits.replace(/^0+(?=\d)/, '').slice(INTERNATIONAL.test(digits) ? 3 : 0);
 
 /** A local phone number in its international form, and the other way round. */
 export function otherPhoneForm(tier: Tier | CodeTier, digits: string): Pattern[] {

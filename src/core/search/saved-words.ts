@@ -14,6 +14,25 @@ const NONE: readonly string[] = [];
 const latinForms = (word: string): string[] =>
   JOINED_ARTICLE.test(word) ? [word, word.slice(2)] : [word];
 
+const stemOf = (key: string): string => key.slice(0, Math.max(2, key.length - 2));
+
+/** فئة becomes فئات and فئتي. */
+const hasChangingHead = (key: string): boolean => key.length === HEAD && key.endsWith('ه');
+
+/** What every form of the key holds. */
+export const coreOf = (key: string): string =>
+  key.length > HEAD + 2 || hasChangingHead(key) ? stemOf(key) : key.slice(0, HEAD);
+
+/** The names that a saved word may be: "Tantawi's" and لطنطاوي are Tantawi too. */
+function namesIn(word: string): string[] {
+  const { sure, ordinary } = readingOf(word);
+  if (ordinary) return [];
+  const forms = isArabic(word)
+    ? [withoutArticle(word), withoutPreposition(word)]
+    : [word, word.replace(/s$/, '')];
+  return forms.filter((form) => sure.includes(form) && !readingOf(form).ordinary);
+}
+
 /**
  * The words of all notes, filed by their first letters. What a word may stand for is worked out
  * only when a query comes near it. Secrets never come here.
@@ -27,20 +46,21 @@ export class SavedWords {
     if (!isArabic(word)) return append(this.byHead, word.slice(0, HEAD), word);
     const bare = withoutArticle(word);
     append(this.byHead, bare.slice(0, HEAD), word);
-    if (word.length >= SHORTEST_NAME) append(this.arabicBySkeleton, skeletonOf(bare), bare);
+    if (word.length >= SHORTEST_NAME) append(this.arabicBySkeleton, skeletonOf(bare), word);
     const rest = bare === word ? withoutPreposition(word) : word;
-    if (rest !== word) append(this.byHead, rest.slice(0, HEAD), word);
+    if (rest === word) return;
+    append(this.byHead, rest.slice(0, HEAD), word);
+    if (rest.length >= SHORTEST_NAME) append(this.arabicBySkeleton, skeletonOf(rest), word);
   };
 
   /** The saved words that are forms of `key`; with `loosely`, also those that only may be. */
   formsOf(key: string, loosely: boolean): readonly string[] {
     let words = this.byHead.get(key.slice(0, HEAD));
-    // فئة becomes فئات and فئتي.
-    if (key.length === HEAD && key.endsWith('ه')) {
+    if (hasChangingHead(key)) {
       words = ['ه', 'ا', 'ت'].flatMap((last) => this.byHead.get(key.slice(0, 2) + last) ?? NONE);
     }
     if (!words) return NONE;
-    const stem = key.slice(0, Math.max(2, key.length - 2));
+    const stem = stemOf(key);
     return words.filter(
       (word) =>
         word === key ||
@@ -48,7 +68,7 @@ export class SavedWords {
     );
   }
 
-  /** The same name in the other script, without its article. */
+  /** The saved words that are this name in the other script. */
   spellingsOf(name: string): string[] {
     if (name.length < SHORTEST_NAME || !LETTERS_ONLY.test(name)) return [];
     const spellings: string[] = [];
@@ -58,7 +78,8 @@ export class SavedWords {
       const isSame = (latin: string): boolean =>
         skeletonOf(latin) === skeleton && isRomanized(bare, latin);
       const addIfSame = (word: string): void => {
-        if (latinForms(word).some(isSame)) spellings.push(word);
+        if (!skeletonOf(word).includes(skeleton)) return;
+        if (namesIn(word).flatMap(latinForms).some(isSame)) spellings.push(word);
       };
       if (skeleton.length > 1) {
         const heads = romanizedHeads(bare);
@@ -69,9 +90,11 @@ export class SavedWords {
       for (const latin of latinForms(name)) {
         const skeleton = skeletonOf(latin);
         const arabic = (skeleton.length > 1 && this.arabicBySkeleton.get(skeleton)) || NONE;
-        spellings.push(...arabic.filter((word) => isRomanized(word, latin)));
+        const isSame = (form: string): boolean =>
+          skeletonOf(form) === skeleton && isRomanized(form, latin);
+        spellings.push(...arabic.filter((word) => namesIn(word).some(isSame)));
       }
     }
-    return spellings.filter((word) => !readingOf(word).ordinary);
+    return spellings;
   }
 }

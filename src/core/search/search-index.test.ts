@@ -38,6 +38,8 @@ test.each([
   ['Alqahtani', 'القحطاني'],
   ['Elmarzouki', 'المرزوقي'],
   ['الطنطاوي', 'Altantawi'],
+  ['لطنطاوي', 'Tantawi'],
+  ["Tantawi's", 'طنطاوي'],
   ['Shereen', 'شيرين'],
   ['عرفات', 'Arafat'],
   ['Checkin time', 'check-in'],

@@ -69,6 +69,11 @@ export class Searcher {
     return { hits, partial: hits.length > 0 };
   }
 
+  /** The notes that match every word without a guess. When there are any, `search` gives them. */
+  sureHits(words: readonly QueryWord[], limit: number): Hit[] {
+    return this.matchingAll(words, limit, false);
+  }
+
   private punctuation(typed: string, limit: number): Hit[] {
     if (typed === '') return [];
     const ladder = { steps: literalMatches(this.corpus, typed), weight: 1, required: true };

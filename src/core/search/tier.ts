@@ -5,8 +5,6 @@ import { WordList } from './word-list';
 const END = 0;
 /** Digits, or anything that is neither ASCII nor an Arabic letter and might turn into one. */
 const MAY_HOLD_NUMBER = /[^\s!-/:-~\u0600-\u065f]/;
-/** Common words are among the first to be met. Once asked for, their notes are kept as sets. */
-const COMMON_WORDS = 500;
 /** Longer texts seldom repeat, and are not worth looking up. */
 const LONGEST_SHARED = 48;
 
@@ -28,7 +26,8 @@ export class Tier {
   private linked = END;
   private readonly firstText: number[] = [];
   private readonly firstSlot: number[] = [];
-  private readonly commonWords = new Map<number, Candidates>();
+  /** Words found in many notes. When asked for again, their notes are kept as sets. */
+  private readonly commonWords = new Map<number, Candidates | null>();
   private commonAsOf = 0;
 
   constructor(
@@ -119,12 +118,12 @@ export class Tier {
     this.commonAsOf = this.linked;
     for (let at = 0; at < ids.length; at++) {
       const id = ids[at] as number;
-      if (id >= COMMON_WORDS) {
-        this.markTextsWith(id, notes);
+      let common = commonWords.get(id);
+      if (common === undefined) {
+        if (this.markTextsWith(id, notes) > notes.length >> 1) commonWords.set(id, null);
         continue;
       }
-      let common = commonWords.get(id);
-      if (!common) {
+      if (common === null) {
         const own = new Int32Array(notes.length);
         this.markTextsWith(id, own);
         commonWords.set(id, (common = toCandidates(own)));
@@ -133,9 +132,10 @@ export class Tier {
     }
   }
 
-  /** Marks the notes with a text that holds the word and is accepted. */
-  markTextsWith(wordId: number, notes: NoteSet, accepts?: (text: string) => boolean): void {
+  /** Marks the notes with a text that holds the word and is accepted, and counts the marks. */
+  markTextsWith(wordId: number, notes: NoteSet, accepts?: (text: string) => boolean): number {
     const { links, firstSlot } = this;
+    let marks = 0;
     for (let link = this.firstText[wordId] as number; link !== END;) {
       const id = links[link] as number;
       link = links[link + 1] as number;
@@ -143,18 +143,20 @@ export class Tier {
       for (let next = firstSlot[id] as number; next !== END; next = links[next + 1] as number) {
         const slot = links[next] as number;
         (notes[slot >> 5] as number) |= 1 << slot;
+        marks++;
       }
     }
+    return marks;
   }
 
   /** For queries made only of punctuation, which normalised text has lost. */
   markLiteral(literal: string, notes: NoteSet): void {
-    const { links, firstSlot } = this;
-    this.originals.forEach((original, id) => {
-      if (!original.includes(literal)) return;
+    const { links, firstSlot, originals } = this;
+    for (let id = 0; id < originals.length; id++) {
+      if (!(originals[id] as string).includes(literal)) continue;
       for (let next = firstSlot[id] as number; next !== END; next = links[next + 1] as number) {
         addSlot(notes, links[next] as number);
       }
-    });
+    }
   }
 }

@@ -64,77 +64,118 @@ export async function pack(
   return gzipOf(blocks, clock);
 }
 
-function* inflated(packed: Bytes): Generator<Uint8Array> {
+/** Unpacks gzip a piece at a time, and no further than is asked for. */
+export type Inflate = (packed: Bytes) => Iterable<Uint8Array> | AsyncIterable<Uint8Array>;
+
+function* inflateInJavaScript(packed: Bytes): Generator<Uint8Array> {
   const pieces: Uint8Array[] = [];
   const gunzip = new Gunzip((piece) => pieces.push(piece));
-  let size = 0;
   for (let at = 0; at < packed.length; at += UNPACK_BYTES) {
     gunzip.push(packed.subarray(at, at + UNPACK_BYTES), at + UNPACK_BYTES >= packed.length);
-    for (const piece of pieces.splice(0)) {
-      size += piece.length;
-      if (size > UNPACKED_LIMIT) throw new VaultFileError('too-large');
-      yield piece;
-    }
+    yield* pieces.splice(0);
   }
 }
 
-function* linesOf(pieces: Iterable<Uint8Array>): Generator<string> {
-  let unfinished: Uint8Array[] = [];
-  for (const piece of pieces) {
-    const end = piece.lastIndexOf(NEWLINE);
-    if (end < 0) {
-      unfinished.push(piece);
-      continue;
-    }
-    yield* utf8toString(joined([...unfinished, piece.subarray(0, end)])).split('\n');
-    unfinished = [piece.subarray(end + 1)];
-  }
-}
+/** Collects the lists from pieces of text. Throws a `SyntaxError` at any other layout than ours. */
+class ListReader<Item> {
+  readonly lists = new Map<string, Item[]>();
+  isDone = false;
+  private items: Item[] | undefined;
+  private readonly unfinished: Uint8Array[] = [];
 
-/** Throws a `SyntaxError` when the text is laid out any other way. */
-function* parseLines(
-  lines: Iterable<string>,
-  lists: Map<string, unknown[]>,
-  lastWanted?: string,
-): Generator<void> {
-  let items: unknown[] | undefined;
-  for (const line of lines) {
+  constructor(
+    private readonly itemOf: (json: string) => Item,
+    private readonly lastWanted?: string,
+  ) {}
+
+  *linesIn(piece: Uint8Array): Generator<string> {
+    const first = piece.indexOf(NEWLINE);
+    const last = piece.lastIndexOf(NEWLINE);
+    if (first >= 0)
+      yield utf8toString(joined([...this.unfinished.splice(0), piece.subarray(0, first)]));
+    if (last > first) yield* utf8toString(piece.subarray(first + 1, last)).split('\n');
+    this.unfinished.push(piece.subarray(last + 1));
+  }
+
+  read(line: string): void {
+    const { items, lists, lastWanted } = this;
+    if (this.isDone) return;
     if (items && !line.startsWith(']')) {
-      items.push(JSON.parse(line.endsWith(',') ? line.slice(0, -1) : line));
-      yield;
-      continue;
+      items.push(this.itemOf(line.endsWith(',') ? line.slice(0, -1) : line));
+    } else if (items && line === END) {
+      this.isDone = true;
+    } else {
+      const name = (items ? NEXT_LIST : FIRST_LIST).exec(line)?.[1];
+      if (name === undefined) throw new SyntaxError('Not one item to a line');
+      this.isDone = lastWanted !== undefined && lists.has(lastWanted);
+      if (!this.isDone) lists.set(name, (this.items = []));
     }
-    if (items && line === END) return;
-    const name = (items ? NEXT_LIST : FIRST_LIST).exec(line)?.[1];
-    if (name === undefined) break;
-    if (lastWanted !== undefined && lists.has(lastWanted)) return;
-    lists.set(name, (items = []));
   }
-  throw new SyntaxError('Not one item to a line');
+}
+
+async function* piecesOf(
+  packed: Bytes,
+  clock: Pausing,
+  inflate: Inflate,
+): AsyncGenerator<Uint8Array> {
+  // RFC 1952: the last four bytes state the unpacked size, which refuses most cases at once.
+  const stated = new DataView(packed.slice(-4).buffer).getUint32(0, true);
+  let size = 0;
+  for await (const piece of inflate(packed)) {
+    size += piece.length;
+    if (Math.max(stated, size) > UNPACKED_LIMIT) throw new VaultFileError('too-large');
+    yield piece;
+    await clock.pause();
+  }
+}
+
+async function listsIn<Item>(
+  pieces: AsyncIterable<Uint8Array>,
+  reader: ListReader<Item>,
+  clock: Pausing,
+): Promise<Map<string, Item[]>> {
+  for await (const piece of pieces) {
+    await forEachInSlices(clock, reader.linesIn(piece), (line) => reader.read(line));
+    if (reader.isDone) return reader.lists;
+  }
+  throw new SyntaxError('No closing line');
 }
 
 /** Reads any gzipped JSON. In our own layout, it can stop after the list named `lastWanted`. */
-export async function unpack(packed: Bytes, clock: Pausing, lastWanted?: string): Promise<unknown> {
-  const inLines = async (): Promise<unknown> => {
-    const lists = new Map<string, unknown[]>();
-    const steps = parseLines(linesOf(inflated(packed)), lists, lastWanted);
-    await forEachInSlices(clock, steps, () => undefined);
-    return Object.fromEntries(lists);
-  };
+export async function unpack(
+  packed: Bytes,
+  clock: Pausing,
+  lastWanted?: string,
+  inflate: Inflate = inflateInJavaScript,
+): Promise<unknown> {
   const whole = async (): Promise<unknown> => {
     const pieces: Uint8Array[] = [];
-    await forEachInSlices(clock, inflated(packed), (piece) => pieces.push(piece));
+    for await (const piece of piecesOf(packed, clock, inflate)) pieces.push(piece);
     return JSON.parse(utf8toString(joined(pieces)));
   };
   try {
-    // RFC 1952: the last four bytes state the unpacked size, which refuses most cases at once.
-    const stated = new DataView(packed.slice(-4).buffer).getUint32(0, true);
-    if (stated > UNPACKED_LIMIT) throw new VaultFileError('too-large');
-    return await inLines().catch((error: unknown) =>
-      error instanceof SyntaxError ? whole() : Promise.reject(error),
+    const reader = new ListReader<unknown>((json) => JSON.parse(json), lastWanted);
+    return await listsIn(piecesOf(packed, clock, inflate), reader, clock).then(
+      Object.fromEntries,
+      (error: unknown) => (error instanceof SyntaxError ? whole() : Promise.reject(error)),
     );
   } catch (error) {
     // A parser's message can quote the text, so it is not passed on.
     throw error instanceof VaultFileError ? error : new VaultFileError('damaged');
   }
+}
+
+/** The objects of one list, each still as JSON. Undefined when only `unpack` can tell. */
+export async function unpackUnparsed(
+  packed: Bytes,
+  clock: Pausing,
+  list: string,
+  inflate: Inflate = inflateInJavaScript,
+): Promise<string[] | undefined> {
+  const reader = new ListReader((json) => json, list);
+  const lists = await listsIn(piecesOf(packed, clock, inflate), reader, clock).catch(
+    () => undefined,
+  );
+  const items = lists?.get(list);
+  return items?.every((json) => json.startsWith('{') && json.endsWith('}')) ? items : undefined;
 }

@@ -7,7 +7,7 @@ import { encrypt } from './envelope';
 import { pack, packItems, unpack } from './packed-json';
 import { toSnapshot } from './snapshot';
 import { SnapshotPacker } from './snapshot-packer';
-import { isVaultFile, openVaultFile, sealVaultFile } from './vault-file';
+import { isVaultFile, openVaultFile, peekIntoVaultFile, sealVaultFile } from './vault-file';
 import { newKey, normalizePassphrase } from './vault-key';
 
 const clock = fakeClock();
@@ -77,6 +77,31 @@ test('a vault file is recognised even when cut short, and other JSON is not', ()
 test.each([0, 2])('a snapshot opens in any layout: indent %i', async (indent) => {
   const packed = gzipSync(JSON.stringify(toSnapshot(docs), null, indent));
   expect(await open(await sealPacked(packed))).toEqual(docs);
+});
+
+test.each([
+  ['spaced', (json) => JSON.stringify(json, null, 2)],
+  [
+    'with the ciphertext first',
+    ({ ciphertext, ...rest }) => JSON.stringify({ ciphertext, ...rest }),
+  ],
+  [
+    'with escapes',
+    (json) =>
+      JSON.stringify(json).replace(
+        /(?<="ciphertext":")./,
+        (first) => `\\u00${first.charCodeAt(0).toString(16)}`,
+      ),
+  ],
+])('an envelope opens in any layout: %s', async (_, write) => {
+  expect(await open(Buffer.from(write(file)))).toEqual(docs);
+});
+
+test('a peek gives each doc as JSON, or nothing where a line is not a whole doc', async () => {
+  const peek = (bytes) => peekIntoVaultFile(bytes, 'أسرتي2019', parts);
+  expect((await peek(bytesOf(file))).map((json) => JSON.parse(json))).toEqual(docs);
+  const split = `{"merge":[\n${JSON.stringify(docs[0]).replace(',', ',\n')}\n]}\n`;
+  expect(await peek(await sealPacked(gzipSync(split)))).toBeUndefined();
 });
 
 test('blocks of any size join into a stream that zlib and our reader both accept', async () => {

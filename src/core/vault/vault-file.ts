@@ -3,7 +3,7 @@ import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import type { Doc } from '../merge/doc';
 import type { Bytes } from '../ports';
 import { decrypt, encrypt, readEnvelope, type VaultFileParts } from './envelope';
-import { unpack } from './packed-json';
+import { unpack, unpackUnparsed, type Inflate } from './packed-json';
 import { readSnapshot, type ReadOptions } from './snapshot';
 import { SnapshotPacker } from './snapshot-packer';
 import { deriveKey, newKey } from './vault-key';
@@ -31,15 +31,36 @@ export async function sealVaultFile(
   return encrypt(await new SnapshotPacker(parts.clock).pack(docs, []), key, parts);
 }
 
-/** The docs to merge. See `readSnapshot` for the options. */
+interface OpeningParts extends VaultFileParts {
+  /** The platform's own zlib, where it has one. */
+  inflate?: Inflate;
+}
+
+function packedIn(bytes: Uint8Array, passphrase: string, parts: VaultFileParts): Promise<Bytes> {
+  const envelope = readEnvelope(bytes);
+  return decrypt(envelope, deriveKey(passphrase, envelope, parts.cryptography), parts);
+}
+
+/** The docs to merge. See `readSnapshot` for `find`. */
 export async function openVaultFile(
   bytes: Uint8Array,
   passphrase: string,
-  options: VaultFileParts & ReadOptions,
+  options: OpeningParts & Pick<ReadOptions, 'find'>,
 ): Promise<Doc[]> {
-  const { clock, cryptography, trustMerge } = options;
-  const envelope = readEnvelope(bytes);
-  const key = await deriveKey(passphrase, envelope, cryptography);
-  const packed = await decrypt(envelope, key, options);
-  return readSnapshot(await unpack(packed, clock, trustMerge ? 'merge' : undefined), options);
+  const { clock, find, inflate } = options;
+  const packed = await packedIn(bytes, passphrase, options);
+  return readSnapshot(await unpack(packed, clock, undefined, inflate), { clock, find });
+}
+
+/**
+ * For a reader that wants only some docs: each one as unchecked JSON, with the plain records left
+ * packed. Undefined when the snapshot is not laid out as the app writes it.
+ */
+export async function peekIntoVaultFile(
+  bytes: Uint8Array,
+  passphrase: string,
+  parts: OpeningParts,
+): Promise<string[] | undefined> {
+  const packed = await packedIn(bytes, passphrase, parts);
+  return unpackUnparsed(packed, parts.clock, 'merge', parts.inflate);
 }
