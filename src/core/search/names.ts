@@ -13,6 +13,13 @@ const CLASS_OF = new Map(
   CLASSES.flatMap((letters, id) => Array.from(letters, (letter) => [letter, String(id)] as const)),
 );
 
+/** As Arabic hears it: x is two letters, and the h of "Chris" or "John" is none. */
+export const asSounded = (latin: string): string =>
+  latin
+    .replaceAll('x', 'ks')
+    .replace(/ch(?=[lr])/g, 'k')
+    .replaceAll('ohn', 'on');
+
 /** Equal for both spellings of a name. */
 export function skeletonOf(word: string): string {
   const letters = isArabic(word)

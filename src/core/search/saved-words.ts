@@ -1,6 +1,6 @@
 import { append } from './collections';
 import { isArabic, withoutArticle, withoutPreposition } from './morphology';
-import { isRomanized, romanizedHeads, skeletonOf } from './names';
+import { asSounded, isRomanized, romanizedHeads, skeletonOf } from './names';
 import { readingOf } from './synonyms';
 
 const LETTERS_ONLY = /^\D{2,24}$/;
@@ -11,8 +11,10 @@ const SHORTEST_NAME = 4;
 const JOINED_ARTICLE = /^[ae]l(?=....)/;
 const NONE: readonly string[] = [];
 
-const latinForms = (word: string): string[] =>
-  JOINED_ARTICLE.test(word) ? [word, word.slice(2)] : [word];
+function latinForms(word: string): string[] {
+  const sounded = asSounded(word);
+  return JOINED_ARTICLE.test(sounded) ? [sounded, sounded.slice(2)] : [sounded];
+}
 
 const stemOf = (key: string): string => key.slice(0, Math.max(2, key.length - 2));
 
@@ -43,7 +45,12 @@ export class SavedWords {
 
   readonly add = (word: string): void => {
     if (word < 'a') return;
-    if (!isArabic(word)) return append(this.byHead, word.slice(0, HEAD), word);
+    if (!isArabic(word)) {
+      const head = word.slice(0, HEAD);
+      const sounded = asSounded(head).slice(0, HEAD);
+      if (sounded !== head) append(this.byHead, asSounded(word).slice(0, HEAD), word);
+      return append(this.byHead, head, word);
+    }
     const bare = withoutArticle(word);
     append(this.byHead, bare.slice(0, HEAD), word);
     if (word.length >= SHORTEST_NAME) append(this.arabicBySkeleton, skeletonOf(bare), word);
@@ -78,7 +85,7 @@ export class SavedWords {
       const isSame = (latin: string): boolean =>
         skeletonOf(latin) === skeleton && isRomanized(bare, latin);
       const addIfSame = (word: string): void => {
-        if (!skeletonOf(word).includes(skeleton)) return;
+        if (!skeletonOf(asSounded(word)).includes(skeleton)) return;
         if (namesIn(word).flatMap(latinForms).some(isSame)) spellings.push(word);
       };
       if (skeleton.length > 1) {
