@@ -14,6 +14,7 @@ import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import Svg from 'react-native-svg';
 import { create } from '../../src/core/vault/edits';
+import { timers } from '../../src/platform/timers';
 import { device } from '../fakes/expo-notifications';
 import { shared } from '../fakes/expo-sharing';
 import { content, date, field } from '../fakes/vault';
@@ -124,9 +125,12 @@ test('the timeline renews an expiry until a picked day, and shares it as a calen
   await tap('Monday 15 February 2027', 'radio');
   await tap('Set new date');
   expect(await see('February 2027')).toBeOnTheScreen();
+  const after = jest.spyOn(timers, 'after');
   await tap('Add to calendar');
   await waitFor(() => expect(shared).toHaveLength(1), PATIENT);
   expect(Buffer.from(shared[0].bytes).toString()).toContain('DTSTART;VALUE=DATE:20270215');
+  // Android keeps a shared file for some minutes, on a timer that would outlive the test.
+  for (const { value: cancel } of after.mock.results) cancel();
 });
 
 test('the timeline shows a yearly date from 1990 at its next turn, and is narrowed by tag', async () => {
