@@ -16,6 +16,7 @@ import Svg from 'react-native-svg';
 import { create } from '../../src/core/vault/edits';
 import { timers } from '../../src/platform/timers';
 import { device } from '../fakes/expo-notifications';
+import { keychain } from '../fakes/expo-secure-store';
 import { shared } from '../fakes/expo-sharing';
 import { content, date, field } from '../fakes/vault';
 
@@ -113,6 +114,17 @@ test('of two reminders at one hour, the one tapped from a cold start opens its o
   await relaunch({ until: () => screen.findByRole('button', { name: 'Edit' }, PATIENT) });
   expect(screen.getByText('Permit 123')).toBeOnTheScreen();
   expect(screen.queryByText('Passport 123')).toBeNull();
+});
+
+test('with the app lock on, a notification names neither its note nor its date', async () => {
+  device.granted = true;
+  await launch();
+  await add(content('Passport', { dates: [date('Expiry', '2027-01-16', { reminders: [7] })] }));
+  await scheduled([{ content: { title: 'Passport' } }]);
+  keychain.entries.set('lock', { value: JSON.stringify({ enabled: true, delay: 0 }) });
+  await relaunch({ until: async () => {} });
+  const body = 'A date is coming up. Open the app to see it.';
+  await scheduled([{ at: january(9, 9), content: { title: 'Reminder', body } }]);
 });
 
 test('the timeline renews an expiry until a picked day, and shares it as a calendar file', async () => {
