@@ -13,6 +13,7 @@ import { Drafts } from '../state/drafts';
 import type { Services } from '../state/services';
 import { VaultView } from '../state/view';
 import { toastCopy } from '../ui/toast';
+import { stopSync } from './SyncWiring';
 
 export async function openServices(
   shelved: Shelved<unknown>,
@@ -42,7 +43,9 @@ export async function openServices(
   };
 }
 
-export async function closeServices({ vault, view, drafts }: Services): Promise<void> {
+export async function closeServices(services: Services): Promise<void> {
+  const { vault, view, drafts } = services;
+  await stopSync(services);
   view.stop();
   await drafts.flush();
   await vault.close();
