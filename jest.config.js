@@ -15,7 +15,6 @@ const UNTRANSPILED = [
   'react-native',
   '@react-native',
   '@react-navigation',
-  '@shopify',
   'standard-navigation',
 ];
 const shared = {

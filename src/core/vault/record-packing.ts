@@ -13,7 +13,8 @@ const DEFLATED = 0;
 const SPACE = 0x20;
 
 export function packed(json: Bytes): Bytes {
-  const [start, content] = json.length > PLAIN_BYTES ? [1, deflateSync(json)] : [0, json];
+  const [start, content] =
+    json.length > PLAIN_BYTES ? [1, deflateSync(json, { level: 3 })] : [0, json];
   const blocks = Math.ceil((start + content.length) / BLOCK_BYTES);
   const padded = new Uint8Array(blocks * BLOCK_BYTES).fill(SPACE).fill(DEFLATED, 0, start);
   padded.set(content, start);
