@@ -11,7 +11,8 @@ import { blockOf, gzipOf, joined, sizeOf, type Block, type Pausing } from './gzi
 
 /** Also checked when packing, so that whatever the app wrote opens again. */
 const UNPACKED_LIMIT = 500_000_000;
-const PACK_CHARACTERS = 64_000;
+/** About 10 ms of compressing without a JIT. */
+const PACK_CHARACTERS = 24_000;
 const UNPACK_BYTES = 16_000;
 const NEWLINE = 10;
 
