@@ -3,8 +3,8 @@ import { toLatinDigits } from '../characters';
 /** Everything but ASCII and the Arabic letters that need no folding. */
 const FOLDED = /(?:ئ|ي\u0654)و|[\ud800-\udbff][\udc00-\udfff]|[^\0-&(-\x7fءابت-غف-وي]/g;
 const GAPS = /[\0-/:-`{-\x7f]{2,}|[\0-\x1f!-/:-`{-\x7f]/g; // eslint-disable-line no-control-regex
-/** For regular expressions: a character of folded text that belongs to no word. */
-export const GAP = '[\\0-/:-`{-\\x7f]';
+/** For regular expressions: a character of ASCII that belongs to no word. */
+export const GAP = '[\\0-/:-@[-`{-\\x7f]';
 const ALL_GAPS = new RegExp(`${GAP}+`, 'g');
 const ONLY_DIGITS = /^\d*$/;
 const GAP_IN_NUMBER = /(\d) (?=\d)/g;
@@ -58,6 +58,9 @@ function fold(character: string): string {
   }
   return folded;
 }
+
+/** Leaves all of ASCII but the apostrophe as it is, capitals too. */
+export const foldBeyondAscii = (text: string): string => text.replace(FOLDED, fold);
 
 /** Folds letters and digits, and leaves ASCII punctuation and spacing as they are. */
 export const foldLetters = (text: string): string => text.toLowerCase().replace(FOLDED, fold);

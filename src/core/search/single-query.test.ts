@@ -9,7 +9,7 @@ import { singleQuery } from './single-query';
 const WORDS =
   `car cars Carpet سيارة سيارتي بالسيارات insurance تأمين Wi-Fi wifi واي فاي date of birth
   تاريخ الميلاد Passport pasport passw جواز كلمة المرور Tantawi Tantawi's طنطاوي لطنطاوي Sara سارة فئة
-  فئات category google.com جوجل 055 0550001111 +966550001111 ٥٥ 000 1111 a في 🔑 Café cafe ﷲ الله .*
+  فئات category google.com جوجل 055 0550001111 +966550001111 ٥٥ 000 1111 a في 🔑 CAFÉ cafe Straße STRASSE İstanbul istanbul ﷲ الله .*
   sdhvm approved موافقة`.split(/\s+/);
 
 const text = (maxLength) =>

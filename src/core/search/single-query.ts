@@ -2,7 +2,7 @@
 import type { Note } from '../notes/note';
 import { Corpus } from './corpus';
 import { matchesOf } from './matching';
-import { foldLetters, GAP } from './normalize';
+import { foldBeyondAscii, GAP } from './normalize';
 import { forEachPassage } from './passages';
 import { parseQuery, shortened, type QueryWord } from './query';
 import { Searcher, type SearchResult } from './searcher';
@@ -21,7 +21,7 @@ function sieveFor(word: QueryWord): RegExp[] {
   const clues = new Set(Array.from(ways).flatMap((way) => way.clues?.() ?? ''));
   if (word.minor || clues.has('')) return [];
   // Normalised words hold nothing that a regular expression would act on.
-  return [new RegExp(Array.from(clues, (clue) => Array.from(clue).join(ANY_GAP)).join('|'))];
+  return [new RegExp(Array.from(clues, (clue) => Array.from(clue).join(ANY_GAP)).join('|'), 'i')];
 }
 
 function textOf(note: Note): string {
@@ -47,7 +47,7 @@ export function singleQuery(
   const words = parseQuery(shortened(query), false);
   const sieves = words.flatMap(sieveFor).sort((a, b) => a.source.length - b.source.length);
   const mayMatch = (text: string): boolean => {
-    const folded = foldLetters(text);
+    const folded = foldBeyondAscii(text);
     return sieves.every((sieve) => sieve.test(folded));
   };
   return async (source) => {
