@@ -44,7 +44,7 @@ export const readField = (record: Change): Field => ({
   value: text(record.value),
 });
 
-export function readDate(record: Change): ImportantDate {
+function readDate(record: Change): ImportantDate {
   const kind = record.kind === 'expiry' ? 'expiry' : 'important';
   return {
     id: record.of.slice(DATE.length),
