@@ -3,6 +3,7 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  StackActions,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useEffect, useMemo, type ComponentType, type ReactNode } from 'react';
@@ -31,8 +32,10 @@ export function Navigation(): ReactNode {
   useEffect(closeSheetsOnBack, []);
 
   const resumeDraft = (): void => {
-    const draft = drafts.unfinishedId;
-    if (draft) navigation.navigate('Editor', { draft });
+    const [oldest, ...others] = drafts.unfinishedIds;
+    // This takes the place of the editor that the address names, if it names one.
+    if (oldest) navigation.navigate('Editor', { draft: oldest });
+    for (const draft of others) navigation.dispatch(StackActions.push('Editor', { draft }));
   };
 
   return (

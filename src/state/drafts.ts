@@ -2,11 +2,15 @@
 import { dequal } from 'dequal';
 import { newShortId } from '../core/ids';
 import type { Doc, DocKind } from '../core/merge/doc';
+import { withoutHistory } from '../core/merge/erase';
+import { carriedOver } from '../core/notes/carry-over';
 import type { NoteContent } from '../core/notes/note';
+import { readNote } from '../core/notes/read';
+import type { Entries } from '../core/vault/device-entries';
 import { create, save } from '../core/vault/edits';
 import type { Vault } from '../core/vault/vault';
 
-const ENTRY = 'draft';
+const ENTRY = 'drafts';
 const KEEP_AFTER_MILLISECONDS = 200;
 
 export interface Draft {
@@ -24,30 +28,51 @@ export type DraftStart = Pick<Draft, 'kind' | 'content'> &
 
 export const isDirty = (draft: Draft): boolean => !dequal(draft.initial, draft.content);
 
+/**
+ * The draft after its note has changed. An untouched one follows the note. One with typing in it
+ * stays as it is, so that Save can tell a conflict, unless it holds text that has been erased.
+ */
+function following(draft: Draft, latest: Doc | undefined): Draft {
+  const { opened, initial, content } = draft;
+  if (!opened || !latest || opened === latest) return draft;
+  // Save brings a purged note back as the editor shows it, without its history.
+  if (latest.purged) return { ...draft, opened: withoutHistory(opened) };
+  if (isDirty(draft) && dequal(opened.erased, latest.erased)) return draft;
+  const note = readNote(latest);
+  const carried = carriedOver({ base: initial, edited: content, latest: note });
+  return { ...draft, opened: latest, initial: note, content: carried };
+}
+
 export class Drafts {
   private readonly drafts = new Map<string, Draft>();
-  /** The draft that is, or is about to be, on disk. */
-  private keptId: string | undefined;
+  private readonly listeners = new Set<() => void>();
   private cancelWrite: (() => void) | undefined;
 
   private constructor(private readonly vault: Vault) {}
 
   static async open(vault: Vault): Promise<Drafts> {
     const drafts = new Drafts(vault);
-    const kept = await vault.device.get<Draft>(ENTRY).catch(() => undefined);
-    if (kept) drafts.drafts.set(kept.id, kept);
-    drafts.keptId = kept?.id;
+    const kept = (await vault.device.get<Draft[]>(ENTRY).catch(() => undefined)) ?? [];
+    for (const draft of kept) drafts.drafts.set(draft.id, draft);
+    await vault.load(kept.flatMap(({ opened }) => opened?.id ?? []));
+    drafts.followNotes();
+    vault.subscribe(() => drafts.followNotes());
     return drafts;
   }
 
-  /** The edit that was left unfinished, if any. */
-  get unfinishedId(): string | undefined {
-    const draft = this.keptId === undefined ? undefined : this.drafts.get(this.keptId);
-    return draft && isDirty(draft) ? draft.id : undefined;
+  /** The edits that were left unfinished, oldest first. A reminder can open one above another. */
+  get unfinishedIds(): string[] {
+    return [...this.drafts.values()].filter(isDirty).map(({ id }) => id);
   }
 
   get(id: string): Draft | undefined {
     return this.drafts.get(id);
+  }
+
+  /** Hears when a draft changes because its note did. */
+  subscribe(listener: () => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
   }
 
   start({ kind, content, opened = null, initial = content }: DraftStart): string {
@@ -60,12 +85,11 @@ export class Drafts {
     const draft = this.drafts.get(id);
     if (!draft) return;
     this.drafts.set(id, { ...draft, content: change(draft.content) });
-    this.keep(id);
+    this.keep();
   }
 
-  /** Has this draft written to disk shortly. */
-  keep(id: string): void {
-    this.keptId = id;
+  /** Has the unfinished drafts written to disk shortly. */
+  keep(): void {
     this.cancelWrite ??= this.vault.clock.after(KEEP_AFTER_MILLISECONDS, () => void this.flush());
   }
 
@@ -74,13 +98,13 @@ export class Drafts {
     if (!this.cancelWrite) return this.vault.device.settled();
     this.cancelWrite();
     this.cancelWrite = undefined;
-    const kept = this.drafts.get(this.unfinishedId ?? '');
-    await this.vault.device.set({ [ENTRY]: kept }).catch(() => undefined);
+    await this.vault.device.set(this.entries()).catch(() => undefined);
   }
 
   /** Saves `content` and drops the draft from disk in one transaction. Resolves with the id. */
-  async save({ id, kind, opened }: Draft, content: NoteContent): Promise<string> {
-    const options = { entries: { [ENTRY]: undefined } };
+  async save(draft: Draft, content: NoteContent): Promise<string> {
+    const { id, kind, opened } = draft;
+    const options = { entries: this.entries(id) };
     this.cancelWrite?.();
     this.cancelWrite = undefined;
     await this.vault.device.settled();
@@ -88,17 +112,36 @@ export class Drafts {
       const savedId = await (opened
         ? save(this.vault, opened, content, options)
         : create(this.vault, kind, content, options));
+      // If it changed while the save waited its turn, it may have been written again.
+      if (this.drafts.get(id) !== draft) this.keep();
       this.drafts.delete(id);
       return savedId;
     } catch (error) {
-      this.keep(id);
+      this.keep();
       throw error;
     }
   }
 
   discard(id: string): Promise<void> {
     this.drafts.delete(id);
-    this.keep(id);
+    this.keep();
     return this.flush();
+  }
+
+  private entries(leftOut?: string): Entries {
+    const kept = this.unfinishedIds.filter((id) => id !== leftOut).map((id) => this.get(id));
+    return { [ENTRY]: kept.length > 0 ? kept : undefined };
+  }
+
+  private followNotes(): void {
+    for (const draft of this.drafts.values()) {
+      const next = following(draft, draft.opened ? this.vault.doc(draft.opened.id) : undefined);
+      if (next.opened === draft.opened) continue;
+      this.drafts.set(draft.id, next);
+      for (const listener of this.listeners) listener();
+      if (!isDirty(draft)) continue;
+      this.keep();
+      void this.flush();
+    }
   }
 }

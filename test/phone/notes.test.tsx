@@ -105,7 +105,7 @@ test('a draft survives the app being killed, and Cancel asks before dropping it'
   await tap('Blank');
   await type('Title', 'Half typed');
   await waitFor(
-    async () => expect(await services().vault.device.get('draft')).toBeDefined(),
+    async () => expect(await services().vault.device.get('drafts')).toBeDefined(),
     PATIENT,
   );
   await relaunch();
@@ -113,7 +113,7 @@ test('a draft survives the app being killed, and Cancel asks before dropping it'
   await tap('Cancel');
   await tap('Discard');
   await see('No notes yet');
-  expect(await services().vault.device.get('draft')).toBeUndefined();
+  expect(await services().vault.device.get('drafts')).toBeUndefined();
 });
 
 test('sharing leaves secrets out unless the user includes them', async () => {

@@ -28,8 +28,8 @@ export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): Reac
     // An address left over from an edit that has ended.
     if (!editing) navigation.goBack();
     // One that starts filled in, as from pasted text, is worth keeping at once.
-    else drafts.keep(id);
-  }, [editing, navigation, drafts, id]);
+    else drafts.keep();
+  }, [editing, navigation, drafts]);
   return (
     editing && (
       <EditingContext value={editing}>

@@ -1,7 +1,6 @@
 /** One open editor. Each input subscribes to its own part, so typing redraws only that input. */
 import { createContext, useContext, useSyncExternalStore } from 'react';
 import type { NoteContent } from '../../core/notes/note';
-import { readNote } from '../../core/notes/read';
 import { problemsOf, withoutEmptyParts, type Problem } from '../../core/notes/validation';
 import type { Draft, Drafts } from '../../state/drafts';
 
@@ -11,16 +10,13 @@ export class Editing {
   /** Set once Save has been tried, when every problem shows. */
   attempted = false;
 
-  private readonly saved: NoteContent | undefined;
   private readonly listeners = new Set<() => void>();
   private checked: { content: NoteContent; problems: Map<string, Problem> } | undefined;
 
   constructor(
     private readonly drafts: Drafts,
     private last: Draft,
-  ) {
-    this.saved = last.opened ? readNote(last.opened) : undefined;
-  }
+  ) {}
 
   /** It stays readable after a save, while the screen slides away. */
   get draft(): Draft {
@@ -37,9 +33,9 @@ export class Editing {
   }
 
   get problems(): Map<string, Problem> {
-    const { content } = this;
+    const { content, opened, initial } = this.draft;
     if (this.checked?.content !== content) {
-      this.checked = { content, problems: problemsOf(this.toSave(), this.saved) };
+      this.checked = { content, problems: problemsOf(this.toSave(), opened ? initial : undefined) };
     }
     return this.checked.problems;
   }
@@ -71,7 +67,11 @@ export class Editing {
 
   readonly subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    const unsubscribe = this.drafts.subscribe(listener);
+    return () => {
+      this.listeners.delete(listener);
+      unsubscribe();
+    };
   };
 
   private tell(): void {
