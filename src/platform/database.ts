@@ -1,4 +1,9 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import {
+  deleteDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteBindParams,
+  type SQLiteExecuteAsyncResult,
+} from 'expo-sqlite';
 import type { DatabaseFiles } from '../core/vault/ports';
 import { sqliteDatabase, type Connection } from './sqlite-database';
 import { countRecords, salvageRows } from './sqlite-salvage';
@@ -6,7 +11,28 @@ import { startSqlite } from './sqlite-start';
 
 async function connect(file: string): Promise<Connection> {
   await startSqlite();
-  return openDatabaseAsync(file);
+  const database = await openDatabaseAsync(file);
+  // Not the package's own shorthands. In a browser they replace a statement's error, which says
+  // that the file is malformed or the disk full, with one about finalizing the statement.
+  async function execute<Row, Result>(
+    sql: string,
+    values: unknown,
+    take: (result: SQLiteExecuteAsyncResult<Row>) => Result | Promise<Result>,
+  ): Promise<Result> {
+    const statement = await database.prepareAsync(sql);
+    try {
+      return await take(await statement.executeAsync<Row>((values ?? []) as SQLiteBindParams));
+    } finally {
+      await statement.finalizeAsync().catch(() => undefined);
+    }
+  }
+  return {
+    execAsync: (sql) => database.execAsync(sql),
+    closeAsync: () => database.closeAsync(),
+    runAsync: (sql: string, values?: unknown) => execute(sql, values, (result) => result),
+    getAllAsync: <Row>(sql: string, values?: unknown) =>
+      execute<Row, Row[]>(sql, values, (result) => result.getAllAsync()),
+  };
 }
 
 async function using<T>(file: string, job: (connection: Connection) => Promise<T>): Promise<T> {

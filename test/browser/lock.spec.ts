@@ -44,9 +44,25 @@ function rowsOf({ bytes }) {
   return rows;
 }
 
+/** Tried again when the app is writing at that moment. */
+async function storedRows(page) {
+  let rows;
+  await expect(async () => {
+    rows = (await page.evaluate(databaseFiles)).flatMap(rowsOf);
+  }).toPass();
+  return rows;
+}
+
+/** Leaves the app for another page of its origin, and returns its database file. */
+async function closedFile(page) {
+  await page.goto(new URL('/manifest.webmanifest', page.url()).href);
+  await storedRows(page);
+  return (await page.evaluate(databaseFiles))[0];
+}
+
 /** How many stored rows open with a key that the browser's storage holds, or ever held. */
 async function rowsThatOpen(page) {
-  const rows = (await page.evaluate(databaseFiles)).flatMap(rowsOf);
+  const rows = await storedRows(page);
   expect(rows.length).toBeGreaterThan(0);
   return page.evaluate(async (rows) => {
     const tries = rows.flatMap(({ name, bytes }) =>
@@ -61,6 +77,19 @@ async function rowsThatOpen(page) {
     );
     return (await Promise.allSettled(tries)).filter(({ status }) => status === 'fulfilled').length;
   }, rows);
+}
+
+/** Changes the closed database file, and starts the app again. */
+async function overwrite(page, { name }, at, bytes) {
+  const write = async ([name, position, bytes]) => {
+    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    const file = await pool.getFileHandle(name);
+    const stream = await file.createWritable({ keepExistingData: true });
+    await stream.write({ type: 'write', position, data: Uint8Array.from(bytes) });
+    await stream.close();
+  };
+  await expect(() => page.evaluate(write, [name, 4096 + at, bytes])).toPass();
+  await page.goto(new URL('/', page.url()).href);
 }
 
 async function memoryOf(page) {
@@ -220,7 +249,7 @@ test('a forgotten passphrase leads to a restore, and erasing removes what was se
   await button(page, 'Erase everything on this device').click();
   await button(page, 'Erase everything').click();
   await expect(text(page, 'No notes yet')).toBeVisible();
-  const rows = (await page.evaluate(databaseFiles)).flatMap(rowsOf);
+  const rows = await storedRows(page);
   expect(rows.filter(({ name }) => name.startsWith('records/'))).toEqual([]);
   expect(await page.evaluate(() => localStorage.settings)).toBeUndefined();
 });
@@ -231,21 +260,10 @@ test('a flipped byte and a missing key are each explained, and lose nothing else
   const { page } = await withNote(launch);
   const id = page.url().split('/').at(-1);
   await createNote(page, 'Vehicle', 'Family car');
-  const [file] = await page.evaluate(databaseFiles);
+  const file = await closedFile(page);
   const { bytes } = rowsOf(file).find(({ name }) => name === `records/${id}`);
   const at = Buffer.from(file.bytes).indexOf(Buffer.from(bytes.slice(0, 12)));
-  const home = new URL('/', page.url()).href;
-  await page.goto(`${home}manifest.webmanifest`);
-  const flip = async ([name, position, byte]) => {
-    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
-    const stream = await (
-      await pool.getFileHandle(name)
-    ).createWritable({ keepExistingData: true });
-    await stream.write({ type: 'write', position, data: Uint8Array.of(byte) });
-    await stream.close();
-  };
-  await expect(() => page.evaluate(flip, [file.name, 4096 + at, bytes[0] ^ 1])).toPass();
-  await page.goto(home);
+  await overwrite(page, file, at, [bytes[0] ^ 1]);
   await expect(page.getByText(/1 note is damaged/)).toBeVisible();
   await button(page, 'Recover').click();
   await button(page, 'Move to a new database').click();
@@ -259,7 +277,23 @@ test('a flipped byte and a missing key are each explained, and lose nothing else
   await button(page, 'Recover your notes').click();
   await button(page, 'Restore from sync').click();
   await expect(page).toHaveURL(/settings\/sync/);
-  expect(await page.evaluate(databaseFiles)).toHaveLength(3);
+  await expect(async () => expect(await page.evaluate(databaseFiles)).toHaveLength(3)).toPass();
+});
+
+test('a malformed file gives up the notes that still open', async ({ launch }) => {
+  const { page } = await withNote(launch);
+  const file = await closedFile(page);
+  const size = Buffer.from(file.bytes).readUInt16BE(16);
+  // Pages 4 and 5 are the roots of the device entries and of their index.
+  await overwrite(page, file, 3 * size, Array(2 * size).fill(0xff));
+  await expect(page.getByText(/The database on this device is damaged/)).toBeVisible();
+  await button(page, 'Recover').click();
+  await button(page, 'Move to a new database').click();
+  await button(page, 'Continue without restoring').click();
+  await expect(page).toHaveURL(/\/$/);
+  await openNote(page, TITLE);
+  await button(page, 'Show Password').click();
+  await expect(text(page, SECRET)).toBeVisible();
 });
 
 test('a second tab takes over with the edit, and gives it back', async ({ launch }) => {

@@ -204,6 +204,18 @@ test('a flipped byte costs one note, and the others move to a new database', asy
   expect(databases()).toEqual(['notes-2.db', 'notes.db']);
 });
 
+test('a ruined table is reported even though the list shows from its cache', async () => {
+  await launch();
+  await act(() => services().vault.tidy());
+  sqliteFiles.closeAll();
+  const file = readFileSync(fileOf('notes.db'));
+  const size = file.readUInt16BE(16);
+  // Pages 2 and 3 are the roots of the records and of their index.
+  writeFileSync(fileOf('notes.db'), file.fill(0xff, size, 3 * size));
+  await relaunch();
+  expect(await see(/The database on this device is damaged/)).toBeOnTheScreen();
+});
+
 test('a malformed file is explained behind the lock, and is kept', async () => {
   await launch();
   withLock();
