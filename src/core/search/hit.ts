@@ -1,5 +1,6 @@
 import { MASK } from '../characters';
 import type { Field, FieldType, Note } from '../notes/note';
+import { isSecret } from '../values/otp-link';
 import type { Corpus } from './corpus';
 import type { Match, Reason } from './matching';
 import type { Range } from './normalize';
@@ -106,7 +107,7 @@ export function describe(
   const id = target && 'id' in target && chosen?.place !== 'tag' ? target.id : undefined;
   const field = note.fields.find((each) => each.id === id);
   const date = note.dates.find((each) => each.id === id);
-  const secret = field?.type === 'secret';
+  const secret = field !== undefined && isSecret(field);
 
   const snippet = (): Highlighted => {
     if (secret) return highlighted(MASK, []);

@@ -1,4 +1,5 @@
 import { addressLines, type FieldType, type Note } from '../notes/note';
+import { isOtpLink } from '../values/otp-link';
 
 export type Place = 'title' | 'label' | 'value' | 'address' | 'dateLabel' | 'tag' | 'notes';
 export type TierName = 'title' | 'label' | 'value' | 'link' | 'code';
@@ -21,7 +22,7 @@ export function forEachPassage(
   visit(note.title, 'title', 'title');
   note.fields.forEach(({ id, label, type, value }) => {
     visit(label, 'label', 'label', id);
-    if (value !== '') visit(value, TIER_OF[type], 'value', id);
+    if (value !== '') visit(value, isOtpLink(value) ? 'code' : TIER_OF[type], 'value', id);
   });
   note.dates.forEach(({ id, label }) => visit(label, 'label', 'dateLabel', id));
   note.tags.forEach((tag) => visit(tag, 'label', 'tag'));

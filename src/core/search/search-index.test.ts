@@ -146,3 +146,13 @@ test.each([
 ])('a hostile query is taken as text (%#)', (query) =>
   expect(titlesFor(indexOf('Zzz'), query)).toEqual([]),
 );
+
+test('a one-time code link is masked in a plain field too', () => {
+  const fields = [field('Code', 'otpauth://totp/Bank?secret=JBSWY3DP')];
+  const index = indexOf({ title: 'Mail', fields });
+  for (const query of ['mail', 'code', 'jbswy']) {
+    const details = index.search(query, { limit: 1 }).hits[0].details();
+    expect(details.secret).toBe(true);
+    expect(JSON.stringify(details)).not.toContain('JBSWY');
+  }
+});

@@ -1,8 +1,6 @@
 import { ImportError } from './report';
 
 export const MAX_BYTES = 100 * 1024 * 1024;
-/** An encrypted backup holds each value's history, so it may unpack to more. See docs/vault-format.md. */
-export const MAX_UNPACKED_BACKUP = 500_000_000;
 const MAX_ITEMS = 100_000;
 export const MAX_DEPTH = 64;
 

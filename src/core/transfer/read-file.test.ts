@@ -6,7 +6,8 @@ import { failureOf, linesOf, read, write } from '../../../test/fakes/transfer';
 import { cryptography } from '../../../test/fakes/vault';
 import { encrypt } from '../vault/envelope';
 import { newKey } from '../vault/vault-key';
-import { MAX_BYTES, MAX_UNPACKED_BACKUP } from './limits';
+import { UNPACKED_LIMIT } from '../vault/packed-json';
+import { MAX_BYTES } from './limits';
 
 const bytes = (text) => Buffer.from(text, 'latin1');
 const unreadable = (file) => ({ kind: 'unreadable', file });
@@ -108,7 +109,7 @@ test('a backup that unpacks to too much is refused with the limit that it passed
     const backup = await encrypt(packed, key, { clock: fakeClock(), cryptography });
     return failureOf(backup, { passphrase: 'open sesame' });
   };
-  const limit = MAX_UNPACKED_BACKUP;
+  const limit = UNPACKED_LIMIT;
   expect(await stating(limit + 1)).toEqual({ kind: 'too-large', limit });
   expect((await stating(limit)).kind).not.toBe('too-large');
 });

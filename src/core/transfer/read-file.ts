@@ -4,6 +4,7 @@ import type { DocLookup } from '../merge/absorb';
 import { EMPTY_CONTENT } from '../notes/note';
 import type { Cryptography } from '../ports';
 import { VaultFileError } from '../vault/file-error';
+import { UNPACKED_LIMIT, type Inflate } from '../vault/packed-json';
 import { readSnapshot } from '../vault/snapshot';
 import { datesKeptAsText } from '../vault/snapshot-entries';
 import { isVaultFile, openVaultFile } from '../vault/vault-file';
@@ -12,7 +13,7 @@ import { decodeFile } from './decode';
 import type { Reading, ReadingOptions } from './format';
 import { docsOf, type ItemDocs } from './item-docs';
 import { parseJson } from './json';
-import { checkCount, checkSize, MAX_UNPACKED_BACKUP } from './limits';
+import { checkCount, checkSize } from './limits';
 import { list, object, objects, type Loose } from './loose';
 import { stepOf } from './progress';
 import { readJson, readText } from './recognise';
@@ -27,8 +28,8 @@ export interface ReadFileOptions extends ReadingOptions {
   readonly passphrase?: string;
   /** `vault.doc` of the loaded vault, when the file is read for one. */
   readonly find?: DocLookup;
-  /** Reads our own files as sync does: faster, and blind to records that were edited by hand. */
-  readonly trustMerge?: boolean;
+  /** A native gunzip, where there is one. */
+  readonly inflate?: Inflate;
 }
 
 export interface ImportedFile extends ItemDocs {
@@ -97,7 +98,7 @@ async function readAny(bytes: Uint8Array, options: ReadFileOptions): Promise<Imp
 function failureOf({ problem }: VaultFileError): ImportFailure {
   if (problem === 'wrong-passphrase' || problem === 'newer-version') return { kind: problem };
   // The file's own size has passed by now.
-  if (problem === 'too-large') return { kind: problem, limit: MAX_UNPACKED_BACKUP };
+  if (problem === 'too-large') return { kind: problem, limit: UNPACKED_LIMIT };
   return { kind: 'damaged', syntax: 'backup' };
 }
 

@@ -10,7 +10,7 @@ import { VaultFileError } from './file-error';
 import { blockOf, gzipOf, joined, sizeOf, type Block, type Pausing } from './gzip-blocks';
 
 /** Also checked when packing, so that whatever the app wrote opens again. */
-const UNPACKED_LIMIT = 500_000_000;
+export const UNPACKED_LIMIT = 500_000_000;
 /** About 10 ms of compressing without a JIT. */
 const PACK_CHARACTERS = 24_000;
 const UNPACK_BYTES = 16_000;
