@@ -6,6 +6,7 @@ import {
   createContext,
   useContext,
   useEffect,
+  useEffectEvent,
   useId,
   useLayoutEffect,
   useState,
@@ -13,7 +14,7 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
 export interface OverlayProps {
   label: string;
@@ -29,11 +30,17 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const shown = Object.entries(layers);
   return (
     <LayersContext value={setLayers}>
-      <View style={styles.app} aria-hidden={shown.length > 0}>
+      {/* A collapsable view is made and dropped with `aria-hidden`, which moves all that it holds. */}
+      <View collapsable={false} style={styles.app} aria-hidden={shown.length > 0}>
         {children}
       </View>
       {shown.map(([id, layer], index) => (
-        <View key={id} style={StyleSheet.absoluteFill} aria-hidden={index < shown.length - 1}>
+        <View
+          key={id}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+          aria-hidden={index < shown.length - 1}
+        >
           {layer}
         </View>
       ))}
@@ -41,7 +48,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export function Overlay({ onClose, children }: OverlayProps): ReactNode {
+export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
   const id = useId();
   const setLayers = useContext(LayersContext);
   useLayoutEffect(
@@ -55,13 +62,17 @@ export function Overlay({ onClose, children }: OverlayProps): ReactNode {
         Object.fromEntries(Object.entries(layers).filter(([key]) => key !== id)),
       );
   }, [id, setLayers]);
+  const close = useEffectEvent(onClose);
+  const announce = useEffectEvent(() => AccessibilityInfo.announceForAccessibility(label));
+  // Once only: Back asks the newest listener, which must stay that of whatever is in front.
   useEffect(() => {
+    announce();
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      close();
       return true;
     });
     return () => back.remove();
-  }, [onClose]);
+  }, []);
   return null;
 }
 

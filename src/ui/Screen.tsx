@@ -68,6 +68,8 @@ export function useScrolling(gap = 0): ScrollViewProps {
   return {
     automaticallyAdjustKeyboardInsets: true,
     keyboardShouldPersistTaps: 'handled',
+    // The keyboard covers the tabs, and an iPhone has no key that puts it away.
+    keyboardDismissMode: Platform.OS === 'ios' ? 'interactive' : 'none',
     contentContainerStyle: [styles.content, { gap, paddingBottom: bottom + space.xl }],
   };
 }
