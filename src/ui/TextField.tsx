@@ -14,6 +14,7 @@ import { Icon, type IconShape } from './Icon';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { fonts, radius, space, TOUCH, type } from './tokens';
+import { useTyping } from './typing';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -61,6 +62,7 @@ export function TextField({
   const { colors, direction } = useTheme();
   const [focused, setFocused] = useState(false);
   const errorId = useId();
+  const typing = useTyping(rest);
   const placed = inputDirection(rest.value === '' ? direction : directionOf(rest.value), direction);
   const atRest = quiet ? 'transparent' : colors.outline;
   const borderColor = error ? colors.danger : focused ? colors.accent : atRest;
@@ -90,6 +92,7 @@ export function TextField({
           {...PRIVATE}
           {...rest}
           {...placed}
+          {...typing}
           secureTextEntry={secureTextEntry && Platform.OS !== 'web'}
           onFocus={(event) => {
             setFocused(true);
