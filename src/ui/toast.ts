@@ -1,16 +1,11 @@
 import { t } from '@lingui/core/macro';
-import { toast } from 'burnt';
-import { AccessibilityInfo, Platform } from 'react-native';
 import { failureMessage } from '../locale/failures';
+import { showToast } from './show-toast';
 
-function show(title: string, preset: 'done' | 'error', duration: number): void {
-  void toast({ title, preset, duration, haptic: 'none' });
-  // Android's toasts and the browser's are announced by themselves.
-  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(title);
-}
-
-export const toastDone = (title: string): void => show(title, 'done', 1.5);
-export const toastProblem = (title: string): void => show(title, 'error', 5);
+export const toastDone = (title: string): void =>
+  showToast({ title, preset: 'done', duration: 1.5 });
+export const toastProblem = (title: string): void =>
+  showToast({ title, preset: 'error', duration: 5 });
 
 /** For `.catch` on a write that has no form to show its failure in. */
 export const toastFailure = (error: unknown): void => toastProblem(failureMessage(error));

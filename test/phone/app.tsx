@@ -1,11 +1,11 @@
 /** The whole app as a phone runs it, on a real SQLite file. Import it before anything else. */
 import './native-modules';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { toast } from 'burnt';
 import { rmSync } from 'node:fs';
 import { AppState } from 'react-native';
 import { App } from '../../src/shell/App';
 import { OpenApp } from '../../src/shell/OpenApp';
+import { onDrawnToast } from '../../src/ui/drawn-toast';
 import { keychain } from '../fakes/expo-secure-store';
 import { sqliteFiles } from '../fakes/expo-sqlite-native';
 
@@ -29,11 +29,15 @@ export const becomes = (state) =>
     for (const listener of [...appStateListeners]) listener(state);
   });
 
+const toasted = [];
+globalThis.expo.modules.Burnt.toastAsync = ({ title }) => void toasted.push(title);
+onDrawnToast(({ title }) => toasted.push(title));
+
 beforeEach(() => {
   AppState.currentState = 'active';
   sqliteFiles.reset();
   keychain.entries.clear();
-  toast.mockClear();
+  toasted.length = 0;
 });
 
 afterAll(() => {
@@ -55,7 +59,8 @@ export async function relaunch(options?) {
   await launch(options);
 }
 
-export const toasts = () => toast.mock.calls.map(([{ title }]) => title);
+/** The system's toasts and the app's own, in order. */
+export const toasts = () => [...toasted];
 
 export const see = (words) => screen.findByText(words, {}, PATIENT);
 

@@ -39,7 +39,10 @@ jest.mock('expo-localization', () => {
     getCalendars: () => calendars,
   };
 });
-jest.mock('burnt', () => ({ toast: jest.fn() }));
+jest.mock('burnt', () => ({
+  toast: (options) => globalThis.expo.modules.Burnt.toastAsync(options),
+}));
+globalThis.expo.modules.Burnt = {};
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
