@@ -1,4 +1,6 @@
 import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
 import { App } from './shell/App';
+import { OnceShown } from './shell/OnceShown';
 
-registerRootComponent(App);
+registerRootComponent(() => createElement(OnceShown, null, createElement(App)));
