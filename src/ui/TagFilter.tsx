@@ -25,6 +25,7 @@ export function TagFilter({ tags, chosen, onChange, children }: TagFilterProps):
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}
       contentContainerStyle={styles.content}

@@ -94,6 +94,7 @@ function Choices({ canRemove, onPick }: PickerProps): ReactNode {
       )}
       <ScrollView
         horizontal
+        keyboardShouldPersistTaps="handled"
         role="radiogroup"
         aria-label={t`Category`}
         contentContainerStyle={styles.categories}
