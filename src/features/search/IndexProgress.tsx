@@ -25,6 +25,7 @@ export function IndexProgress(props: { findings: Findings; onRetry: () => void }
   const label = t`Still reading your notes…`;
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
