@@ -1,3 +1,4 @@
+import { toLatinDigits } from '../core/characters';
 import { dayOf } from '../core/dates/day';
 import { formatDay } from '../core/dates/format';
 import type { Language } from '../core/language';
@@ -9,6 +10,6 @@ export function formatMoment(at: number, language: Language): string {
     hour: 'numeric',
     minute: '2-digit',
   });
-  // The time stays on one line with its AM or PM.
-  return `${day}${language === 'ar' ? '،' : ','} ${time.replace(/\s/g, '\u00A0')}`;
+  // The time stays on one line with its AM or PM. Hermes on iOS has no numbering systems.
+  return `${day}${language === 'ar' ? '،' : ','} ${toLatinDigits(time).replace(/\s/g, '\u00A0')}`;
 }
