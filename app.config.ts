@@ -25,7 +25,6 @@ const config: ExpoConfig = {
   name: NAME.en,
   slug: 'secure-notes',
   version,
-  scheme: 'securenotes',
   icon: './assets/icon.png',
   primaryColor: BLUE,
   userInterfaceStyle: 'automatic',
@@ -64,6 +63,8 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-sqlite', { enableFTS: false }],
+    // Raises every pod to the iOS version that Nitro needs to compile.
+    'react-native-quick-crypto',
   ],
   extra: { google: { iosClientId, webClientId } },
 };

@@ -111,6 +111,17 @@ test('iOS takes the return from Google, and leaves the direction to the app', ()
   assert.doesNotMatch(info, /supportsRTL|forcesRTL/);
 });
 
+test('Android takes no links, can lay out from the right, and makes room for the keyboard', () => {
+  const { application } = appManifest();
+  assert.doesNotMatch(JSON.stringify(application.activity), /android:scheme/);
+  assert.equal(application['android:supportsRtl'], 'true');
+  assert.equal(application.activity['android:windowSoftInputMode'], 'adjustResize');
+});
+
+test('the pods are raised to the iOS version that native cryptography needs', () => {
+  assert.match(read('ios/Podfile'), /\['IPHONEOS_DEPLOYMENT_TARGET'\] = '16\.4'/);
+});
+
 test('the name and the Face ID text are in Arabic too', () => {
   const ios = read('ios/SecureNotes/Supporting/ar.lproj/InfoPlist.strings');
   assert.match(ios, /CFBundleDisplayName"? = "\p{Script=Arabic}/u);
