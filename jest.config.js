@@ -22,13 +22,40 @@ const shared = {
   modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.cache'],
 };
 
+// These need none of Babel's plugins, and SWC transforms them many times faster.
+const PLAIN = [
+  '@noble',
+  '@exodus',
+  '@formatjs',
+  '@react-navigation',
+  'lucide-react-native',
+  'mrz',
+  'otpauth',
+  'react-native-reanimated(?!.*/hook/)', // Its hooks do need the worklets plugin.
+  'react-native-svg',
+  'tinybase',
+  'uqr',
+];
+const swc = [
+  '@swc/jest',
+  {
+    jsc: {
+      target: 'es2022',
+      transform: { react: { runtime: 'automatic' }, useDefineForClassFields: false },
+    },
+  },
+];
+
 /** `*.test.tsx` and `*.phone.test.ts` run as a phone would run them, once for each system. */
 const phone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{src,test}/**/*.{test.tsx,phone.test.ts}'],
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: {
+    [`/node_modules/(${PLAIN.join('|')})/.+\\.(m?js|tsx?)$`]: swc,
+    '\\.mjs$': 'babel-jest',
+  },
   setupFiles: ['<rootDir>/test/phone/setup.ts'],
 });
 
