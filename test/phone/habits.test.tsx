@@ -1,0 +1,113 @@
+/** Where a phone behaves unlike a browser. */
+import './native-modules';
+import { i18n } from '@lingui/core';
+import { I18nProvider } from '@lingui/react';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { AccessibilityInfo, AppState, BackHandler, Platform, Text, TextInput } from 'react-native';
+import { activateLanguage } from '../../src/locale/i18n';
+import { OnceShown } from '../../src/shell/OnceShown';
+import { Overlay, OverlayHost } from '../../src/ui/Overlay';
+import { TextField } from '../../src/ui/TextField';
+import { ThemeContext } from '../../src/ui/theme';
+import { toastDone, toastProblem } from '../../src/ui/toast';
+import { Toaster } from '../../src/ui/Toaster';
+import { colorsFor } from '../../src/ui/tokens';
+
+const theme = { colors: colorsFor('light', 'blue'), language: 'en', direction: 'ltr' };
+const wrapper = ({ children }) => (
+  <ThemeContext value={theme}>
+    <I18nProvider i18n={i18n}>
+      <OverlayHost>{children}</OverlayHost>
+    </I18nProvider>
+  </ThemeContext>
+);
+
+beforeAll(() => activateLanguage('en'));
+afterEach(() => jest.useRealTimers());
+
+test('an input in a sheet is never handed its old text back, and still follows its owner', () => {
+  function Renaming() {
+    const [text, setText] = useState('a');
+    return (
+      <Overlay label="Rename" onClose={() => {}}>
+        <TextField label="Name" value={text} onChangeText={(next) => setText(next.trim())} />
+      </Overlay>
+    );
+  }
+  // The real input compares its value with the native text in the commit that follows a key.
+  const values = [];
+  const draw = TextInput.prototype.render;
+  const spy = jest.spyOn(TextInput.prototype, 'render').mockImplementation(function () {
+    values.push(this.props.value);
+    return draw.call(this);
+  });
+  render(<Renaming />, { wrapper });
+  values.length = 0;
+  fireEvent.changeText(screen.getByLabelText('Name'), 'ab ');
+  expect(values).toEqual(['ab ', 'ab']);
+  spy.mockRestore();
+});
+
+test('Back closes the sheet in front, also after the one behind it was drawn again', () => {
+  const listeners = new Set();
+  const spy = jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  const closed = [];
+  const sheet = (name) => <Overlay label={name} onClose={() => closed.push(name)} />;
+  const front = sheet('front');
+  const both = () => (
+    <>
+      {sheet('behind')}
+      {front}
+    </>
+  );
+  render(both(), { wrapper });
+  screen.rerender(both());
+  [...listeners].at(-1)();
+  expect(closed).toEqual(['front']);
+  spy.mockRestore();
+});
+
+test('a problem is drawn whole, announced, and stays long enough to read', () => {
+  jest.useFakeTimers();
+  const message = 'Your Google Drive is full, so nothing was uploaded. '.repeat(2).trim();
+  render(<Toaster />, { wrapper });
+  act(() => toastProblem(message));
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(message);
+  act(() => jest.advanceTimersByTime(6000));
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  act(() => jest.advanceTimersByTime(2000));
+  expect(screen.queryByText(message)).toBeNull();
+});
+
+(Platform.OS === 'ios' ? describe : describe.skip)('on iOS', () => {
+  test('a build without the native toast draws its own', () => {
+    jest.useFakeTimers();
+    const expo = jest.spyOn(require('expo-modules-core'), 'requireOptionalNativeModule');
+    expo.mockReturnValueOnce(null);
+    render(<Toaster />, { wrapper });
+    act(() => toastDone('Copied'));
+    expect(screen.getByText('Copied')).toBeOnTheScreen();
+  });
+
+  test('an app that was started ahead of time waits until it is shown, then stays', () => {
+    const becomes = (state) =>
+      act(() => {
+        AppState.currentState = state;
+        AppState.addEventListener.mock.lastCall[1](state);
+      });
+    AppState.currentState = 'background';
+    render(
+      <OnceShown>
+        <Text>Notes</Text>
+      </OnceShown>,
+    );
+    expect(screen.queryByText('Notes')).toBeNull();
+    becomes('inactive');
+    becomes('background');
+    expect(screen.getByText('Notes')).toBeOnTheScreen();
+  });
+});
