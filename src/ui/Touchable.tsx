@@ -1,4 +1,4 @@
-import type { KeyboardEvent, ReactNode, Ref } from 'react';
+import { useId, type KeyboardEvent, type ReactNode, type Ref } from 'react';
 import {
   Platform,
   Pressable,
@@ -7,6 +7,7 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
+import { isStrayTap } from './double-tap';
 import { useTheme } from './theme';
 import { TOUCH } from './tokens';
 
@@ -28,6 +29,7 @@ export function Touchable({
   ...rest
 }: TouchableProps): ReactNode {
   const { colors } = useTheme();
+  const id = useId();
   // react-native-web presses on Space for buttons only.
   const space = Platform.OS === 'web' &&
     role !== 'button' && {
@@ -40,7 +42,7 @@ export function Touchable({
   return (
     <Pressable
       role={role}
-      onPress={() => onPress?.()}
+      onPress={(event) => isStrayTap(id, event) || onPress?.()}
       {...space}
       {...rest}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
