@@ -5,9 +5,8 @@
 import { string, ValidationError, type StringSchema } from 'yup';
 import { isDay } from '../dates/day';
 import { isValidUrl } from '../values/links';
+import { LIMITS } from './limits';
 import { addressLines, type Field, type FieldType, type NoteContent } from './note';
-
-export const LIMITS = { title: 120, label: 60, value: 5000, fields: 50 } as const;
 
 export type Problem =
   | 'title-required'

@@ -4,10 +4,10 @@ import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import History from 'lucide-react-native/icons/history';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { isolated } from '../../core/display';
 import type { Note } from '../../core/notes/note';
-import { duplicateOf, templateFrom } from '../../core/templates/copies';
+import { duplicateOf, templateFrom, titleOfCopy } from '../../core/templates/copies';
 import { create, moveToTrash, restore } from '../../core/vault/edits';
 import { useEditor, useOpen } from '../../state/navigation';
 import { useServices } from '../../state/services';
@@ -23,11 +23,14 @@ export function NoteActions({ note }: { note: Note }): ReactNode {
   const dialogs = useDialogs();
   const open = useOpen();
   const edit = useEditor();
+  const duplicating = useRef(false);
 
   const duplicate = async (): Promise<void> => {
-    const original = note.title;
-    const content = { ...duplicateOf(note, vault.random), title: t`${original} (copy)` };
-    open('Note', { id: await create(vault, 'note', content) });
+    if (duplicating.current) return;
+    duplicating.current = true;
+    const title = titleOfCopy(note.title, (original) => t`${original} (copy)`);
+    const created = create(vault, 'note', { ...duplicateOf(note, vault.random), title });
+    open('Note', { id: await created.finally(() => (duplicating.current = false)) });
     toastDone(t`Duplicated`);
   };
 
