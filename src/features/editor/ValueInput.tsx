@@ -2,6 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import type { Field, FieldType } from '../../core/notes/note';
 import { inputKey } from '../../core/notes/validation';
+import { withLineEndsOf, withLineFeeds } from '../../core/values/line-ends';
+import { isOtpLink } from '../../core/values/otp-link';
 import { SecretField } from '../../ui/SecretField';
 import { TextField, type TextFieldProps } from '../../ui/TextField';
 import { space } from '../../ui/tokens';
@@ -28,7 +30,11 @@ const KEYBOARDS: Record<FieldType, Partial<TextFieldProps>> = {
 
 export function ValueInput({ field, name }: { field: Field; name: string }): ReactNode {
   const editing = useEditing();
-  const Input = field.type === 'secret' ? SecretField : TextField;
+  // Settled once, since another kind of input would take the focus from someone typing a link.
+  const [heldOtpLink] = useState(() => isOtpLink(field.value));
+  const masked = field.type === 'secret' || heldOtpLink;
+  const Input = masked ? SecretField : TextField;
+  const shown = withLineFeeds(field.value);
   const input = useInput(inputKey(field.id, 'value'));
   const [typing, setTyping] = useState(false);
   const change = (value: string): void => changeItem(editing, 'fields', field.id, { value });
@@ -39,12 +45,12 @@ export function ValueInput({ field, name }: { field: Field; name: string }): Rea
         labelHidden
         label={name}
         autoCapitalize="none"
-        {...(field.type !== 'secret' && field.value.includes('\n') && { multiline: true })}
-        {...KEYBOARDS[field.type]}
-        value={field.value}
+        {...(!masked && shown.includes('\n') && { multiline: true })}
+        {...KEYBOARDS[masked ? 'secret' : field.type]}
+        value={shown}
         onChangeText={(value) => {
           setTyping(true);
-          change(value);
+          change(withLineEndsOf(field.value, value));
         }}
         onBlur={(event) => {
           setTyping(false);
