@@ -84,6 +84,23 @@ test('the trash keeps a note for 30 days, counted afresh after each deletion', a
   expect(vault.summaries.size).toBe(0);
 });
 
+test('a clock that is a year ahead for a while purges nothing, and a real year does', async () => {
+  const clock = fakeClock();
+  const today = clock.now();
+  const vault = await openTestVault({ clock });
+  await moveToTrash(vault, [await create(vault, 'note', content('Car'))]);
+  const daysLeftAfter = async (days) => {
+    clock.set(today + days * DAY);
+    await purgeOldTrash(vault);
+    return trashOf(vault)[0]?.daysLeft;
+  };
+  expect(await daysLeftAfter(365)).toBe(0);
+  expect(await daysLeftAfter(1)).toBe(29);
+  expect(await daysLeftAfter(400)).toBe(0);
+  expect(await daysLeftAfter(406)).toBe(0);
+  expect(await daysLeftAfter(407)).toBeUndefined();
+});
+
 test('Delete forever spares a note that has come back meanwhile', async () => {
   const vault = await openTestVault();
   const id = await create(vault, 'note', content('Car'));
