@@ -16,6 +16,7 @@ import { Section } from '../../ui/Section';
 import { TextField } from '../../ui/TextField';
 import { useTheme } from '../../ui/theme';
 import { Examples } from './Examples';
+import { useKeptText } from './kept-text';
 
 type Problem = 'empty' | 'too-long' | 'clipboard-empty' | 'clipboard-closed';
 
@@ -46,7 +47,7 @@ export function PasteScreen({ navigation }: ScreenProps<'Paste'>): ReactNode {
   const today = useToday();
   const dialogs = useDialogs();
   const edit = useEditor();
-  const [text, setText] = useState('');
+  const [text, setText] = useKeptText();
   const [problem, setProblem] = useState<Problem>();
   const allowLeaving = useTextGuard(navigation, text);
   // Fetched while the user looks for the text.
