@@ -2,6 +2,7 @@ import { toLatinDigits, withoutDirectionMarks } from '../characters';
 import type { Address, FieldType, NoteContent } from '../notes/note';
 import { meaningOf, namesSecret, type Meaning } from './labels';
 import { linkFor } from './links';
+import { isSecret } from './otp-link';
 
 export interface Contact {
   readonly name: string;
@@ -14,7 +15,7 @@ export interface Contact {
 
 /** Null unless the note has someone to reach. Secrets and the additional notes stay out. */
 export function contactOf(note: NoteContent): Contact | null {
-  const open = note.fields.filter(({ type, label }) => type !== 'secret' && !namesSecret(label));
+  const open = note.fields.filter((field) => !isSecret(field) && !namesSecret(field.label));
   const meant = (meaning: Meaning): string =>
     open.find(({ label, value }) => value && meaningOf(label) === meaning)?.value ?? '';
   const typed = (type: FieldType): string[] =>

@@ -42,6 +42,7 @@ test('a contact reads back as a vCard, without any secret', () => {
     address: { ...EMPTY_ADDRESS, line1: 'A;B', city: 'جدة' },
     fields: [
       field('Name', 'hidden', 'secret'),
+      field('Email', 'otpauth://totp/me@example.com?secret=hidden', 'email'),
       field('الاسم', 'سارة; علي:\\\nTEL:1'),
       field('Mobile', '٠٥٥٠٠٠١١١١', 'phone'),
       field('Phone PIN', '9999', 'phone'),
