@@ -1,5 +1,7 @@
 /** The sealed row of each note and template, opened on demand and then kept in memory. */
 import type { Doc } from '../merge/doc';
+import type { Note } from '../notes/note';
+import { readNote } from '../notes/read';
 import type { Bytes, Clock, Database, Row, RowWrite } from '../ports';
 import { batches } from '../slices';
 import type { SealedRows } from './sealed-rows';
@@ -16,6 +18,7 @@ export class Records {
   readonly opened = new Map<string, StoredDoc>();
   /** Rows that did not open, with their bytes when even those could be read. */
   readonly damaged = new Map<string, Bytes | Error>();
+  private readonly notes = new WeakMap<Doc, Note>();
 
   constructor(
     private readonly database: Database,
@@ -26,11 +29,24 @@ export class Records {
   /** Opens the rows that are not open yet, reporting each batch. Unknown ids are passed over. */
   async open(ids: Iterable<string>, onBatch: (ids: string[]) => void): Promise<void> {
     const wanted = Array.from(ids).filter((id) => !this.opened.has(id));
+    let earlier: Promise<string[]> | undefined;
     for (const batch of batches(wanted, BATCH)) {
-      await Promise.all((await this.read(batch)).map((row) => this.openRow(row)));
-      onBatch(batch);
-      if (wanted.length > BATCH) await this.clock.pause();
+      // The database and the cipher have threads of their own, so they work one batch ahead.
+      const next = this.openBatch(batch);
+      if (earlier) {
+        onBatch(await earlier);
+        await this.clock.pause();
+      }
+      earlier = next;
     }
+    if (earlier) onBatch(await earlier);
+  }
+
+  /** The same object for the same doc. */
+  noteOf(doc: Doc): Note {
+    let note = this.notes.get(doc);
+    if (!note) this.notes.set(doc, (note = readNote(doc)));
+    return note;
   }
 
   /** Throws rather than replace a row that could not even be read: it may yet be whole. */
@@ -74,6 +90,11 @@ export class Records {
       }
       return rows;
     }
+  }
+
+  private async openBatch(ids: string[]): Promise<string[]> {
+    await Promise.all((await this.read(ids)).map((row) => this.openRow(row)));
+    return ids;
   }
 
   private async openRow(row: Row): Promise<void> {

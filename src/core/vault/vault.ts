@@ -2,21 +2,20 @@
  * The notes and templates on this device. Every write is a merge, committed as one transaction
  * before memory or any listener hears of it.
  */
-import { dequal } from 'dequal';
 import { newShortId } from '../ids';
 import { absorb } from '../merge/absorb';
 import { isDeleted, type Doc, type DocKind } from '../merge/doc';
 import type { Author } from '../merge/edit';
 import type { Note } from '../notes/note';
-import { readNote } from '../notes/read';
-import { summarize, type NoteSummary } from '../notes/summary';
-import type { Cipher, Clock, Database, Random, RowWrite } from '../ports';
+import type { NoteSummary } from '../notes/summary';
+import type { Cipher, Clock, Database, Random } from '../ports';
 import { createQueue } from '../queue';
 import { forEachInSlices } from '../slices';
 import { DeviceEntries, type Entries } from './device-entries';
 import { StorageError } from './errors';
-import { CHANGED_LIMIT, ListCache } from './list-cache';
-import { Records, type StoredDoc } from './records';
+import { ListCache } from './list-cache';
+import { Listing } from './listing';
+import { Records } from './records';
 import { SealedRows } from './sealed-rows';
 
 export interface VaultParts {
@@ -48,14 +47,10 @@ export class Vault {
 
   private readonly database: Database;
   private readonly records: Records;
-  private readonly cache: ListCache;
+  private readonly listing: Listing;
   private readonly queue = createQueue();
   private readonly listeners = new Set<(change: VaultChange) => void>();
-  private readonly readNotes = new WeakMap<Doc, Note>();
-  private readonly list = new Map<string, NoteSummary>();
-  private readonly templateIds = new Set<string>();
   private writer = '';
-  private cacheIsStale = false;
   private loading: Promise<void> | undefined;
   private allLoaded = false;
 
@@ -66,20 +61,21 @@ export class Vault {
     this.random = random;
     this.device = new DeviceEntries(database, rows);
     this.records = new Records(database, rows, clock);
-    this.cache = new ListCache(database, this.device);
+    this.listing = new Listing(new ListCache(database, this.device), this.records, clock);
   }
 
   /** Resolves once the list and the templates are ready. Notes open on `load` or `loadAll`. */
   static async open(parts: VaultParts): Promise<Vault> {
     const vault = new Vault(parts);
-    await vault.readList();
+    const unlisted = await vault.listing.readCache();
+    await (unlisted ? vault.load(unlisted) : vault.loadAll());
     await vault.nameWriter(parts.installId);
     return vault;
   }
 
   /** Every note that is live or in the trash. Complete from the start. */
   get summaries(): ReadonlyMap<string, NoteSummary> {
-    return this.list;
+    return this.listing.summaries;
   }
 
   /** The rows that did not open. They stay in the database. Complete after `loadAll`. */
@@ -97,7 +93,7 @@ export class Vault {
   /** A loaded note or template, live or in the trash. The same object until it changes. */
   note(id: string): Note | undefined {
     const doc = this.doc(id);
-    return doc && doc.edits.length > 0 ? this.read(doc) : undefined;
+    return doc && doc.edits.length > 0 ? this.records.noteOf(doc) : undefined;
   }
 
   trashedAt(id: string): number | null {
@@ -111,7 +107,7 @@ export class Vault {
 
   /** The live notes, complete after `loadAll`, or the user's live templates. */
   live(kind: DocKind): Note[] {
-    return Array.from(kind === 'note' ? this.list.keys() : this.templateIds)
+    return Array.from(kind === 'note' ? this.summaries.keys() : this.listing.templateIds)
       .map((id) => this.note(id))
       .filter((note): note is Note => note?.deletedAt === null);
   }
@@ -151,16 +147,12 @@ export class Vault {
         doc,
         trashedAt: isDeleted(doc) ? (this.trashedAt(doc.id) ?? now) : null,
       }));
-      const writes = [
-        ...(await this.records.writesFor(stored)),
-        ...(await this.cacheWrites(stored)),
-        ...(await this.device.writesFor(entries)),
-      ];
+      const recordWrites = await this.records.writesFor(stored);
+      const listChange = await this.listing.changeFor(stored);
+      const writes = recordWrites.concat(listChange.writes, await this.device.writesFor(entries));
       if (writes.length > 0) await this.database.write(writes);
-      for (const item of stored) {
-        this.records.remember(item);
-        this.enter(item, this.list, this.templateIds);
-      }
+      for (const item of stored) this.records.remember(item);
+      listChange.apply();
       const changedIds = changed.map((doc) => doc.id);
       if (changedIds.length > 0) this.tell({ ids: changedIds, origin });
       return changedIds;
@@ -170,9 +162,10 @@ export class Vault {
   /** Brings the list cache up to date if the next start would gain by it. For idle moments. */
   tidy(): Promise<void> {
     return this.queue(async () => {
-      if (!this.cacheIsStale) return;
-      await this.database.write(await this.wholeCache([]));
-      this.cacheIsStale = false;
+      const change = await this.listing.tidying();
+      if (!change) return;
+      await this.database.write(change.writes);
+      change.apply();
     });
   }
 
@@ -184,30 +177,15 @@ export class Vault {
     });
   }
 
-  private read(doc: Doc): Note {
-    const note = this.readNotes.get(doc) ?? readNote(doc);
-    this.readNotes.set(doc, note);
-    return note;
-  }
-
   private tell(change: VaultChange): void {
     for (const listener of this.listeners) listener(change);
-  }
-
-  private async readList(): Promise<void> {
-    const cached = await this.cache.read();
-    this.cacheIsStale = !cached || cached.changedIds.length > CHANGED_LIMIT;
-    if (!cached) return this.loadAll();
-    for (const summary of cached.summaries) this.list.set(summary.id, summary);
-    for (const id of cached.changedIds) this.list.delete(id);
-    await this.load(new Set([...cached.changedIds, ...cached.templateIds]));
   }
 
   private async nameWriter(installId: string): Promise<void> {
     const known = await this.device
       .get<{ writer: string; installId: string }>('writer')
       .catch(() => undefined);
-    const nothingOpens = !known && this.list.size + this.records.opened.size === 0;
+    const nothingOpens = !known && this.summaries.size + this.records.opened.size === 0;
     if (nothingOpens && this.records.damaged.size > 0) throw new StorageError('key-missing');
     this.writer = known?.installId === installId ? known.writer : newShortId(this.random);
     if (this.writer === known?.writer) return;
@@ -216,7 +194,7 @@ export class Vault {
   }
 
   private async loadEverything(): Promise<void> {
-    const listed = [...this.list.keys()];
+    const listed = [...this.summaries.keys()];
     await this.load(new Set([...listed, ...(await this.database.ids('records'))]));
     for (const id of listed) {
       // Listed but not found: the row's id is what was damaged.
@@ -226,25 +204,9 @@ export class Vault {
     this.correctList(listed);
   }
 
-  /** Adds the notes that the cache lacked, and takes out those that turned out to be damaged. */
   private correctList(ids: readonly string[]): void {
-    const corrected = ids.filter((id) => {
-      const stored = this.records.opened.get(id);
-      if (!stored) return this.records.damaged.has(id) && this.list.delete(id);
-      if (this.list.has(id) || this.templateIds.has(id) || stored.doc.purged) return false;
-      this.enter(stored, this.list, this.templateIds);
-      return true;
-    });
+    const corrected = this.listing.correct(ids);
     if (corrected.length > 0) this.tell({ ids: corrected, origin: 'load' });
-  }
-
-  private enter(stored: StoredDoc, list: Map<string, NoteSummary>, templateIds: Set<string>): void {
-    const { doc, trashedAt } = stored;
-    if (doc.edits.length === 0) {
-      list.delete(doc.id);
-      templateIds.delete(doc.id);
-    } else if (doc.kind === 'template') templateIds.add(doc.id);
-    else list.set(doc.id, summarize(this.read(doc), trashedAt));
   }
 
   private async merged(incoming: readonly Doc[]): Promise<Doc[]> {
@@ -255,21 +217,5 @@ export class Vault {
     const changed = new Map<string, Doc>();
     await forEachInSlices(this.clock, incoming, (doc) => absorb(doc, this.doc, changed));
     return [...changed.values()];
-  }
-
-  private async cacheWrites(stored: readonly StoredDoc[]): Promise<RowWrite[]> {
-    // The cache may hold a title that is being erased, so it cannot wait.
-    const erases = stored.some(
-      ({ doc }) => doc.purged ?? !dequal(doc.erased, this.doc(doc.id)?.erased),
-    );
-    if (erases || stored.length > CHANGED_LIMIT) return this.wholeCache(stored);
-    return this.cache.marksFor(stored.map(({ doc }) => doc.id));
-  }
-
-  private async wholeCache(stored: readonly StoredDoc[]): Promise<RowWrite[]> {
-    const list = new Map(this.list);
-    const templateIds = new Set(this.templateIds);
-    await forEachInSlices(this.clock, stored, (item) => this.enter(item, list, templateIds));
-    return this.cache.writesFor({ summaries: [...list.values()], templateIds: [...templateIds] });
   }
 }
