@@ -9,6 +9,8 @@ import type { Bytes } from '../ports';
 const BLOCK_BYTES = 1020;
 /** Most records are shorter, and open faster as they are. */
 const PLAIN_BYTES = 2 * BLOCK_BYTES;
+/** Few records grow by more when they are inflated. */
+const USUAL_GROWTH = 6;
 const DEFLATED = 0;
 const SPACE = 0x20;
 
@@ -22,5 +24,11 @@ export function packed(json: Bytes): Bytes {
 }
 
 /** A deflate stream marks its own end (RFC 1951), and JSON may end in spaces. */
-export const unpacked = (bytes: Bytes): Uint8Array =>
-  bytes[0] === DEFLATED ? inflateSync(bytes.subarray(1)) : bytes;
+export function unpacked(bytes: Bytes): Uint8Array {
+  if (bytes[0] !== DEFLATED) return bytes;
+  const stream = bytes.subarray(1);
+  // fflate takes 128 KB for each stream unless given room, and stops where that room ends.
+  const out = new Uint8Array(stream.length * USUAL_GROWTH);
+  const json = inflateSync(stream, { out });
+  return json.length < out.length ? json : inflateSync(stream);
+}
