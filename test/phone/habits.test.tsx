@@ -84,12 +84,15 @@ test('a problem is drawn whole, announced, and stays long enough to read', () =>
 });
 
 (Platform.OS === 'ios' ? describe : describe.skip)('on iOS', () => {
-  test('a build without the native toast draws its own', () => {
+  test('a confirmation is native, and drawn only in a build without that module', () => {
     jest.useFakeTimers();
-    const expo = jest.spyOn(require('expo-modules-core'), 'requireOptionalNativeModule');
-    expo.mockReturnValueOnce(null);
+    const { modules } = globalThis.expo;
+    const toastAsync = (modules.Burnt.toastAsync = jest.fn());
     render(<Toaster />, { wrapper });
+    act(() => toastDone('Saved'));
+    delete modules.Burnt;
     act(() => toastDone('Copied'));
+    expect(toastAsync.mock.calls).toMatchObject([[{ title: 'Saved' }]]);
     expect(screen.getByText('Copied')).toBeOnTheScreen();
   });
 
