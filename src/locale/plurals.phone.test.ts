@@ -32,6 +32,6 @@ test('English has two', () => {
 
 test('a time has Latin digits where the system ignores the numbering system', () => {
   const time = jest.spyOn(Date.prototype, 'toLocaleTimeString').mockReturnValue('٩:٤١ ص');
-  expect(formatMoment(new Date(2027, 0, 6, 9, 41).getTime(), 'ar')).toMatch(/ 9:41\u00a0ص$/);
+  expect(formatMoment(new Date(2027, 0, 6, 9, 41).getTime(), 'ar', false)).toMatch(/ 9:41\u00a0ص$/);
   time.mockRestore();
 });

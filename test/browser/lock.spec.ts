@@ -210,7 +210,7 @@ test('a passkey unlocks until the passphrase changes, and turning off needs it',
   await expect(text(page, 'The passkey was not accepted.')).toBeVisible();
 
   await givePassphrase(page);
-  await button(page, 'Change the passphrase').click();
+  await button(page, 'Change passphrase').click();
   await givePassphrase(page);
   await choosePassphrase(page, 'a second passphrase');
   await expect(text(page, 'Passphrase changed')).toBeVisible();

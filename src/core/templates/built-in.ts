@@ -58,7 +58,7 @@ export const BUILT_IN_TEMPLATES: readonly BundledTemplate[] = [
       { en: 'Email', ar: 'البريد الإلكتروني', type: 'email' },
       { en: 'Website', ar: 'الموقع الإلكتروني', type: 'url' },
     ],
-    dates: [{ en: 'Licence expiry', ar: 'انتهاء الرخصة', kind: 'expiry', reminders: [30] }],
+    dates: [{ en: 'License expiry', ar: 'انتهاء الرخصة', kind: 'expiry', reminders: [30] }],
     address: true,
   },
   {

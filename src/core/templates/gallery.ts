@@ -40,11 +40,11 @@ export const GALLERY_TEMPLATES: readonly BundledTemplate[] = [
   {
     id: 'driving-licence',
     emoji: '🚦',
-    name: { en: 'Driving licence', ar: 'رخصة قيادة' },
+    name: { en: 'Driver’s license', ar: 'رخصة قيادة' },
     fields: [
-      { en: 'Licence number', ar: 'رقم الرخصة', type: 'text' },
+      { en: 'License number', ar: 'رقم الرخصة', type: 'text' },
       { en: 'Full name', ar: 'الاسم الكامل', type: 'text' },
-      { en: 'Licence class', ar: 'نوع الرخصة', type: 'text' },
+      { en: 'License class', ar: 'نوع الرخصة', type: 'text' },
       { en: 'Place of issue', ar: 'مكان الإصدار', type: 'text' },
     ],
     dates: [
@@ -58,7 +58,7 @@ export const GALLERY_TEMPLATES: readonly BundledTemplate[] = [
     name: { en: 'Visa', ar: 'تأشيرة' },
     fields: [
       { en: 'Visa number', ar: 'رقم التأشيرة', type: 'text' },
-      { en: 'Destination', ar: 'بلد الوجهة', type: 'text' },
+      { en: 'Destination', ar: 'الوجهة', type: 'text' },
       { en: 'Visa type', ar: 'نوع التأشيرة', type: 'text' },
       { en: 'Entries', ar: 'عدد مرات الدخول', type: 'text' },
       { en: 'Length of stay', ar: 'مدة الإقامة', type: 'text' },
@@ -115,13 +115,13 @@ export const GALLERY_TEMPLATES: readonly BundledTemplate[] = [
       { en: 'Policy number', ar: 'رقم الوثيقة', type: 'text' },
       { en: 'Insurer', ar: 'شركة التأمين', type: 'text' },
       { en: 'Member number', ar: 'رقم العضوية', type: 'text' },
-      { en: 'Policy holder', ar: 'اسم المؤمَّن له', type: 'text' },
-      { en: 'Cover', ar: 'نوع التغطية', type: 'text' },
+      { en: 'Policyholder', ar: 'اسم المؤمَّن له', type: 'text' },
+      { en: 'Coverage', ar: 'نوع التغطية', type: 'text' },
       { en: 'Claims phone', ar: 'هاتف المطالبات', type: 'phone' },
     ],
     dates: [
       { en: 'Expiry date', ar: 'تاريخ الانتهاء', kind: 'expiry', reminders: [7, 30] },
-      { en: 'Start date', ar: 'تاريخ البداية', kind: 'important' },
+      { en: 'Start date', ar: 'تاريخ البدء', kind: 'important' },
     ],
   },
   {
@@ -133,7 +133,7 @@ export const GALLERY_TEMPLATES: readonly BundledTemplate[] = [
       { en: 'Blood type', ar: 'فصيلة الدم', type: 'text' },
       { en: 'Allergies', ar: 'الحساسية', type: 'multiline' },
       { en: 'Medications', ar: 'الأدوية', type: 'multiline' },
-      { en: 'Conditions', ar: 'الأمراض المزمنة', type: 'multiline' },
+      { en: 'Conditions', ar: 'الحالات الصحية', type: 'multiline' },
       { en: 'Doctor or hospital', ar: 'الطبيب أو المستشفى', type: 'text' },
       { en: 'Emergency phone', ar: 'هاتف الطوارئ', type: 'phone' },
     ],
@@ -154,7 +154,7 @@ export const GALLERY_TEMPLATES: readonly BundledTemplate[] = [
     dates: [
       { en: 'Lease ends', ar: 'انتهاء العقد', kind: 'expiry', reminders: [30, 90] },
       { en: 'Next payment', ar: 'الدفعة القادمة', kind: 'important', reminders: [7] },
-      { en: 'Start date', ar: 'تاريخ البداية', kind: 'important' },
+      { en: 'Start date', ar: 'تاريخ البدء', kind: 'important' },
     ],
     address: true,
   },

@@ -98,8 +98,8 @@ export function BrowserLockSettings(): ReactNode {
           <Row
             chevron
             icon={KeyRound}
-            title={t`Change the passphrase`}
-            onPress={() => afterPassphrase(t`Change the passphrase`, () => setChoosing(true))}
+            title={t`Change passphrase`}
+            onPress={() => afterPassphrase(t`Change passphrase`, () => setChoosing(true))}
           />
         </Section>
       )}

@@ -39,7 +39,7 @@ export function NewLockSheet({ onClose }: { onClose: () => void }): ReactNode {
       )}
       <NewPassphrase
         {...advice}
-        action={lock ? t`Change the passphrase` : t`Turn on the lock`}
+        action={lock ? t`Change passphrase` : t`Turn on the lock`}
         busy={busy}
         onSubmit={(passphrase) =>
           void apply(passphrase)

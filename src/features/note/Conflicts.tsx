@@ -17,6 +17,7 @@ import { RevealButton } from '../../ui/SecretField';
 import { Section } from '../../ui/Section';
 import { Text, UserText } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
+import { useTimeHabits } from '../../ui/time-habits';
 import { toastDone, toastFailure } from '../../ui/toast';
 import { space } from '../../ui/tokens';
 
@@ -48,6 +49,7 @@ function ConflictCard(props: {
 }): ReactNode {
   const { t } = useLingui();
   const { language } = useTheme();
+  const { uses24Hours } = useTimeHabits();
   const [revealed, toggle] = useReveal();
   const { part, isSecret, choices } = props.conflict;
   const name = partName(props.conflict);
@@ -62,7 +64,7 @@ function ConflictCard(props: {
       {choices.map((choice, index) => {
         const words = partText({ part, value: choice.value } as PartValue, language);
         const masked = isSecret && !revealed && words !== '';
-        const time = formatMoment(choice.at, language);
+        const time = formatMoment(choice.at, language, uses24Hours);
         const spoken = masked ? t`hidden value ${index + 1}` : isolated(words || t`Empty`);
         return (
           <View key={`${choice.version.writer} ${choice.at}`} style={[styles.line, styles.choice]}>

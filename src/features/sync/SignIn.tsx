@@ -18,7 +18,7 @@ export function SignIn({ sync, state: { problem, isSigningIn } }: SyncProps): Re
         <Row
           icon={MonitorSmartphone}
           title={t`Your notes on every device`}
-          subtitle={t`Edit anywhere, even offline. The changes are merged by themselves.`}
+          subtitle={t`Edit anywhere, even offline. Changes are merged automatically.`}
         />
         <Row
           icon={KeyRound}

@@ -14,6 +14,7 @@ import { useAnnouncement } from '../../ui/announce';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
+import { useTimeHabits } from '../../ui/time-habits';
 import { radius, space } from '../../ui/tokens';
 
 const STATUSES = {
@@ -43,8 +44,9 @@ function statusOf(state: SyncState): keyof typeof STATUSES {
 export function Status({ state }: { state: SyncState }): ReactNode {
   const { t } = useLingui();
   const { colors, language } = useTheme();
+  const { uses24Hours } = useTimeHabits();
   const { words, icon, tone } = STATUSES[statusOf(state)];
-  const time = state.lastSyncAt !== null && formatMoment(state.lastSyncAt, language);
+  const time = state.lastSyncAt !== null && formatMoment(state.lastSyncAt, language, uses24Hours);
   useAnnouncement(t(words));
   return (
     <View style={styles.status}>

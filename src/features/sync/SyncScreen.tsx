@@ -45,7 +45,7 @@ function Content(): ReactNode {
     <EmptyState
       icon={CloudOff}
       title={t`Sync is not configured`}
-      message={t`This copy of the app has no Google client id, so it cannot sign in. Whoever installed it can add one by following “Setting up sync” in its documentation. Everything else works without it.`}
+      message={t`This copy of the app has no Google client ID, so it cannot sign in. Whoever installed it can add one by following “Setting up sync” in its documentation. Everything else works without it.`}
     />
   );
 }
