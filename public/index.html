@@ -47,8 +47,10 @@
         outline: none;
       }
       @media (prefers-reduced-motion: reduce) {
+        /* Finished at once, not removed: a toast's icon is drawn by its animation. */
         * {
-          animation: none !important;
+          animation-duration: 0s !important;
+          animation-delay: 0s !important;
           transition: none !important;
         }
       }

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from './announce';
 import { Icon, type IconShape } from './Icon';
-import { Text } from './Text';
+import { Text, UserText } from './Text';
 import { useTheme } from './theme';
 import { radius, space } from './tokens';
 
@@ -18,13 +18,15 @@ const TONES = {
 interface BannerProps {
   tone?: keyof typeof TONES;
   icon?: IconShape;
+  /** A user’s text, such as a note’s title, above the message. */
+  title?: string;
   message: string;
   /** Plain buttons that say what to do about it. */
   children?: ReactNode;
 }
 
 /** A message that stays until its cause is gone. A `danger` one is announced. */
-export function Banner({ tone = 'info', icon, message, children }: BannerProps): ReactNode {
+export function Banner({ tone = 'info', icon, title, message, children }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { color, ground, shape } = TONES[tone];
   const announced = useAnnouncement(tone === 'danger' ? message : undefined);
@@ -32,9 +34,14 @@ export function Banner({ tone = 'info', icon, message, children }: BannerProps):
     <View style={[styles.banner, { backgroundColor: colors[ground] }]}>
       <View style={styles.line} {...announced}>
         <Icon shape={icon ?? shape} color={color} />
-        <Text variant="label" style={styles.message}>
-          {message}
-        </Text>
+        <View style={styles.message}>
+          {title && (
+            <UserText variant="section" numberOfLines={2}>
+              {title}
+            </UserText>
+          )}
+          <Text variant="label">{message}</Text>
+        </View>
       </View>
       {children && <View style={styles.actions}>{children}</View>}
     </View>
@@ -51,7 +58,9 @@ export function Remark({
   const announced = useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View id={id} style={styles.remark} {...announced}>
-      <Icon shape={shape} size={16} color={tone === 'info' ? 'secondary' : color} />
+      <View style={styles.remarkIcon}>
+        <Icon shape={shape} size={16} color={tone === 'info' ? 'secondary' : color} />
+      </View>
       <Text variant="label" color={tone === 'info' ? 'secondary' : color} style={styles.message}>
         {message}
       </Text>
@@ -60,15 +69,21 @@ export function Remark({
 }
 
 const styles = StyleSheet.create({
-  banner: { borderRadius: radius.card },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.m, padding: space.m },
-  message: { flex: 1 },
+  // The buttons stand beside a message that leaves room, and under one that does not.
+  banner: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.card },
+  line: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: space.m, padding: space.m },
+  message: { flexShrink: 1 },
   actions: {
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'flex-end',
     justifyContent: 'flex-end',
-    marginTop: -space.m,
-    padding: space.xs,
+    marginTop: -space.s,
+    paddingHorizontal: space.xs,
+    paddingBottom: 1,
   },
-  remark: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  remark: { flexDirection: 'row', gap: space.s },
+  remarkIcon: { paddingTop: 3 },
 });

@@ -17,6 +17,7 @@ export function DatePickerCell({ label, checked, ringed, style, ...rest }: CellP
   const { colors } = useTheme();
   return (
     <Touchable
+      testID="picker-cell"
       role="radio"
       aria-checked={checked}
       solid={checked}

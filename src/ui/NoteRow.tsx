@@ -1,13 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Day } from '../core/notes/note';
 import type { NoteSummary } from '../core/notes/summary';
 import { EmojiTile } from './EmojiTile';
 import { ExpiryBadge } from './ExpiryBadge';
-import { Icon } from './Icon';
 import { Row, type RowProps } from './Row';
 import { UserText } from './Text';
 import { space } from './tokens';
@@ -28,17 +25,7 @@ export function NoteRow({ note, subtitle, today, selected, ...rest }: NoteRowPro
       title={note.title || t`Untitled`}
       leading={<EmojiTile emoji={note.emoji} />}
       style={styles.row}
-      {...(selected !== undefined && {
-        role: 'checkbox',
-        'aria-checked': selected,
-        trailing: (
-          <Icon
-            shape={selected ? CircleCheck : Circle}
-            size={24}
-            color={selected ? 'accent' : 'outline'}
-          />
-        ),
-      })}
+      {...(selected !== undefined && { role: 'checkbox', checked: selected })}
       {...rest}
     >
       <View style={styles.details}>

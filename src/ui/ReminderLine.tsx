@@ -17,17 +17,21 @@ import { space } from './tokens';
 interface ReminderLineProps {
   status: ReminderStatus;
   calendar: Settings['calendar'];
+  /** Only the day, for a row of a list. */
+  brief?: boolean;
 }
 
 /** When a date's next reminder comes. Nothing for a date without reminders. */
-export function ReminderLine({ status, calendar }: ReminderLineProps): ReactNode {
+export function ReminderLine({ status, calendar, brief }: ReminderLineProps): ReactNode {
   const { t } = useLingui();
   const { language } = useTheme();
   const { uses24Hours } = useTimeHabits();
   if (status.kind === 'none') return null;
   const scheduled = ({ next, times }: typeof status & { kind: 'scheduled' }): string => {
     const day = shownDay(dayOf(next), { calendar, language });
-    const time = hourName(new Date(next).getHours(), uses24Hours);
+    if (brief) return t`Reminder on ${day}`;
+    // The hour stays on one line with its AM or PM.
+    const time = hourName(new Date(next).getHours(), uses24Hours).replace(' ', '\u00A0');
     const more = times.length - 1;
     return more > 0
       ? t`Reminder on ${day} at ${time}, then ${more} more`

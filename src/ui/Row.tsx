@@ -1,5 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconShape } from './Icon';
@@ -67,11 +69,7 @@ export function Row({
         </Text>
       )}
       {trailing}
-      {rest.role === 'switch' ? (
-        <Toggle on={checked} />
-      ) : (
-        checked && <Icon shape={Check} color="accent" />
-      )}
+      <Mark role={rest.role} checked={checked} />
       {chevron && <Icon shape={ChevronRight} size={18} mirrored />}
     </>
   );
@@ -86,6 +84,15 @@ export function Row({
     >
       {content}
     </Touchable>
+  );
+}
+
+/** A switch or a checkbox shows itself when off too; a choice of one is only ticked. */
+function Mark({ role, checked }: Pick<RowProps, 'role' | 'checked'>): ReactNode {
+  if (role === 'switch') return <Toggle on={checked} />;
+  if (role !== 'checkbox') return checked && <Icon shape={Check} color="accent" />;
+  return (
+    <Icon shape={checked ? CircleCheck : Circle} size={24} color={checked ? 'accent' : 'outline'} />
   );
 }
 

@@ -12,6 +12,14 @@ export function SectionTitle({ children }: { children: string }): ReactNode {
   );
 }
 
+export function Footnote({ children }: { children: string }): ReactNode {
+  return (
+    <Text variant="label" color="secondary" style={styles.note}>
+      {children}
+    </Text>
+  );
+}
+
 export function Divider(): ReactNode {
   const { colors } = useTheme();
   return <View style={[styles.divider, { backgroundColor: colors.line }]} />;
@@ -41,11 +49,7 @@ export function Section({ title, footer, padded, children }: SectionProps): Reac
               </View>
             ))}
       </View>
-      {footer && (
-        <Text variant="label" color="secondary" style={styles.note}>
-          {footer}
-        </Text>
-      )}
+      {footer && <Footnote>{footer}</Footnote>}
     </View>
   );
 }

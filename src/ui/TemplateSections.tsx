@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
+import { isolated } from '../core/display';
 import type { Template } from '../core/templates/template';
 import { EmojiTile } from './EmojiTile';
 import { Row } from './Row';
@@ -39,7 +40,7 @@ export function TemplateSections({
               onPress={() => onChoose(template)}
             >
               <Text variant="label" color="secondary" numberOfLines={1}>
-                {labels.join(' · ') || t`Add your own fields`}
+                {labels.map(isolated).join(' · ') || t`Add your own fields`}
               </Text>
             </Row>
           );

@@ -55,7 +55,7 @@ test('a doubtful date blocks saving and says why; a typed Hijri one is kept in b
   await expect(text(page, '1 Ramadan 1445 AH')).toBeVisible();
   await text(page, '11 March 2024').click();
   await expect.poll(() => clipboardOf(page)).toBe('11 March 2024');
-  await button(page, 'Options for Issue date').click();
+  await button(page, 'More for Issue date').click();
   await page.getByRole('button', { name: /01\/09\/1445/ }).click();
   await expect.poll(() => clipboardOf(page)).toBe('01/09/1445');
 });
@@ -149,7 +149,7 @@ test('an expiry is renewed until a typed day and by its last period, then goes t
 }) => {
   const page = await start(launch);
   await createNote(page, 'Document', 'Passport, Sara', { 'Expiry date': '2026-12-20' });
-  await button(page, 'Options for Expiry date').click();
+  await button(page, 'More for Expiry date').click();
   await button(page, 'Renewed').click();
   await input(page, 'Until another day').fill('2026-12-19');
   await button(page, 'Set new date').click();

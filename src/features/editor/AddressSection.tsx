@@ -55,5 +55,5 @@ export function AddressSection(): ReactNode {
 
 const styles = StyleSheet.create({
   parts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m, padding: space.l },
-  part: { flexGrow: 1, flexBasis: 220 },
+  part: { flexGrow: 1, flexBasis: '40%', minWidth: 140, justifyContent: 'flex-end' },
 });

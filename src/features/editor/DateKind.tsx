@@ -49,7 +49,7 @@ export function DateKind({ date, name, onChange }: DatePartProps): ReactNode {
       onPress={() => void choose()}
       style={styles.kind}
     >
-      <Text variant="label" color="accent" numberOfLines={1}>
+      <Text variant="label" color="accent">
         {kindName}
       </Text>
     </Touchable>
@@ -58,7 +58,6 @@ export function DateKind({ date, name, onChange }: DatePartProps): ReactNode {
 
 const styles = StyleSheet.create({
   kind: {
-    maxWidth: '35%',
     justifyContent: 'center',
     paddingHorizontal: space.s,
     borderRadius: radius.control,

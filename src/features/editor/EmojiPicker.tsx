@@ -85,7 +85,7 @@ function Choices({ canRemove, onPick }: PickerProps): ReactNode {
 
   const header = (
     <View style={styles.header}>
-      {canRemove && <Button label={t`Remove emoji`} onPress={() => onPick(null)} />}
+      {canRemove && <Button look="plain" label={t`Remove emoji`} onPress={() => onPick(null)} />}
       {recent.length > 0 && (
         <View role="group" aria-label={t`Recent`}>
           <Text variant="section" color="secondary" aria-hidden>{t`Recent`}</Text>

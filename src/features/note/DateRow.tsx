@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isDay } from '../../core/dates/day';
@@ -12,7 +11,6 @@ import { useRenewal } from '../../state/dates';
 import { useToday } from '../../state/notes';
 import { useMoment } from '../../state/reminders';
 import { useSetting } from '../../state/settings';
-import { IconButton } from '../../ui/Button';
 import { ExpiryBadge } from '../../ui/ExpiryBadge';
 import { ReminderLine } from '../../ui/ReminderLine';
 import { RenewSheet } from '../../ui/RenewSheet';
@@ -42,16 +40,7 @@ export function DateRow({ note, date }: { note: Note; date: ImportantDate }): Re
         label={label}
         value={shown}
         onCopy={() => copy(shown)}
-        actions={
-          isDay(date.date) && (
-            <IconButton
-              icon={Ellipsis}
-              color="secondary"
-              label={t`Options for ${label}`}
-              onPress={() => setSheet('options')}
-            />
-          )
-        }
+        onMore={isDay(date.date) ? () => setSheet('options') : undefined}
       >
         <View style={styles.details}>
           {inOtherCalendar && <Text color="secondary">{inOtherCalendar}</Text>}

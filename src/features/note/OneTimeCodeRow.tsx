@@ -59,7 +59,7 @@ export function OneTimeCodeRow(row: ComponentProps<typeof ValueRow>): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  countdown: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  countdown: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
   track: {
     flexDirection: 'row',
     width: 76,

@@ -47,6 +47,6 @@ export function ListHeading({ count, tag, onTagChange, selecting }: ListHeadingP
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', marginTop: -space.xs },
-  count: { flex: 1, paddingStart: space.l },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginTop: -space.xs },
+  count: { flexGrow: 1, paddingStart: space.l },
 });

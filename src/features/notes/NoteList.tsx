@@ -44,7 +44,7 @@ export function NoteList({ notes, header, selecting }: NoteListProps): ReactNode
   const openId = useOpenRoute().id;
   const templates = useTemplates(useTheme().language);
   const hasPinned = notes[0]?.pinned;
-  const [pinned, others] = [t`Pinned`, hasPinned ? t`All notes` : ''];
+  const [pinned, others] = [t`Pinned`, hasPinned ? t`Other notes` : ''];
   return (
     <CardList
       items={notes}

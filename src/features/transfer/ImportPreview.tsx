@@ -36,6 +36,7 @@ function Outcome({ notes, picking, ...row }: OutcomeProps): ReactNode {
         {...row}
         value={figure(notes.length)}
         chevron={any}
+        trailing={!any && <View style={styles.noChevron} />}
         onPress={any ? () => setOpen(true) : undefined}
       />
       {open && (
@@ -117,4 +118,4 @@ export function ImportPreview(props: ImportPreviewProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ actions: { gap: space.s } });
+const styles = StyleSheet.create({ actions: { gap: space.s }, noChevron: { width: 18 } });

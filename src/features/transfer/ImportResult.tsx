@@ -35,16 +35,17 @@ export function Imported({ receipt, error, onUndo, onAnother }: ImportedProps): 
   return (
     <Body>
       {error && <Banner tone="danger" message={error} />}
+      {!ownNotes && (
+        <Banner
+          tone="warning"
+          message={t`The file is not encrypted. Delete it once you have checked your notes.`}
+        />
+      )}
       <EmptyState icon={CircleCheck} title={t`Import finished`} message={summary}>
         <Button look="primary" label={t`Show notes`} onPress={showNotes} />
         <Button icon={Undo2} label={t`Undo`} onPress={onUndo} />
         <Button look="plain" label={t`Choose another file`} onPress={onAnother} />
       </EmptyState>
-      {!ownNotes && (
-        <Banner
-          message={t`The file is not encrypted. Delete it once you have checked your notes.`}
-        />
-      )}
     </Body>
   );
 }

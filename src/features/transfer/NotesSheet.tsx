@@ -1,12 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { normalize } from '../../core/search/normalize';
 import { Button } from '../../ui/Button';
 import { CardList } from '../../ui/CardList';
-import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { SearchField } from '../../ui/SearchField';
 import { Sheet } from '../../ui/Sheet';
@@ -75,18 +72,12 @@ export function NotesSheet({ title, notes, picking, onClose }: NotesSheetProps):
         renderRow={(note) => {
           const row = { userText: true, title: note.title || t`Untitled`, subtitle: note.hint };
           if (!picking) return <Row {...row} />;
-          const checked = picking.chosen.has(note.id);
+
           return (
             <Row
               {...row}
               role="checkbox"
-              aria-checked={checked}
-              trailing={
-                <Icon
-                  shape={checked ? CircleCheck : Circle}
-                  color={checked ? 'accent' : 'outline'}
-                />
-              }
+              checked={picking.chosen.has(note.id)}
               onPress={() => toggle(picking, [note])}
             />
           );
@@ -112,7 +103,7 @@ export function NotesSheet({ title, notes, picking, onClose }: NotesSheetProps):
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: space.s },
-  done: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  done: { flexGrow: 1 },
   last: { paddingBottom: space.l },
 });

@@ -8,13 +8,14 @@ import { deleteForever, restore } from '../../core/vault/edits';
 import { trashOf, type Trashed } from '../../core/vault/trash';
 import { useAllLoaded, useRevision, useToday } from '../../state/notes';
 import { useServices } from '../../state/services';
-import { Button } from '../../ui/Button';
+import { Button, IconButton } from '../../ui/Button';
 import { CardList } from '../../ui/CardList';
 import { useDialogs } from '../../ui/dialogs';
 import { EmojiTile } from '../../ui/EmojiTile';
 import { EmptyState, Loading } from '../../ui/EmptyState';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
+import { Footnote } from '../../ui/Section';
 import { toastDone, toastFailure } from '../../ui/toast';
 import { space } from '../../ui/tokens';
 
@@ -55,11 +56,18 @@ function TrashedRow({ item }: { item: Trashed }): ReactNode {
         title={title}
         subtitle={kind === 'template' ? t`Template · ${left}` : left}
         leading={<EmojiTile emoji={note.emoji} />}
+        trailing={
+          <View style={styles.actions}>
+            <IconButton icon={Undo} mirrored label={t`Restore`} onPress={bringBack} />
+            <IconButton
+              icon={Trash}
+              color="danger"
+              label={t`Delete forever`}
+              onPress={() => remove([item])}
+            />
+          </View>
+        }
       />
-      <View style={styles.actions}>
-        <Button look="danger" label={t`Delete forever`} onPress={() => remove([item])} />
-        <Button icon={Undo} label={t`Restore`} onPress={bringBack} />
-      </View>
     </View>
   );
 }
@@ -93,6 +101,10 @@ export function TrashScreen(): ReactNode {
         <CardList
           items={items}
           keyExtractor={({ note }) => note.id}
+          ListFooterComponent={
+            <Footnote>{t`Deleted notes and templates stay here for 30 days.`}</Footnote>
+          }
+          ListFooterComponentStyle={styles.footer}
           renderRow={(item) => <TrashedRow item={item} />}
         />
       )}
@@ -101,12 +113,6 @@ export function TrashScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    gap: space.s,
-    paddingHorizontal: space.m,
-    paddingBottom: space.m,
-  },
+  footer: { paddingTop: space.s },
+  actions: { flexDirection: 'row', marginEnd: -space.m },
 });

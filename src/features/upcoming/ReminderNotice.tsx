@@ -3,7 +3,6 @@ import { useLingui } from '@lingui/react/macro';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
 import { daysBetween } from '../../core/dates/day';
-import { isolated } from '../../core/display';
 import { noticeWording } from '../../locale/reminders';
 import { useOpen } from '../../state/navigation';
 import { useToday } from '../../state/notes';
@@ -38,7 +37,7 @@ export function ReminderNotice(): ReactNode {
   );
   const others = due.length - 1;
   return (
-    <Banner icon={BellRing} message={`${isolated(title)}\n${body}`}>
+    <Banner icon={BellRing} title={title} message={body}>
       {others > 0 && (
         <Button
           look="plain"

@@ -3,9 +3,10 @@ import { useLingui } from '@lingui/react/macro';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
 import { usePermission, useReminders, useRemindersState } from '../../state/reminders';
-import { Banner, Remark } from '../../ui/Banner';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { PermissionBanner } from '../../ui/PermissionBanner';
+import { Footnote } from '../../ui/Section';
 import { toastFailure } from '../../ui/toast';
 
 /** What has fallen due, and what keeps notifications from arriving. */
@@ -46,5 +47,5 @@ export function ReminderLimit(): ReactNode {
   const message = worksWhileClosed
     ? t`The soonest reminders are scheduled. The rest follow as you open the app.`
     : t`In a browser, reminders cannot arrive while the app is closed. Add the dates to your calendar to be reminded at any time.`;
-  return <Remark tone="info" message={message} />;
+  return <Footnote>{message}</Footnote>;
 }

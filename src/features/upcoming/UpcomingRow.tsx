@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { expiryStatus } from '../../core/dates/expiry';
@@ -65,7 +66,9 @@ export const UpcomingRow = memo(function UpcomingRow({
           </Text>
         )}
         {due && <Text variant="section" color="warning">{t`Reminder due`}</Text>}
-        {reminders.kind === 'scheduled' && <ReminderLine status={reminders} calendar={calendar} />}
+        {reminders.kind === 'scheduled' && (
+          <ReminderLine brief status={reminders} calendar={calendar} />
+        )}
       </Row>
       {renewable && (
         <View style={styles.footer}>
@@ -80,6 +83,7 @@ export const UpcomingRow = memo(function UpcomingRow({
           </View>
           <Button
             look="plain"
+            icon={CalendarSync}
             label={t`Renewed`}
             aria-label={t`Renewed: ${title}, ${label}`}
             onPress={() => onRenew(entry)}
@@ -95,10 +99,11 @@ const styles = StyleSheet.create({
   aboveFooter: { paddingBottom: 0 },
   footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     paddingStart: space.l + TILE + space.m,
     paddingEnd: space.xs,
     paddingBottom: space.xs,
   },
-  status: { flex: 1 },
+  status: { flexGrow: 1, flexShrink: 1 },
 });

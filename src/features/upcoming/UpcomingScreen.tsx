@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { UpcomingEntry } from '../../core/reminders/upcoming';
@@ -10,7 +11,7 @@ import { useToday } from '../../state/notes';
 import { useRemindersState } from '../../state/reminders';
 import { useSetting } from '../../state/settings';
 import { useTags } from '../../state/tags';
-import { Button } from '../../ui/Button';
+import { Button, IconButton } from '../../ui/Button';
 import { CardList } from '../../ui/CardList';
 import { EmptyState, Loading } from '../../ui/EmptyState';
 import { RenewSheet } from '../../ui/RenewSheet';
@@ -36,7 +37,7 @@ export function UpcomingScreen(): ReactNode {
   const items = useTimeline(tag);
   const dueIds = new Set(due.map(({ noteId, date }) => `${noteId}/${date.id}`));
   return (
-    <Screen title={t`Upcoming`}>
+    <Screen title={t`Upcoming`} actions={items && <AddAll items={items} />}>
       {tags.length > 0 && (
         <Toolbar>
           <TagFilter tags={tags} chosen={tag} onChange={setChosen} />
@@ -52,14 +53,10 @@ export function UpcomingScreen(): ReactNode {
           renderRow={({ entry }) => (
             <UpcomingRow entry={entry} due={dueIds.has(entry.id)} onRenew={setRenewing} />
           )}
-          ListHeaderComponent={
-            <>
-              <UpcomingNotices />
-              <AddAll items={items} />
-              <ReminderLimit />
-            </>
-          }
+          ListHeaderComponent={UpcomingNotices}
           ListHeaderComponentStyle={styles.header}
+          ListFooterComponent={ReminderLimit}
+          ListFooterComponentStyle={styles.footer}
         />
       )}
       {renewing && (
@@ -86,7 +83,14 @@ function AddAll({ items }: { items: readonly { entry: UpcomingEntry }[] }): Reac
       .catch(() => toastProblem(t`Could not make the calendar file. Try again.`))
       .finally(() => setBusy(false));
   };
-  return <Button icon={CalendarPlus} label={t`Add to calendar`} busy={busy} onPress={add} />;
+  return (
+    <IconButton
+      icon={CalendarPlus}
+      label={t`Add to calendar`}
+      aria-busy={busy}
+      onPress={busy ? undefined : add}
+    />
+  );
 }
 
 function NothingComing({ onShowAll }: { onShowAll?: () => void }): ReactNode {
@@ -106,7 +110,7 @@ function NothingComing({ onShowAll }: { onShowAll?: () => void }): ReactNode {
         {onShowAll ? (
           <Button label={t`Show all dates`} onPress={onShowAll} />
         ) : (
-          <Button label={t`New note`} onPress={() => open('NewNote')} />
+          <Button look="primary" icon={Plus} label={t`New note`} onPress={() => open('NewNote')} />
         )}
       </EmptyState>
       <ReminderLimit />
@@ -114,4 +118,7 @@ function NothingComing({ onShowAll }: { onShowAll?: () => void }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: space.s, paddingBottom: space.l } });
+const styles = StyleSheet.create({
+  header: { gap: space.s, paddingBottom: space.s },
+  footer: { paddingTop: space.l },
+});
