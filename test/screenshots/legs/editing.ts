@@ -1,0 +1,56 @@
+/** A new note, from text or a template, and the editor's sheets and errors. */
+export async function editing(user) {
+  const { page } = user;
+  await user.importFamily();
+  await user.tap('New note');
+  await user.stop('new-note', 'Choose a template');
+  await user.choose('New note from text');
+  await user.tap('Continue');
+  await user.stop('paste', 'Paste or type some text first.');
+  await user.tap('Back');
+
+  await user.tap(user.pick('Business', 'نشاط تجاري'));
+  await user.fill(user.pick('IBAN', 'رقم الآيبان'), 'SA03 8000 0000 6080 1016 7518');
+  await user.fill(user.pick('Email', 'البريد الإلكتروني'), 'shop.example.com');
+  await user.fill(user.pick('License expiry', 'انتهاء الرخصة'), '03/04/2029');
+  await user.tap('Save');
+  await user.stop('editor-errors', 'Enter a title.');
+  await user.tap('Cancel');
+  await user.stop('editor-discard', 'Discard changes?');
+  await user.tap('Discard');
+
+  await user.openNote('card');
+  await user.tap('Edit');
+  await user.stop('editor', 'Add field');
+  await user.tap('Choose an emoji');
+  await user.stopAtSheet('emoji', 'Smileys');
+  const pin = { name: user.pick('PIN', 'الرقم السري') };
+  await user.tap('Options for {name}', pin);
+  await user.stopAtSheet('field-menu');
+  await user.tap('{typeName}: type of {name}', { ...pin, typeName: user.say('Secret') });
+  await user.stopAtSheet('field-type');
+  await user.tap('Generate {name}', pin);
+  await user.choose('Password', 'radio');
+  await user.stopAtSheet('generator');
+
+  const expiry = { name: user.say('Expiry date') };
+  await user.tap('{kindName}: kind of {name}', { ...expiry, kindName: user.say('Expiry') });
+  await user.stopAtSheet('date-kind');
+  const reminders = user.say('{summary}: reminders for {name}', { ...expiry, summary: '' });
+  await page.getByRole('button', { name: reminders }).click();
+  await user.stopAtSheet('reminders');
+  await user.tap('Pick a day for {name}', expiry);
+  await user.stop('picker', 'Today');
+  await user.choose('Hijri', 'radio');
+  await page.getByRole('button', { expanded: false }).first().click();
+  await user.stop('picker-months');
+  await page.getByRole('button', { expanded: false }).last().click();
+  await user.stopAtSheet('picker-years');
+
+  await user.tap('Cancel');
+  await user.openTab('Notes');
+  await user.tap('Upcoming');
+  await user.choose('Renewed');
+  await user.tap('Pick a day for {name}', { name: user.say('Until another day') });
+  await user.stop('sheet-on-sheet', 'Today');
+}
