@@ -70,7 +70,7 @@ export class Listing implements Lists {
     await forEachInSlices(this.clock, stored, (item) => {
       const { id, purged, erased } = item.doc;
       entries.set(id, this.entryOf(item));
-      erases ||= purged ?? !dequal(erased, this.records.opened.get(id)?.doc.erased);
+      erases ||= purged !== undefined || !dequal(erased, this.records.opened.get(id)?.doc.erased);
     });
     // The cache may hold a title that is being erased, so it cannot wait.
     const rewrites = erases || stored.length > CHANGED_LIMIT;
