@@ -103,3 +103,15 @@ test('a lock during an upload loses neither the sync nor pasted text', async ({
     await standIn.close();
   }
 });
+
+test('a draft that is resumed above another screen is saved to its note', async ({ launch }) => {
+  const { page, context, url } = await launch({ viewport: DESKTOP });
+  await createNote(page, 'Blank', 'Lease');
+  await button(page, 'Edit').click();
+  await input(page, 'Title').fill('Flat');
+  const second = await context.newPage();
+  await second.goto(new URL('/settings/trash', url).href);
+  await button(second, 'Use here').click();
+  await save(second);
+  await expect(text(second, 'Flat')).toBeVisible();
+});

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { usePreventRemove } from '@react-navigation/native';
+import { dequal } from 'dequal';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { failureMessage } from '../../locale/failures';
 import { isDirty } from '../../state/drafts';
@@ -83,8 +84,13 @@ function Editor({ navigation }: { navigation: Navigation }): ReactNode {
     const id = await drafts.save(editing.draft, editing.toSave());
     allowLeaving();
     toastDone(t`Saved`);
-    if (id === opened?.id && navigation.getState().index > 1) navigation.goBack();
-    else open(editing.isTemplate ? 'Template' : 'Note', { id });
+    const screen = editing.isTemplate ? 'Template' : 'Note';
+    // A draft that was resumed can stand above any screen, another editor included.
+    const below = navigation.getState().routes.slice(0, -1);
+    const previous = below.at(-1);
+    if (previous?.name === screen && dequal(previous.params, { id })) navigation.goBack();
+    else if (below.some(({ name }) => name === 'Editor')) navigation.replace(screen, { id });
+    else open(screen, { id });
   };
 
   const submit = (): void => {
