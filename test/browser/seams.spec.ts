@@ -17,7 +17,7 @@ async function doubleClick(page, control, between) {
   await page.mouse.up({ clickCount: 2 });
 }
 
-test('a double tap saves, restores and duplicates once', async ({ launch }) => {
+test('a double tap saves, restores, duplicates and pastes once', async ({ launch }) => {
   const { page } = await launch({ viewport: DESKTOP });
   await createNote(page, 'Blank', 'Lease');
   await button(page, 'Edit').click();
@@ -28,8 +28,14 @@ test('a double tap saves, restores and duplicates once', async ({ launch }) => {
   await button(page, 'Back').click();
   await button(page, 'Duplicate').dblclick();
   await expect(text(page, 'Lease (copy)')).toHaveCount(2);
+
+  await page.evaluate(() => navigator.clipboard.writeText('Gym\nPIN: 1234'));
+  await button(page, 'New note').click();
+  await page.getByRole('button', { name: /^New note from text/ }).click();
+  await button(page, 'Paste').dblclick();
+  await save(page);
   await page.reload();
-  await expect(text(page, '2 notes')).toBeVisible();
+  await expect(text(page, '3 notes')).toBeVisible();
 });
 
 test('the editor keeps line ends, and masks an otpauth link in a text field', async ({

@@ -70,6 +70,8 @@ export function PasteScreen({ navigation }: ScreenProps<'Paste'>): ReactNode {
       cancel: t`Correct the text`,
     };
     if (result.doubtful && !(await dialogs.confirm(doubt))) return;
+    // A double tap reads the text twice, and the second editor would replace the first.
+    if (!navigation.isFocused()) return;
     allowLeaving();
     edit({ kind: 'note', content: result.content, initial: EMPTY_CONTENT }, 'instead');
   };
