@@ -121,7 +121,7 @@ function Header({ cursor, page, onMove, onPage }: HeaderProps): ReactNode {
           label={month}
           aria-label={t`${month}: choose a month`}
           {...opens('months')}
-          style={[styles.title, styles.month]}
+          style={styles.title}
         />
         <Button
           label={String(year)}
@@ -144,9 +144,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   header: { flexDirection: 'row', alignItems: 'center' },
-  titles: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  titles: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   title: { paddingHorizontal: space.s },
-  month: { flexShrink: 1 },
+
   year: { flexDirection: 'row-reverse', gap: space.xs },
   // As tall as the longest month, so that the arrows stay under the finger.
   page: { minHeight: 6 * TOUCH + space.xxl },

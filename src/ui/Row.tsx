@@ -52,22 +52,24 @@ export function Row({
     <>
       {leading}
       {icon && <Icon shape={icon} color={color === 'text' ? 'secondary' : color} />}
-      <View style={styles.words}>
-        <Words color={color} variant={leading ? 'strong' : 'body'} numberOfLines={userText ? 2 : 0}>
-          {title}
-        </Words>
-        {subtitle ? (
-          <Words variant="label" color="secondary" numberOfLines={userText ? 2 : 0}>
-            {subtitle}
+      <View style={styles.middle}>
+        <View style={value === undefined || subtitle ? styles.words : styles.title}>
+          <Words
+            color={color}
+            variant={leading ? 'strong' : 'body'}
+            numberOfLines={userText ? 2 : 0}
+          >
+            {title}
           </Words>
-        ) : null}
-        {children}
+          {subtitle ? (
+            <Words variant="label" color="secondary" numberOfLines={userText ? 2 : 0}>
+              {subtitle}
+            </Words>
+          ) : null}
+          {children}
+        </View>
+        {value !== undefined && <Text color="secondary">{value}</Text>}
       </View>
-      {value !== undefined && (
-        <Text color="secondary" style={styles.value}>
-          {value}
-        </Text>
-      )}
       {trailing}
       <Mark role={rest.role} checked={checked} />
       {chevron && <Icon shape={ChevronRight} size={18} mirrored />}
@@ -119,8 +121,16 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
     paddingVertical: space.s,
   },
+  middle: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.m,
+  },
   words: { flex: 1 },
-  value: { flexShrink: 1, maxWidth: '50%' },
+  // A value goes under its title when the two do not fit on a line.
+  title: { flexGrow: 1, flexShrink: 1 },
   track: { width: 46, padding: 3, borderRadius: radius.round },
   thumb: { width: 22, height: 22, borderRadius: radius.round },
 });

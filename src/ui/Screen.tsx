@@ -43,19 +43,23 @@ export function Screen({ title, tab, leading, actions, children }: ScreenProps):
       style={[styles.screen, { backgroundColor: colors.ground }]}
     >
       <View style={[styles.header, { marginTop: top }]}>
-        {start}
-        <View style={[styles.title, !start && styles.firstTitle]}>
-          {title && (
-            <Text
-              variant={tab ? 'heading' : leading ? 'strong' : 'title'}
-              level={1}
-              centered={!!leading}
-            >
-              {title}
-            </Text>
-          )}
+        <View style={styles.start}>
+          {start}
+          <View style={[styles.title, !start && styles.firstTitle]}>
+            {title && (
+              <Text
+                variant={tab ? 'heading' : leading ? 'strong' : 'title'}
+                level={1}
+                centered={!!leading}
+                maxFontSizeMultiplier={1.4}
+                testID="screen-title"
+              >
+                {title}
+              </Text>
+            )}
+          </View>
         </View>
-        {actions}
+        {actions && <View style={styles.actions}>{actions}</View>}
       </View>
       {children}
     </KeyboardAvoidingView>
@@ -92,11 +96,16 @@ const styles = StyleSheet.create({
     ...column,
     minHeight: 64,
     flexDirection: 'row',
+    // Large text sends the actions to a second line, where it would break the title's words.
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     paddingStart: space.xs,
     paddingEnd: space.m,
   },
-  title: { flex: 1, paddingHorizontal: space.xs },
+  start: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
+  title: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs },
+  actions: { flexDirection: 'row', alignItems: 'center', marginStart: 'auto' },
   firstTitle: { paddingStart: space.l },
   content: { ...column, flexGrow: 1, paddingHorizontal: space.l, paddingTop: space.xs },
   toolbar: { ...column, gap: space.s, paddingHorizontal: space.l, paddingBottom: space.s },

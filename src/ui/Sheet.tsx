@@ -5,11 +5,12 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { Overlay } from './Overlay';
-import { Text } from './Text';
+import { UserText } from './Text';
 import { useTheme } from './theme';
 import { radius, space } from './tokens';
 
 interface SheetProps {
+  /** The app's words or a user's, but not a mix of the two. */
   title: string;
   onClose: () => void;
   /** The content scrolls by itself, and gets a fixed height to do it in. */
@@ -41,9 +42,9 @@ export function Sheet({ title, onClose, tall, children }: SheetProps): ReactNode
           ]}
         >
           <View style={styles.header}>
-            <Text variant="value" level={2} style={styles.title}>
+            <UserText variant="value" level={2} style={styles.title}>
               {title}
-            </Text>
+            </UserText>
             <IconButton icon={X} color="secondary" label={t`Close`} onPress={onClose} />
           </View>
           {tall ? (

@@ -39,7 +39,7 @@ export function TemplateSections({
               current={template.id === currentId}
               onPress={() => onChoose(template)}
             >
-              <Text variant="label" color="secondary" numberOfLines={1}>
+              <Text variant="label" color="secondary" numberOfLines={labels.length > 0 ? 1 : 0}>
                 {labels.map(isolated).join(' · ') || t`Add your own fields`}
               </Text>
             </Row>

@@ -16,7 +16,7 @@ import { Button, IconButton } from '../../ui/Button';
 import { CardList } from '../../ui/CardList';
 import { useDialogs } from '../../ui/dialogs';
 import { EmptyState, Loading } from '../../ui/EmptyState';
-import { Screen } from '../../ui/Screen';
+import { Body, Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { toastDone, toastFailure } from '../../ui/toast';
@@ -83,11 +83,13 @@ export function HistoryScreen({ route }: ScreenProps<'History'>): ReactNode {
     >
       {opening && <Loading />}
       {!opening && history.length === 0 && (
-        <EmptyState
-          icon={History}
-          title={t`No earlier values`}
-          message={t`When you change a value or remove a field, what it held is kept here.`}
-        />
+        <Body>
+          <EmptyState
+            icon={History}
+            title={t`No earlier values`}
+            message={t`When you change a value or remove a field, what it held is kept here.`}
+          />
+        </Body>
       )}
       {history.length > 0 && (
         <CardList

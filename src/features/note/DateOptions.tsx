@@ -2,7 +2,6 @@ import { useLingui } from '@lingui/react/macro';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import type { ReactNode } from 'react';
-import { isolated } from '../../core/display';
 import type { ImportantDate, Note } from '../../core/notes/note';
 import { dateForms } from '../../core/values/date-forms';
 import { useCopy } from '../../state/copy';
@@ -35,7 +34,7 @@ export function DateOptions({ note, date, shown, onRenew, onClose }: DateOptions
     );
   };
   return (
-    <Sheet title={isolated(date.label)} onClose={onClose}>
+    <Sheet title={date.label} onClose={onClose}>
       <Section>
         {date.kind === 'expiry' && <Row icon={CalendarSync} title={t`Renewed`} onPress={onRenew} />}
         <Row icon={CalendarPlus} title={t`Add to calendar`} onPress={add} />

@@ -5,7 +5,6 @@ import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useState, type ReactNode } from 'react';
-import { isolated } from '../../core/display';
 import type { Field } from '../../core/notes/note';
 import { linkFor } from '../../core/values/links';
 import { isOtpLink, isSecret } from '../../core/values/otp-link';
@@ -55,13 +54,13 @@ export function FieldMenu({ noteId, field, onClose }: FieldMenuProps): ReactNode
 
   if (revealed || enlarged) {
     return (
-      <Sheet key="large" title={isolated(field.label)} onClose={onClose}>
+      <Sheet key="large" title={field.label} onClose={onClose}>
         <LargeValue value={field.value} />
       </Sheet>
     );
   }
   return (
-    <Sheet title={isolated(field.label)} onClose={onClose}>
+    <Sheet title={field.label} onClose={onClose}>
       <CopyAs forms={forms ?? []} secret={secret} onCopy={copyText} />
       <Section>
         {link && (

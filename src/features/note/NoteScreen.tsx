@@ -33,11 +33,13 @@ export function NoteScreen({ route }: ScreenProps<'Note'>): ReactNode {
       {note === undefined ? (
         <Loading />
       ) : (
-        <EmptyState
-          icon={FileQuestion}
-          title={t`This note is not here`}
-          message={t`If it was deleted in the last 30 days, it is in Settings, under Trash.`}
-        />
+        <Body>
+          <EmptyState
+            icon={FileQuestion}
+            title={t`This note is not here`}
+            message={t`If it was deleted in the last 30 days, it is in Settings, under Trash.`}
+          />
+        </Body>
       )}
     </Screen>
   );

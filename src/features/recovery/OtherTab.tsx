@@ -3,6 +3,7 @@ import AppWindow from 'lucide-react-native/icons/app-window';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { WholeScreen } from '../../ui/WholeScreen';
 
 export function OtherTab({ onTakeOver }: { onTakeOver: () => Promise<void> }): ReactNode {
   const { t } = useLingui();
@@ -12,12 +13,14 @@ export function OtherTab({ onTakeOver }: { onTakeOver: () => Promise<void> }): R
     void onTakeOver().finally(() => setBusy(false));
   };
   return (
-    <EmptyState
-      icon={AppWindow}
-      title={t`Open in another window`}
-      message={t`Your notes can be open in one window at a time. An unfinished edit comes along.`}
-    >
-      <Button look="primary" label={t`Use here`} busy={busy} onPress={takeOver} />
-    </EmptyState>
+    <WholeScreen>
+      <EmptyState
+        icon={AppWindow}
+        title={t`Open in another window`}
+        message={t`Your notes can be open in one window at a time. An unfinished edit comes along.`}
+      >
+        <Button look="primary" label={t`Use here`} busy={busy} onPress={takeOver} />
+      </EmptyState>
+    </WholeScreen>
   );
 }

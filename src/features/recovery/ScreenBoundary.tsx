@@ -3,19 +3,21 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactNode } from 'react';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { Screen } from '../../ui/Screen';
+import { Body, Screen } from '../../ui/Screen';
 
 function ScreenFailure({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useLingui();
   return (
     <Screen>
-      <EmptyState
-        icon={TriangleAlert}
-        title={t`This screen could not be shown`}
-        message={t`Your notes are safe.`}
-      >
-        <Button look="primary" label={t`Try again`} onPress={onRetry} />
-      </EmptyState>
+      <Body>
+        <EmptyState
+          icon={TriangleAlert}
+          title={t`This screen could not be shown`}
+          message={t`Your notes are safe.`}
+        >
+          <Button look="primary" label={t`Try again`} onPress={onRetry} />
+        </EmptyState>
+      </Body>
     </Screen>
   );
 }

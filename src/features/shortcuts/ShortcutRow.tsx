@@ -36,16 +36,32 @@ export function ShortcutRow(props: { title: string; chords: readonly Chord[] }):
     </Fragment>
   ));
   if (chords.length === 0) return <Row title={title} value={t`Off`} />;
-  return <Row title={title} trailing={<View style={styles.caps}>{caps}</View>} />;
+  return (
+    <View style={styles.row}>
+      <Text style={styles.title}>{title}</Text>
+      <View style={styles.caps}>{caps}</View>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  caps: {
-    maxWidth: '60%',
+  row: {
+    minHeight: 52,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
+    alignContent: 'center',
+    gap: space.s,
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
+  caps: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+
     gap: space.s,
   },
   cap: {

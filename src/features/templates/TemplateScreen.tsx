@@ -28,7 +28,9 @@ export function TemplateScreen({ route, navigation }: ScreenProps<'Template'>): 
   if (!template) {
     return (
       <Screen>
-        <EmptyState icon={FileQuestion} title={t`This template is not here`} />
+        <Body>
+          <EmptyState icon={FileQuestion} title={t`This template is not here`} />
+        </Body>
       </Screen>
     );
   }

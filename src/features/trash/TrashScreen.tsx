@@ -14,7 +14,7 @@ import { useDialogs } from '../../ui/dialogs';
 import { EmojiTile } from '../../ui/EmojiTile';
 import { EmptyState, Loading } from '../../ui/EmptyState';
 import { Row } from '../../ui/Row';
-import { Screen } from '../../ui/Screen';
+import { Body, Screen } from '../../ui/Screen';
 import { Footnote } from '../../ui/Section';
 import { toastDone, toastFailure } from '../../ui/toast';
 import { space } from '../../ui/tokens';
@@ -91,11 +91,13 @@ export function TrashScreen(): ReactNode {
     >
       {!loaded && <Loading />}
       {loaded && items.length === 0 && (
-        <EmptyState
-          icon={Trash}
-          title={t`The trash is empty`}
-          message={t`Deleted notes and templates stay here for 30 days.`}
-        />
+        <Body>
+          <EmptyState
+            icon={Trash}
+            title={t`The trash is empty`}
+            message={t`Deleted notes and templates stay here for 30 days.`}
+          />
+        </Body>
       )}
       {items.length > 0 && (
         <CardList
