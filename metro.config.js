@@ -12,9 +12,18 @@ compileMessages();
 const config = getDefaultConfig(__dirname);
 // expo-sqlite is WebAssembly in a browser.
 config.resolver.assetExts.push('wasm');
-config.resolver.resolveRequest = (context, name, platform) =>
-  CORRECTED.has(name)
-    ? { type: 'sourceFile', filePath: CORRECTED.get(name) }
-    : context.resolveRequest(context, name, platform);
+config.resolver.resolveRequest = (context, name, platform) => {
+  if (CORRECTED.has(name)) return { type: 'sourceFile', filePath: CORRECTED.get(name) };
+  // The same icons as plain SVG elements, which a browser draws without react-native-svg's layers.
+  const wanted =
+    platform === 'web' ? name.replace(/^lucide-react-native\//, 'lucide-react/') : name;
+  return context.resolveRequest(context, wanted, platform);
+};
+// In a browser a module runs when it is first used, and not all of a chunk's in one long task.
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = async (entries, options, ...rest) => {
+  const { transform } = await getTransformOptions(entries, options, ...rest);
+  return { transform: { ...transform, inlineRequires: options.platform === 'web' } };
+};
 
 module.exports = config;
