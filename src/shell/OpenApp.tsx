@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { ServicesContext, type Services } from '../state/services';
+import { Gradually } from '../ui/Gradually';
 import { Navigation } from './Navigation';
 import { RemindersWiring } from './RemindersWiring';
 import { preloadScreens } from './screens';
@@ -11,6 +12,7 @@ const SETTLE_MILLISECONDS = 150;
 
 /** Work that the first screen does not wait for. */
 function useBackgroundStart({ clock, view, vault, drafts, files, foreground }: Services): void {
+  useEffect(() => void view.loadInSight(), [view]);
   useEffect(
     () =>
       clock.after(SETTLE_MILLISECONDS, () => {
@@ -27,7 +29,7 @@ function useBackgroundStart({ clock, view, vault, drafts, files, foreground }: S
   useEffect(() => foreground.subscribe(() => void drafts.flush()), [foreground, drafts]);
 }
 
-export function OpenApp({ services }: { services: Services }): ReactNode {
+function Wired({ services }: { services: Services }): ReactNode {
   useBackgroundStart(services);
   useTrashPurge(services);
   return (
@@ -40,3 +42,9 @@ export function OpenApp({ services }: { services: Services }): ReactNode {
     </ServicesContext>
   );
 }
+
+export const OpenApp = ({ services }: { services: Services }): ReactNode => (
+  <Gradually>
+    <Wired services={services} />
+  </Gradually>
+);

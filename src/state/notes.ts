@@ -1,12 +1,23 @@
-import { useEffect } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useCell, useValue } from 'tinybase/ui-react';
 import type { Day, Note } from '../core/notes/note';
 import type { NoteSummary } from '../core/notes/summary';
 import type { SortOrder } from '../core/settings';
 import { useServices } from './services';
 
-/** Rises with every change to the vault. */
-export const useRevision = (): number => useValue('revision', useServices().view.store) as number;
+/** Rises with every change to the vault. Lists redraw in slices, behind the screen that made it. */
+export function useRevision(): number {
+  const { store } = useServices().view;
+  const [revision, setRevision] = useState(() => store.getValue('revision') as number);
+  useEffect(() => {
+    const follow = (): void =>
+      startTransition(() => setRevision(store.getValue('revision') as number));
+    const listener = store.addValueListener('revision', follow);
+    follow();
+    return () => void store.delListener(listener);
+  }, [store]);
+  return revision;
+}
 
 /** Whether every note is open. The list is ready before that. */
 export const useAllLoaded = (): boolean => useValue('loaded', useServices().view.store) === true;

@@ -10,6 +10,8 @@ import type { Vault, VaultChange } from '../core/vault/vault';
 
 /** A larger change counts as a change to every note, which is cheaper than a row for each. */
 const BULK = 50;
+/** More notes than fit on a screen. */
+const IN_SIGHT = 20;
 
 export class VaultView {
   readonly store: Store = createStore();
@@ -36,6 +38,11 @@ export class VaultView {
   async load(id: string): Promise<void> {
     await this.vault.load([id]);
     this.store.setCell('notes', id, 'revision', ++this.revision);
+  }
+
+  /** Opens the notes at the top of the list, so that a first tap does not queue behind the rest. */
+  loadInSight(): Promise<void> {
+    return this.vault.load(this.list.firstIds(IN_SIGHT));
   }
 
   async loadAll(): Promise<void> {

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { memo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { useScrolling } from './Screen';
 import { Divider, SectionTitle } from './Section';
@@ -13,9 +13,38 @@ interface CardListProps<T> extends Omit<FlatListProps<T>, 'data' | 'renderItem'>
   ref?: Ref<FlatList<T>>;
 }
 
+interface CellProps<T> extends Pick<CardListProps<T>, 'renderRow'> {
+  item: T;
+  index: number;
+  group: string | undefined;
+  first: boolean;
+  last: boolean;
+}
+
+function Cell<T>({ item, index, group, first, last, renderRow }: CellProps<T>): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={first && [styles.group, index > 0 && styles.apart]}>
+      {first && group ? <SectionTitle>{group}</SectionTitle> : null}
+      <View
+        style={[
+          { backgroundColor: colors.card, overflow: 'hidden' },
+          first && styles.first,
+          last && styles.last,
+        ]}
+      >
+        {!first && <Divider />}
+        {renderRow(item, index)}
+      </View>
+    </View>
+  );
+}
+
+/** In a browser the list asks for every row again whenever it adds some. */
+const KeptCell = memo(Cell) as typeof Cell;
+
 /** A virtualised list that looks like a column of `Section`s. Its cost does not grow with `items`. */
 export function CardList<T>({ items, renderRow, groupOf, ...rest }: CardListProps<T>): ReactNode {
-  const { colors } = useTheme();
   const groupAt = (index: number): string | undefined => {
     const item = items[index];
     return item === undefined ? undefined : (groupOf?.(item) ?? '');
@@ -31,21 +60,7 @@ export function CardList<T>({ items, renderRow, groupOf, ...rest }: CardListProp
         const group = groupAt(index);
         const first = group !== groupAt(index - 1);
         const last = group !== groupAt(index + 1);
-        return (
-          <View style={first && [styles.group, index > 0 && styles.apart]}>
-            {first && group ? <SectionTitle>{group}</SectionTitle> : null}
-            <View
-              style={[
-                { backgroundColor: colors.card, overflow: 'hidden' },
-                first && styles.first,
-                last && styles.last,
-              ]}
-            >
-              {!first && <Divider />}
-              {renderRow(item, index)}
-            </View>
-          </View>
-        );
+        return <KeptCell {...{ item, index, group, first, last, renderRow }} />;
       }}
       {...rest}
     />

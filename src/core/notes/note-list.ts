@@ -66,6 +66,11 @@ export class NoteList {
     return this.current.notes;
   }
 
+  /** The top of the list as it was last shown. */
+  firstIds(count: number): string[] {
+    return this.current?.notes.slice(0, count).map(({ id }) => id) ?? [];
+  }
+
   refresh(ids: readonly string[]): void {
     if (!this.current || ids.length > MOVED_LIMIT) {
       this.current = undefined;

@@ -8,6 +8,7 @@ import { newShortId } from '../../core/ids';
 import { LIMITS } from '../../core/notes/limits';
 import { inputKey } from '../../core/notes/validation';
 import { useServices } from '../../state/services';
+import { Gradually } from '../../ui/Gradually';
 import { Row } from '../../ui/Row';
 import { useScrolling } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
@@ -28,6 +29,14 @@ const WINDOW = 41;
 const renderField = ({ item }: { item: string }): React.ReactElement => <FieldEditor id={item} />;
 
 export const Form = memo(function Form(): ReactNode {
+  return (
+    <Gradually>
+      <Fields />
+    </Gradually>
+  );
+});
+
+function Fields(): ReactNode {
   const editing = useEditing();
   const order = useEditingPart(({ content }) => JSON.stringify(content.fields.map(({ id }) => id)));
   const ids = useMemo(() => JSON.parse(order) as string[], [order]);
@@ -51,7 +60,7 @@ export const Form = memo(function Form(): ReactNode {
       />
     </GestureHandlerRootView>
   );
-});
+}
 
 function AddField(): ReactNode {
   const { t } = useLingui();
