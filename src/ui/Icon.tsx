@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from './theme';
 import type { ColorName } from './tokens';
@@ -16,7 +16,7 @@ interface IconProps {
   filled?: boolean;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   shape: Shape,
   size = 20,
   color = 'secondary',
@@ -29,4 +29,4 @@ export function Icon({
       <Shape size={size} color={colors[color]} fill={filled ? colors[color] : 'none'} />
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import type { Note } from '../../core/notes/note';
 import { isCode } from '../../core/values/code';
 import { isOtpLink, isSecret } from '../../core/values/otp-link';
@@ -15,11 +15,14 @@ import { QrCodeRow } from './QrCodeRow';
 
 /** All that the editor allows. An imported note may have far more. */
 const FIELDS_AT_ONCE = 50;
+/** About a screenful. The rest follow in slices. */
+const FIRST_FIELDS = 10;
 
 export function FieldsCard({ note }: { note: Note }): ReactNode {
   const { t } = useLingui();
   const copyField = useCopyField();
   const [shown, setShown] = useState(FIELDS_AT_ONCE);
+  const drawn = useDeferredValue(shown, FIRST_FIELDS);
   const [menuId, setMenuId] = useState<string>();
   const codesOf = useIfAvailable(noteCodes, note.fields.length > 0)?.codesOf;
   const codes = useMemo(() => codesOf?.(note) ?? [], [codesOf, note]);
@@ -28,7 +31,7 @@ export function FieldsCard({ note }: { note: Note }): ReactNode {
   return (
     <>
       <Section>
-        {note.fields.slice(0, shown).map((field) => {
+        {note.fields.slice(0, drawn).map((field) => {
           const FieldRow = isOtpLink(field.value) ? OneTimeCodeRow : ValueRow;
           return (
             <FieldRow

@@ -12,6 +12,7 @@ import { useServices } from '../../state/services';
 import { useShortcut } from '../../state/shortcuts';
 import { Button, IconButton } from '../../ui/Button';
 import { EmptyState, Loading } from '../../ui/EmptyState';
+import { Gradually } from '../../ui/Gradually';
 import { Body, Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { toastFailure } from '../../ui/toast';
@@ -45,17 +46,24 @@ export function NoteScreen({ route }: ScreenProps<'Note'>): ReactNode {
   );
 }
 
-function NoteDetail({ note }: { note: Note }): ReactNode {
+/** Apart, because its shortcut redraws it each time the screen is covered or uncovered. */
+function EditButton({ note }: { note: Note }): ReactNode {
   const { t } = useLingui();
   const { vault } = useServices();
   const edit = useEditor();
+  const startEditing = (): void =>
+    edit({ kind: 'note', opened: vault.doc(note.id), content: note }, 'above');
+  useShortcut('edit', startEditing);
+  return <Button look="plain" label={t`Edit`} onPress={startEditing} />;
+}
+
+function NoteDetail({ note }: { note: Note }): ReactNode {
+  const { t } = useLingui();
+  const { vault } = useServices();
   const share = useShare(note);
   const copy = useCopy();
   const togglePin = (): void =>
     void update(vault, [note.id], (now) => ({ ...now, pinned: !note.pinned })).catch(toastFailure);
-  const startEditing = (): void =>
-    edit({ kind: 'note', opened: vault.doc(note.id), content: note }, 'above');
-  useShortcut('edit', startEditing);
   const actions = (
     <>
       <IconButton
@@ -65,7 +73,7 @@ function NoteDetail({ note }: { note: Note }): ReactNode {
         onPress={togglePin}
       />
       <IconButton icon={Share} label={t`Share`} onPress={share} />
-      <Button look="plain" label={t`Edit`} onPress={startEditing} />
+      <EditButton note={note} />
     </>
   );
   return (
@@ -74,18 +82,20 @@ function NoteDetail({ note }: { note: Note }): ReactNode {
         <NoteHeading note={note} />
         <Conflicts note={note} />
         <FieldsCard note={note} />
-        <DatesCard note={note} />
-        <AddressCard note={note} />
-        {note.notes !== '' && (
-          <Section>
-            <ValueRow
-              label={t`Additional notes`}
-              value={note.notes}
-              onCopy={() => copy(note.notes)}
-            />
-          </Section>
-        )}
-        <NoteActions note={note} />
+        <Gradually>
+          <DatesCard note={note} />
+          <AddressCard note={note} />
+          {note.notes !== '' && (
+            <Section>
+              <ValueRow
+                label={t`Additional notes`}
+                value={note.notes}
+                onCopy={() => copy(note.notes)}
+              />
+            </Section>
+          )}
+          <NoteActions note={note} />
+        </Gradually>
       </Body>
     </Screen>
   );
