@@ -205,3 +205,15 @@ test('on an ar-SA device the calendar is the one the user chose', async ({ launc
     if (hidden) await expect(page.getByText(hidden)).toBeHidden();
   }
 });
+
+test('the week and the hours follow the browser’s language', async ({ launch }) => {
+  const page = await start(launch, { locale: 'en-GB' });
+  await newDocument(page, 'Permit');
+  await button(page, 'Pick a day for Expiry date').click();
+  await expect(radio(page, 'Wednesday 6 January 2027')).toBeFocused();
+  await page.keyboard.press('Home');
+  await radio(page, 'Monday 4 January 2027').and(page.locator(':focus')).click();
+  await input(page, 'Expiry date').fill('2027-02-06');
+  await save(page);
+  await expect(text(page, 'Reminder on 7 January 2027 at 09:00')).toBeVisible();
+});

@@ -33,4 +33,7 @@ export async function firstRun(user) {
   await user.stop('upcoming-empty', 'Nothing is coming up');
   await user.page.goto(new URL('/note/gone', user.page.url()).href);
   await user.stop('note-missing', 'This note is not here');
+  await user.page.route('**/TrashScreen*', (route) => route.abort());
+  await user.openSetting('Trash');
+  await user.stop('screen-failure', 'This screen could not be shown');
 }
