@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'flex-end',
+    alignContent: 'flex-end',
     justifyContent: 'flex-end',
     marginTop: -space.s,
     paddingHorizontal: space.xs,

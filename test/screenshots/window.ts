@@ -1,5 +1,5 @@
 /** Resolves once the page has drawn what the last change asked for. */
-export const drawn = (page) =>
+const drawn = (page) =>
   page.evaluate(
     () => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))),
   );
