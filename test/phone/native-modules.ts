@@ -61,4 +61,7 @@ delete globalThis.WebAssembly;
 
 // Beside Node's own Buffer, @exodus/bytes takes Expo's UTF-8-only TextDecoder for a whole one.
 // This flag marks a Buffer as a polyfill, the only kind that a phone has.
-Buffer.TYPED_ARRAY_SUPPORT = true;
+// The real Buffer is shared with every other test file, so only this file's global is changed.
+globalThis.Buffer = new Proxy(Buffer, {
+  get: (real, name) => name === 'TYPED_ARRAY_SUPPORT' || real[name],
+});
