@@ -56,9 +56,7 @@ export function clipped(ownWords) {
       const cut =
         !scrollsDown && style.overflowY === 'hidden' && (top < edges.top || bottom > edges.bottom);
       if (style.textOverflow === 'ellipsis') {
-        // A field's type is shortened to leave room for its name, and is whole one tap away.
-        const excused = around.closest('[data-testid=field-editor]');
-        if ((spills || cut) && ownWords.includes(words) && !excused) return 'ends in an ellipsis';
+        if ((spills || cut) && ownWords.includes(words)) return 'ends in an ellipsis';
         box = edges;
       } else if (spills) return 'spills sideways';
       else if (cut) return 'cut off';

@@ -95,7 +95,7 @@ function FieldCard({ field }: { field: Field }): ReactNode {
           onPress={chooseType}
           style={styles.type}
         >
-          <Text variant="label" color="accent" numberOfLines={1}>
+          <Text variant="label" color="accent">
             {typeName}
           </Text>
         </Touchable>
@@ -127,7 +127,13 @@ const GRAB = Platform.select({
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.card, marginBottom: space.s, padding: space.xs },
-  top: { flexDirection: 'row', alignItems: 'flex-start' },
+  // Under large text the type and the menu move to a line of their own.
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+  },
   handle: {
     width: TOUCH,
     height: TOUCH + 2,
@@ -136,9 +142,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     zIndex: 1,
   },
-  label: { flex: 1 },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
   type: {
-    maxWidth: '30%',
     justifyContent: 'center',
     paddingHorizontal: space.s,
     borderRadius: radius.control,
