@@ -104,7 +104,7 @@ async function tourNoteAndEditor() {
   await sheet(t`More for ${label}`, t`Show large`);
   await sheet(t`QR code for this contact`);
   label = 'Expiry';
-  await sheet(t`Options for ${label}`, t`Renewed`);
+  await sheet(t`More for ${label}`, t`Renewed`);
   await press(t`Edit`);
   await sheet(t`Choose an emoji`);
   let name = 'PIN';
