@@ -8,7 +8,7 @@ import { importDirection } from './scripts/import-direction.mjs';
 const TESTS = ['**/*.test.{ts,tsx}'];
 
 export default tseslint.config(
-  { ignores: ['dist', '.cache', '.expo', 'ios', 'android', 'src/locale/compiled'] },
+  { ignores: ['dist', 'test-results', '.cache', '.expo', 'ios', 'android', 'src/locale/compiled'] },
   js.configs.recommended,
   tseslint.configs.recommended,
   { languageOptions: { globals: { ...globals.node, ...globals.browser, ...globals.jest } } },
@@ -61,8 +61,16 @@ export default tseslint.config(
         {
           // Sentences start with a capital; keys, routes in code and style values do not.
           ignore: ['^(?![A-Z][a-z])'],
-          ignoreFunctions: ['Error', 'open', 'onOpen', '*.navigate', '*.push', '*.replace', '*.popTo'],
-          ignoreNames: ['name', 'screen', 'initialRouteName', 'fontFamily', 'key', 'LANGUAGES'],
+          ignoreFunctions: [
+            'Error',
+            'open',
+            'onOpen',
+            '*.navigate',
+            '*.push',
+            '*.replace',
+            '*.popTo',
+          ],
+          ignoreNames: ['name', 'screen', 'initialRouteName', 'fontFamily', 'key'],
           useTsTypes: true,
         },
       ],

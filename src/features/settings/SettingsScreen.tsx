@@ -22,6 +22,7 @@ import { ReminderSettings } from './ReminderSettings';
 /** Each language is named in itself, so that its speakers can find it. */
 const LANGUAGES = [
   { value: 'ar', title: 'العربية' },
+  // eslint-disable-next-line lingui/no-unlocalized-strings
   { value: 'en', title: 'English' },
 ] as const;
 
