@@ -23,7 +23,7 @@ async function backUp(page) {
   return download(page, 'Export notes');
 }
 
-test('check 10: two notes with 4 fields export as a header and 4 rows', async ({ launch }) => {
+test('two notes with 4 fields export as a header and 4 rows', async ({ launch }) => {
   const { page } = await launch({ prepare: on('2030-03-04') });
   await importFile(page, files.TWO_NOTES_FOUR_FIELDS);
   await openSetting(page, 'Export');

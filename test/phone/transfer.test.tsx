@@ -63,7 +63,7 @@ async function backUp() {
   await see('Export finished');
 }
 
-test('check 10: two notes with 4 fields export as a header and 4 rows', async () => {
+test('two notes with 4 fields export as a header and 4 rows', async () => {
   await launchWith(files.TWO_NOTES_FOUR_FIELDS);
   await openSetting('Export');
   await tap(/^CSV/, 'radio');
