@@ -22,8 +22,10 @@ function Fetched({ screen }: { screen: OnDemand<() => ReactNode> }): ReactNode {
 }
 
 /** A component of its own, so that React lets go of the notes when it unmounts. */
-const Opened = ({ session }: { session: AppSession }): ReactNode =>
-  session.services && <OpenApp services={session.services} />;
+function Opened({ session }: { session: AppSession }): ReactNode {
+  useEffect(() => session.holdOpen(), [session]);
+  return session.services && <OpenApp services={session.services} />;
+}
 
 /** The app once its vault is open, or else what stands in the way. */
 export function Startup({ session }: { session: AppSession }): ReactNode {

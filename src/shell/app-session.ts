@@ -5,7 +5,6 @@ import { readSettings } from '../core/settings';
 import { bringBack } from '../core/vault/bring-back';
 import { StorageError } from '../core/vault/errors';
 import type { SetAside, SetAsideReason } from '../core/vault/ports';
-import { clock } from '../platform/clock';
 import { cryptography } from '../platform/cryptography';
 import { instance } from '../platform/instance';
 import { forgetPlace } from '../platform/launch';
@@ -27,6 +26,7 @@ export class AppSession implements Session {
   /** The key inside the lock, while the lock is open. */
   private unlocked: Cipher | undefined;
   private nextScreen: RestoreScreen | undefined;
+  private screensGone = Promise.resolve();
   private readonly queue = createQueue();
   private readonly listeners = new Set<() => void>();
 
@@ -40,6 +40,13 @@ export class AppSession implements Session {
   readonly subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
+  };
+
+  /** The vault stays open until the returned function is called. For the screens, while mounted. */
+  readonly holdOpen = (): (() => void) => {
+    let release = (): void => undefined;
+    this.screensGone = new Promise((resolve) => (release = resolve));
+    return release;
   };
 
   retry(): Promise<void> {
@@ -158,8 +165,8 @@ export class AppSession implements Session {
     this.show({ stage });
     this.services = undefined;
     if (!services) return;
-    // The screens unmount meanwhile, which stops sync and the reminders.
-    await Promise.all([services.drafts.flush(), clock.pause()]);
+    // Unmounting stops the reminders, and leaves no screen of this vault to show the next one.
+    await Promise.all([services.drafts.flush(), this.screensGone]);
     // Every write has reported its own outcome by now.
     await closeServices(services).catch(() => undefined);
   }

@@ -4,6 +4,7 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { BackHandler, Platform } from 'react-native';
 import { create } from '../../src/core/vault/edits';
+import { Startup } from '../../src/shell/Startup';
 import { owner, SecurityLevel } from '../fakes/expo-local-authentication';
 import { device } from '../fakes/expo-notifications';
 import { appWindow } from '../fakes/expo-screen-capture';
@@ -167,6 +168,19 @@ test('erasing leaves no note, key, secret, setting or notification', async () =>
   expect(device.pending.size).toBe(0);
   owner.passes = false;
   await relaunch();
+  expect(await see('No notes yet')).toBeOnTheScreen();
+});
+
+test('no screen outlives its vault, however late React draws', async () => {
+  await launch();
+  await add('Passport');
+  await tap('Settings', 'tab');
+  const { session } = screen.UNSAFE_getByType(Startup).props;
+  // React draws nothing until `act` ends, which leaves time for a whole erasure.
+  await act(async () => {
+    void session.eraseEverything();
+    await new Promise((resolve) => setTimeout(resolve, 300));
+  });
   expect(await see('No notes yet')).toBeOnTheScreen();
 });
 
