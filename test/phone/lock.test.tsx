@@ -176,10 +176,12 @@ test('no screen outlives its vault, however late React draws', async () => {
   await add('Passport');
   await tap('Settings', 'tab');
   const { session } = screen.UNSAFE_getByType(Startup).props;
-  // React draws nothing until `act` ends, which leaves time for a whole erasure.
+  const [connection] = sqliteFiles.connections.filter(({ isOpen }) => isOpen);
+  // React draws nothing until `act` ends.
   await act(async () => {
     void session.eraseEverything();
-    await new Promise((resolve) => setTimeout(resolve, 300));
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    expect(connection.isOpen).toBe(true);
   });
   expect(await see('No notes yet')).toBeOnTheScreen();
 });
