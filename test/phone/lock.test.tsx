@@ -4,7 +4,7 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { BackHandler, Platform } from 'react-native';
 import { create } from '../../src/core/vault/edits';
-import { Startup } from '../../src/shell/Startup';
+import { clock } from '../../src/platform/clock';
 import { owner, SecurityLevel } from '../fakes/expo-local-authentication';
 import { device } from '../fakes/expo-notifications';
 import { appWindow } from '../fakes/expo-screen-capture';
@@ -171,19 +171,22 @@ test('erasing leaves no note, key, secret, setting or notification', async () =>
   expect(await see('No notes yet')).toBeOnTheScreen();
 });
 
-test('no screen outlives its vault, however late React draws', async () => {
+test('the screens are gone before their vault closes, however soon timers fire', async () => {
   await launch();
   await add('Passport');
   await tap('Settings', 'tab');
-  const { session } = screen.UNSAFE_getByType(Startup).props;
-  const [connection] = sqliteFiles.connections.filter(({ isOpen }) => isOpen);
-  // React draws nothing until `act` ends.
-  await act(async () => {
-    void session.eraseEverything();
-    await new Promise((resolve) => setTimeout(resolve, 100));
-    expect(connection.isOpen).toBe(true);
-  });
-  expect(await see('No notes yet')).toBeOnTheScreen();
+  const { vault } = services();
+  const close = vault.close.bind(vault);
+  let tabsAtClose;
+  vault.close = () => {
+    tabsAtClose = screen.queryAllByRole('tab', { includeHiddenElements: true }).length;
+    return close();
+  };
+  const pause = jest.spyOn(clock, 'pause').mockResolvedValue();
+  await tap('Erase everything on this device');
+  await tap('Erase everything');
+  await see('No notes yet').finally(() => pause.mockRestore());
+  expect(tabsAtClose).toBe(0);
 });
 
 test('a missing key is explained, and the database is set aside for a restore', async () => {
