@@ -1,4 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
+import { watchForChanges } from '../core/transfer/backup-nudge';
+import { askBeforeLeaving } from '../platform/leaving';
 import { ServicesContext, type Services } from '../state/services';
 import { Gradually } from '../ui/Gradually';
 import { Navigation } from './Navigation';
@@ -11,7 +13,7 @@ import { useTrashPurge } from './trash-purge';
 const SETTLE_MILLISECONDS = 150;
 
 /** Work that the first screen does not wait for. */
-function useBackgroundStart({ clock, view, vault, drafts, files, foreground }: Services): void {
+function useBackgroundStart({ clock, view, vault, files }: Services): void {
   useEffect(() => void view.loadInSight(), [view]);
   useEffect(
     () =>
@@ -26,11 +28,17 @@ function useBackgroundStart({ clock, view, vault, drafts, files, foreground }: S
       }),
     [clock, view, vault, files],
   );
+  useEffect(() => watchForChanges(vault), [vault]);
+}
+
+function useDraftKeeping({ drafts, foreground }: Services): void {
   useEffect(() => foreground.subscribe(() => void drafts.flush()), [foreground, drafts]);
+  useEffect(() => askBeforeLeaving(() => drafts.isAtRisk), [drafts]);
 }
 
 function Wired({ services }: { services: Services }): ReactNode {
   useBackgroundStart(services);
+  useDraftKeeping(services);
   useTrashPurge(services);
   return (
     <ServicesContext value={services}>

@@ -1,24 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useValue } from 'tinybase/ui-react';
-import {
-  backupStatus,
-  recordBackup,
-  watchForChanges,
-  type BackupStatus,
-} from '../core/transfer/backup-nudge';
-import type { Vault } from '../core/vault/vault';
+import { backupStatus, recordBackup, type BackupStatus } from '../core/transfer/backup-nudge';
 import { useRevision, useToday } from './notes';
 import { useServices, type Services } from './services';
-
-const watched = new WeakSet<Vault>();
-
-/** Notes when the vault first differs from its last backup, for as long as it is open. */
-export function useBackupWatch(vault: Vault): void {
-  useEffect(() => {
-    if (!watched.has(vault)) watchForChanges(vault);
-    watched.add(vault);
-  }, [vault]);
-}
 
 export async function markBackedUp({ vault, view }: Services): Promise<void> {
   await recordBackup(vault);

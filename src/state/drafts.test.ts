@@ -38,6 +38,26 @@ test('an editor opened above another leaves the lower one’s draft on disk', as
   expect(drafts.unfinishedIds).toEqual([lower]);
 });
 
+test('typing is at risk until a write of it has succeeded', async () => {
+  const draft = edit();
+  expect(drafts.isAtRisk).toBe(false);
+  retitle(draft, 'One');
+  jest.spyOn(database, 'write').mockRejectedValueOnce(new Error('disk full'));
+  await drafts.flush();
+  expect(drafts.isAtRisk).toBe(true);
+
+  retitle(draft, 'Two');
+  const writing = drafts.flush();
+  retitle(draft, 'Three');
+  await writing;
+  expect(drafts.isAtRisk).toBe(true);
+
+  const upper = drafts.start({ kind: 'note', content: content('Car') });
+  await save(upper);
+  expect(await onDisk()).toContain('Three');
+  expect(drafts.isAtRisk).toBe(false);
+});
+
 test.each(['while it is open', 'just before the app is killed'])(
   'history that is erased %s leaves the draft, and what was typed stays',
   async (when) => {

@@ -47,6 +47,8 @@ export class Drafts {
   private readonly drafts = new Map<string, Draft>();
   private readonly listeners = new Set<() => void>();
   private cancelWrite: (() => void) | undefined;
+  private changes = 0;
+  private changesWritten = 0;
 
   private constructor(private readonly vault: Vault) {}
 
@@ -63,6 +65,11 @@ export class Drafts {
   /** The edits that were left unfinished, oldest first. A reminder can open one above another. */
   get unfinishedIds(): string[] {
     return [...this.drafts.values()].filter(isDirty).map(({ id }) => id);
+  }
+
+  /** Whether something typed is not on disk: its write is still to come, or failed. */
+  get isAtRisk(): boolean {
+    return this.changesWritten < this.changes && this.unfinishedIds.length > 0;
   }
 
   get(id: string): Draft | undefined {
@@ -90,6 +97,7 @@ export class Drafts {
 
   /** Has the unfinished drafts written to disk shortly. */
   keep(): void {
+    this.changes++;
     this.cancelWrite ??= this.vault.clock.after(KEEP_AFTER_MILLISECONDS, () => void this.flush());
   }
 
@@ -98,12 +106,17 @@ export class Drafts {
     if (!this.cancelWrite) return this.vault.device.settled();
     this.cancelWrite();
     this.cancelWrite = undefined;
-    await this.vault.device.set(this.entries()).catch(() => undefined);
+    const { changes } = this;
+    await this.vault.device.set(this.entries()).then(
+      () => (this.changesWritten = changes),
+      () => undefined,
+    );
   }
 
   /** Saves `content` and drops the draft from disk in one transaction. Resolves with the id. */
   async save(draft: Draft, content: NoteContent): Promise<string> {
     const { id, kind, opened } = draft;
+    const { changes } = this;
     const options = { entries: this.entries(id) };
     this.cancelWrite?.();
     this.cancelWrite = undefined;
@@ -112,6 +125,7 @@ export class Drafts {
       const savedId = await (opened
         ? save(this.vault, opened, content, options)
         : create(this.vault, kind, content, options));
+      this.changesWritten = changes;
       // If it changed while the save waited its turn, it may have been written again.
       if (this.drafts.get(id) !== draft) this.keep();
       this.drafts.delete(id);

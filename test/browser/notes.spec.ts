@@ -6,6 +6,7 @@ import {
   button,
   clipboardOf,
   createNote,
+  draftsWritten,
   input,
   openNote,
   openTab,
@@ -214,6 +215,25 @@ test('a save that the browser has no room for says so and keeps what was typed',
   await expect(restarted.getByRole('button', { name: /^(First|Second)/ })).toHaveCount(2);
 });
 
+test('a reload asks while the last keystrokes are not on disk, and keeps them afterwards', async ({
+  launch,
+}) => {
+  const { page } = await launch({ prepare: (page) => page.clock.install() });
+  await createNote(page, 'Blank', 'Locker');
+  await button(page, 'Edit').click();
+  await input(page, 'Title').click();
+  await page.clock.pauseAt(Date.now() + 600_000);
+  await input(page, 'Title').fill('Gym locker');
+  const asked = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
+  await page.evaluate(() => location.reload());
+  await asked;
+
+  await page.clock.resume();
+  await draftsWritten(page);
+  await page.reload();
+  await expect(input(page, 'Title')).toHaveValue('Gym locker');
+});
+
 test('the app asks nothing of any other host, and its storage shows no title or value', async ({
   launch,
 }) => {
@@ -229,6 +249,7 @@ test('the app asks nothing of any other host, and its storage shows no title or 
   await button(page, 'Copy Password').click();
   await button(page, 'Edit').click();
   await input(page, 'Title').fill('Draftosaurus');
+  await draftsWritten(page);
   await profile.context.close();
 
   expect(requests.length).toBeGreaterThan(3);

@@ -17,6 +17,12 @@ export async function save(page) {
   await expect(button(page, 'Edit')).toBeVisible();
 }
 
+/** Resolves once the page would let itself be closed, which is when its drafts are on disk. */
+export const draftsWritten = (page) =>
+  expect
+    .poll(() => page.evaluate(() => dispatchEvent(new Event('beforeunload', { cancelable: true }))))
+    .toBe(true);
+
 /** From the Notes tab to the new note's own screen. `values` go by their inputs' labels. */
 export async function createNote(page, template, title, values = {}) {
   await button(page, 'New note').click();

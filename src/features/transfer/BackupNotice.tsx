@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { addDays } from '../../core/dates/day';
 import type { Day } from '../../core/notes/note';
-import { useBackupStatus, useBackupWatch } from '../../state/backup';
+import { useBackupStatus } from '../../state/backup';
 import { updateEntry, useEntry, type DeviceEntry } from '../../state/device-entry';
 import { useOpen } from '../../state/navigation';
 import { useToday } from '../../state/notes';
@@ -18,7 +18,6 @@ const QUIET_UNTIL: DeviceEntry<Day> = { name: 'backup-quiet-until', initial: '' 
 export function BackupNotice(): ReactNode {
   const { t } = useLingui();
   const services = useServices();
-  useBackupWatch(services.vault);
   const open = useOpen();
   const today = useToday();
   const status = useBackupStatus();
