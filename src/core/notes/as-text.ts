@@ -3,6 +3,7 @@ import names from '../dates/names.json';
 import type { Language } from '../language';
 import { guessEntry, roleOf, showsSecret } from '../paste/entry';
 import { NOTES_HEADING, quoted, writeLine } from '../paste/line';
+import { looksUntidy } from '../paste/pairs';
 import { isSecret } from '../values/otp-link';
 import { ADDRESS_LABELS } from './address-labels';
 import { ADDRESS_PARTS, type Field, type ImportantDate, type NoteContent } from './note';
@@ -12,7 +13,8 @@ function fieldLine({ label, type, value }: Field): string {
   const role = roleOf({ is: 'field', label, type, value });
   const guess = guessEntry(label, value, 'dmy');
   const isTyped = guess.is === 'field' && (role === 'text' || guess.type === type);
-  const isClear = isTyped && !showsSecret(guess) && guessEntry(label, value).is === 'field';
+  const isMisread = showsSecret(guess) || looksUntidy(label, value);
+  const isClear = isTyped && !isMisread && guessEntry(label, value).is === 'field';
   return writeLine({ role: isClear ? null : role, label, value });
 }
 
@@ -21,7 +23,11 @@ function dateLine(date: ImportantDate, language: Language): string {
   const role = roleOf({ is: 'date', ...date });
   const guess = guessEntry(date.label, value);
   const isClear = guess.is === 'date' && guess.date === date.date && roleOf(guess) === role;
-  return writeLine({ role: isClear ? null : role, label: date.label, value });
+  return writeLine({
+    role: isClear && !looksUntidy(date.label) ? null : role,
+    label: date.label,
+    value,
+  });
 }
 
 export function noteAsText(

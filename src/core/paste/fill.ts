@@ -10,6 +10,8 @@ export interface Pasted {
   readonly title: string;
   readonly entries: readonly Entry[];
   readonly notes: string;
+  /** In days ahead, for an expiry that gets a row of its own. */
+  readonly reminders?: readonly number[];
 }
 
 /** As many as the editor lets a note have. */
@@ -57,7 +59,7 @@ export function fill(note: NoteContent, pasted: Pasted, random: Random): NoteCon
       dates[index] = { ...slot, date, hijri };
       emptyDates[index] = null;
     } else if (dates.length < MOST_FIELDS) {
-      const reminders = kind === 'expiry' ? EXPIRY_REMINDERS : [];
+      const reminders = kind === 'expiry' ? (pasted.reminders ?? EXPIRY_REMINDERS) : [];
       dates.push({ id: newShortId(random), label, date, hijri, kind, yearly, reminders });
     } else overflow.push(`${label}: ${hijri ?? date}`);
   }

@@ -5,50 +5,22 @@ import type { Language } from '../language';
 import { meaningOf, namesSecret } from '../values/labels';
 import { guessEntry, markedEntry, showsSecret, type Entry } from './entry';
 import type { Pasted } from './fill';
-import { CONTINUATION, splitLine, splitNotes, unquoted, type Line } from './line';
+import { CONTINUATION, splitNotes, unquoted, type Line } from './line';
+import { CHAT_PREFIX, hasKnownLabel, labelled, pairsOn, withColons } from './pairs';
 import { SECRETS } from './secrets';
 import { readSentence } from './sentence';
+import { spelledOut } from './shorthands';
 
 interface Options {
   readonly language: Language;
   readonly order?: DayOrder;
 }
 
-const LONGEST_LABEL = 60;
-const MOST_LABEL_WORDS = 5;
 const LONGEST_TITLE = 120;
 const NOT_A_TITLE = /^(dear|hello|hi)\b|^(عزيز|عميلنا|مرحب|السلام)|[.,،:!?؟]$/i;
 
-/** Without bullets, list numbers, and the stars that chat apps use for bold. */
-const undecorated = (text: string): string =>
-  withoutDirectionMarks(text)
-    .trim()
-    .replace(/^(?:[-•–*] |\d{1,2}[.)] )/, '')
-    .replace(/^\*{1,2}([^*:]{1,60})(?:\*{1,2}:|:\*{1,2})/, '$1:')
-    .replace(/^([^:\t=]{1,60})(?:\t| = )/, '$1: ');
-
-function labelled(text: string): Line | null {
-  const plain = undecorated(text);
-  const line = splitLine(plain);
-  if (!line) return null;
-  const label = unquoted('label', line.label.trim());
-  const isTimeOrLink = /^[^:]*(?:[ \n]\d\d?:\d\d|:\/\/)|^\d+:/.test(plain);
-  const isSentence = /[,،]| is$| ه[وي]$/.test(label) || label.split(' ').length > MOST_LABEL_WORDS;
-  if (label === '' || label.length > LONGEST_LABEL || isTimeOrLink || isSentence) return null;
-  return { role: line.role, label, value: unquoted('value', line.value.trim()) };
-}
-
-const hasKnownLabel = (text: string): boolean => meaningOf(labelled(text)?.label ?? '') !== null;
-
-/** "Bank: A, IBAN: B" is two lines. */
-function pairsOn(line: string): string[] {
-  const pieces = line.split(/([,،;|] )(?=[^:,،;|]{1,40}:)/);
-  if (pieces.length === 1 || !labelled(line)) return [line];
-  return pieces
-    .map((piece, at) => (at % 2 === 1 && hasKnownLabel(pieces[at + 1] ?? '') ? '\n' : piece))
-    .join('')
-    .split('\n');
-}
+const canBeTitle = (text: string): boolean =>
+  text.length <= LONGEST_TITLE && !NOT_A_TITLE.test(text) && !CHAT_PREFIX.test(text);
 
 /** A label's value may go on in indented lines, or stand alone on the next line. */
 function valueAt(lines: readonly string[], at: number, line: Line): string[] {
@@ -75,7 +47,8 @@ function entriesOf(label: string, value: string, options: Options): Entry[] {
 
 export function readMessage(text: string, options: Options): Pasted {
   const split = splitNotes(text.replace(/\r\n?/g, '\n'));
-  const lines = split.lines.flatMap(pairsOn);
+  const spelled = spelledOut(split.lines.join('\n'), options.language);
+  const lines = withColons(spelled.split('\n')).flatMap(pairsOn);
   const first = lines.findIndex((line) => line.trim() !== '');
   const entries: Entry[] = [];
   const rest: string[] = [];
@@ -96,7 +69,7 @@ export function readMessage(text: string, options: Options): Pasted {
     const sentence = readSentence(plain, options);
     const isPlain = sentence.entries.length === 0;
     for (const entry of sentence.entries) entries.push(entry);
-    if (at === first && isPlain && plain.length <= LONGEST_TITLE && !NOT_A_TITLE.test(plain)) {
+    if (at === first && isPlain && canBeTitle(plain)) {
       title = unquoted('title', plain);
     } else if (isPlain) rest.push(written);
     else if (sentence.rest) rest.push(sentence.rest);

@@ -163,6 +163,66 @@ describe('messages', () => {
     expect(title + notes).not.toContain('hunter2');
   });
 
+  const CARD = '4111 1111 1111 1111';
+  const cardDetails = (expiry, code) => [
+    `Card number|secret|${CARD}`,
+    `${code}|secret|123`,
+    `${expiry}|expiry|2029-12-31`,
+  ];
+  test.each([
+    [`Card number: ${CARD} Exp: 12/29 CVV: 123`, cardDetails('Exp', 'CVV')],
+    [
+      `My card\nCard number: ${CARD} CVV: 123 Expiry date: 12/29`,
+      cardDetails('Expiry date', 'CVV'),
+    ],
+    [`${CARD}\n12/29\n123`, cardDetails('Expiry date', 'Security code (CVV)')],
+    [`${CARD} 12/29 123`, cardDetails('Expiry date', 'Security code (CVV)')],
+    [
+      'Name: Salma Haddad Mobile phone: 0550001111',
+      ['Name|text|Salma Haddad', 'Mobile phone|phone|0550001111'],
+    ],
+    [
+      'الاسم: سارة علي تاريخ الميلاد: 1990-05-01',
+      ['الاسم|text|سارة علي', 'تاريخ الميلاد|important|1990-05-01'],
+    ],
+    ['Omar\n- Bank: QNB\n*Expiry*: 2030-01-02', ['Bank|text|QNB', 'Expiry|expiry|2030-01-02']],
+    ['Email: a@mail.com Password: a b', ['Email|email|a@mail.com', 'Password|secret|a b']],
+    [
+      'Bank - QNB\nSWIFT - QNBAQAQA\nCurrency - QAR',
+      ['Bank|text|QNB', 'SWIFT|text|QNBAQAQA', 'Currency|text|QAR'],
+    ],
+    [
+      'user=salma\npassword=a=b\nurl=https://a.sa/?x=1',
+      ['user|text|salma', 'password|secret|a=b', 'url|url|https://a.sa/?x=1'],
+    ],
+    [
+      '[6/1/27, 10:15:22] Omar: wifi: Home_5G\n[6/1/27, 10:16:02] Omar: password: a&3',
+      ['wifi|text|Home_5G', 'password|secret|a&3'],
+    ],
+    [
+      String.raw`WIFI:S:Cafe\;Net;T:WPA;P:pa\:ss;H:false;;`,
+      ['Network name|text|Cafe;Net', 'Password|secret|pa:ss'],
+    ],
+    [
+      'Clinic\nhuda@www.clinic.sa\nwww.clinic.sa',
+      ['Email|email|huda@www.clinic.sa', 'Website|url|www.clinic.sa'],
+    ],
+  ])('%j is read whole', (text, expected) => {
+    const { content } = paste(text);
+    expect([details(content), content.notes]).toEqual([expected, '']);
+  });
+
+  test('one dash, or a colon inside a remark, starts no field', () => {
+    const { content } = paste('Bank - Omar\n• Remark: ask by phone: they answer');
+    expect(content.title).toBe('Bank - Omar');
+    expect(details(content)).toEqual(['Remark|text|ask by phone: they answer']);
+  });
+
+  test('a typed passport is reminded of as early as a scanned one', () => {
+    const { content } = paste('Omar\nPassport no: A1234567\nExpires: 12 JAN 2031');
+    expect(content.dates).toMatchObject([{ date: '2031-01-12', reminders: [30, 180] }]);
+  });
+
   test('a date that could be read two ways needs the user’s order', () => {
     const text = 'Permit\nExpiry: 03/04/2029';
     expect(details(paste(text).content)).toEqual(['Expiry|text|03/04/2029']);

@@ -17,12 +17,17 @@ export const LONGEST_PASTE = 300_000;
 /** Lines, labels or details. Text with more is a file to import, not one note. */
 const MOST_PARTS = 3000;
 
-/** A note with no title of its own is named after the first of these that it holds. */
+/** The first of these that a note holds gives it its reminders, and a title if it has none. */
 const TELLING: readonly (readonly [Meaning, string])[] = [
   ['passportNumber', 'passport'],
   ['iban', 'bank-account'],
   ['card', 'payment-card'],
   ['networkName', 'wifi'],
+  ['vin', 'vehicle'],
+  ['saudiId', 'personal-id'],
+  ['emiratiId', 'personal-id'],
+  ['egyptianId', 'personal-id'],
+  ['nationalId', 'personal-id'],
 ];
 
 export interface PasteOptions {
@@ -67,10 +72,15 @@ function withDocument(document: TravelDocument, options: PasteOptions): [NoteCon
 }
 
 function withLines(pasted: Pasted, { into, language }: PasteOptions): [NoteContent, Pasted] {
-  if (into || pasted.title) return [into ?? EMPTY_CONTENT, pasted];
+  if (into) return [into, pasted];
   const meanings = new Set(pasted.entries.map(({ label }) => meaningOf(label)));
-  const { title, emoji } = templateNote(TELLING.find(([it]) => meanings.has(it))?.[1], language);
-  return [{ ...EMPTY_CONTENT, title, emoji }, pasted];
+  const { title, emoji, dates } = templateNote(
+    TELLING.find(([it]) => meanings.has(it))?.[1],
+    language,
+  );
+  const reminders = dates.find(({ kind }) => kind === 'expiry')?.reminders;
+  const draft = pasted.title ? EMPTY_CONTENT : { ...EMPTY_CONTENT, title, emoji };
+  return [draft, { ...pasted, reminders }];
 }
 
 export function noteFromText(text: string, options: PasteOptions): PasteResult {

@@ -2,9 +2,9 @@
 import { toLatinDigits } from '../characters';
 import type { DayOrder } from '../dates/parse';
 import type { Bilingual } from '../language';
+import { PASTE_LABELS } from './labels';
 
 export interface Finder {
-  /** Chosen so that the label gives the value its type. */
   readonly label: Bilingual;
   /** Ends with the value as its first group. */
   readonly pattern: RegExp;
@@ -22,7 +22,7 @@ const PASSWORD = String.raw`\bpass(?:word|phrase)\b|كلم[ةه] (?:ال)?(?:م�
 
 export const SECRETS: readonly Finder[] = [
   {
-    label: { en: 'PIN', ar: 'الرقم السري' },
+    label: PASTE_LABELS.pin,
     pattern: after(
       String.raw`\bpin(?: code)?\b|\bpasscode|(?:رقم|رمز)\S? السري`,
       BEFORE_DIGITS,
@@ -30,7 +30,7 @@ export const SECRETS: readonly Finder[] = [
     ),
   },
   {
-    label: { en: 'Security code (CVV)', ar: 'رمز الأمان (CVV)' },
+    label: PASTE_LABELS.securityCode,
     pattern: after(
       String.raw`\bcv[vc]2?\b|security code|رمز ال[أا]مان`,
       BEFORE_DIGITS,
@@ -38,7 +38,7 @@ export const SECRETS: readonly Finder[] = [
     ),
   },
   {
-    label: { en: 'Verification code', ar: 'رمز التحقق' },
+    label: PASTE_LABELS.verificationCode,
     pattern: after(
       String.raw`\botp\b|verification code|رمز التحقق`,
       BEFORE_DIGITS,
@@ -46,11 +46,11 @@ export const SECRETS: readonly Finder[] = [
     ),
   },
   {
-    label: { en: 'Password', ar: 'كلمة المرور' },
+    label: PASTE_LABELS.password,
     pattern: after(PASSWORD, `(?:${IS}| (?=\\S{0,99}\\d))`, String.raw`\S{4,200}`),
     take: withoutStop,
   },
-  { label: { en: 'One-time code', ar: 'رمز التحقق' }, pattern: /(otpauth:\/\/\S{1,2000})/gi },
+  { label: PASTE_LABELS.oneTimeCode, pattern: /(otpauth:\/\/\S{1,2000})/gi },
 ];
 
 export const holdsSecret = (text: string): boolean =>

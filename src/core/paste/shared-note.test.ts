@@ -57,6 +57,7 @@ const PIECES = [
   ...[':', ': ', ' ', '  ', '\n', '\n\n', '\r', '"', '\\', ', ', '🔒 ', '\u200f', '- ', '*', '\t'],
   ...['a', 'سيارة', '12', 'City', 'Notes:', 'ملاحظات:', 'Expiry', 'Email', 'Birthday', 'Phone'],
   ...['2030-01-02', '03/04/2029', 'a@b.co', 'https://a.b', '+966550001111', 'Password', 'PIN 1234'],
+  ...[' Email: ', ', Phone: '],
 ];
 const text = fc.string({ unit: fc.constantFrom(...PIECES), minLength: 1, maxLength: 4 });
 const day = fc.constantFrom('2030-01-02', '1990-12-31', '1450-01-01');

@@ -4,6 +4,7 @@ import { ADDRESS_LABELS } from '../notes/address-labels';
 import { guessEntry, markedEntry, showsSecret, type Entry } from './entry';
 import type { Pasted } from './fill';
 import { CONTINUATION, quoted, splitLine, splitNotes, unquoted, writeLine } from './line';
+import { looksUntidy } from './pairs';
 
 const isOurs = (entry: Entry): boolean =>
   entry.is !== 'address' || Object.values(ADDRESS_LABELS[entry.part]).includes(entry.label);
@@ -23,8 +24,9 @@ export function readSharedNote(text: string, order?: DayOrder): Pasted | null {
       ? markedEntry(line.role, label, value)
       : guessEntry(label, value, order);
     if (writeLine({ ...line, label, value }) !== block || !isOurs(entry)) return null;
-    // Our own text would have marked it as open.
-    if (!line.role && showsSecret(entry)) return null;
+    // Our own text would have marked such a line.
+    const isUntidy = looksUntidy(label, entry.is === 'field' ? value : '');
+    if (!line.role && (showsSecret(entry) || isUntidy)) return null;
     entries.push(entry);
   }
   return entries.length > 0 || notes ? { title: unquoted('title', title), entries, notes } : null;

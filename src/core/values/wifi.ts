@@ -29,3 +29,15 @@ const escaped = (text: string): string => text.replace(/[\\;,:"]/g, '\\$&');
 /** The form that ZXing introduced, and that the cameras of both phone systems read. */
 export const wifiPayload = ({ name, password, security }: WifiNetwork): string =>
   `WIFI:T:${security};S:${escaped(name)};${password && `P:${escaped(password)};`};`;
+
+/** Null unless the text has that form and names a network. */
+export function readWifiPayload(text: string): WifiNetwork | null {
+  const parts = text.replace(/^WIFI:/, '').matchAll(/([A-Z\d]{1,3}):((?:\\.|[^\\;])*)(?:;|$)/g);
+  const values = new Map(
+    Array.from(parts, ([, key, value = '']) => [key, value.replace(/\\(.)/g, '$1')]),
+  );
+  const [name, password = ''] = [values.get('S'), values.get('P')];
+  if (!name) return null;
+  const security = values.get('T') === 'WEP' ? 'WEP' : 'WPA';
+  return { name, password, security: password === '' ? 'nopass' : security };
+}
