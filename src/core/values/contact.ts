@@ -1,8 +1,11 @@
 import { toLatinDigits, withoutDirectionMarks } from '../characters';
 import type { Address, FieldType, NoteContent } from '../notes/note';
+import { BUILT_IN_TEMPLATES } from '../templates/built-in';
+import { GALLERY_TEMPLATES } from '../templates/gallery';
 import { meaningOf, namesSecret, type Meaning } from './labels';
 import { linkFor } from './links';
 import { isSecret } from './otp-link';
+import { spacedWords } from './spaced-words';
 
 export interface Contact {
   readonly name: string;
@@ -13,8 +16,36 @@ export interface Contact {
   readonly address: Address | null;
 }
 
-/** Null unless the note has someone to reach. Secrets and the additional notes stay out. */
+const CONTACT_TEMPLATES = ['contact', 'business'];
+
+/** What a label may say of the note's own line: "Work phone", but not "Landlord phone". */
+const OWN_LINE_WORDS = spacedWords(
+  'phone telephone tel mobile cell cellphone landline fax pager whatsapp number no email e mail ' +
+    'address home work office personal main الهاتف تليفون الجوال المحمول موبايل الفاكس واتساب ' +
+    'رقم البريد الإلكتروني إيميل عنوان المنزل العمل المكتب الشخصي',
+);
+
+/** An imported contact's label may end in a remark, as in "Phone (school)". */
+const namesOwnLine = (label: string): boolean =>
+  spacedWords(label.split('(', 1).join(''))
+    .split(' ')
+    .every((word) => word === '' || OWN_LINE_WORDS.includes(` ${word} `));
+
+/** A lease or a warranty has someone's phone in it, but is about something else. */
+function isAboutSomeone({ templateId, fields }: NoteContent): boolean {
+  const template = [...BUILT_IN_TEMPLATES, ...GALLERY_TEMPLATES].find(
+    ({ id }) => id === templateId,
+  );
+  if (template && template.fields.length > 0) return CONTACT_TEMPLATES.includes(template.id);
+  return fields.some(
+    ({ type, label, value }) =>
+      (type === 'phone' || type === 'email') && value !== '' && namesOwnLine(label),
+  );
+}
+
+/** Null unless the note is about someone to reach. Secrets and the additional notes stay out. */
 export function contactOf(note: NoteContent): Contact | null {
+  if (!isAboutSomeone(note)) return null;
   const open = note.fields.filter((field) => !isSecret(field) && !namesSecret(field.label));
   const meant = (meaning: Meaning): string =>
     open.find(({ label, value }) => value && meaningOf(label) === meaning)?.value ?? '';

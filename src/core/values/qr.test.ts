@@ -62,6 +62,22 @@ test('a login is not a contact', () => {
   expect(contactOf(content('Mail', { fields }))).toBeNull();
 });
 
+test.each([
+  ['lease', 'Landlord phone', false],
+  ['lease', 'Phone', false],
+  [null, 'Landlord phone', false],
+  [null, 'هاتف المؤجر', false],
+  ['blank', 'Support phone', false],
+  ['contact', 'Clinic phone', true],
+  ['business', 'Phone', true],
+  ['blank', 'Work phone', true],
+  [null, 'Phone (school)', true],
+  [null, 'رقم الجوال', true],
+])('a note from the template %s with “%s” is a contact: %s', (templateId, label, expected) => {
+  const fields = [field(label, '+966 55 555 0117', 'phone')];
+  expect(contactOf(content('Olive Street', { templateId, fields })) !== null).toBe(expected);
+});
+
 test('text that no code can hold gives null', () => {
   expect(qrMatrix('x'.repeat(2331))).toHaveLength(177 + 8);
   expect(qrMatrix('x'.repeat(2332))).toBeNull();
