@@ -8,13 +8,14 @@ import { useRef, type ReactNode } from 'react';
 import { isolated } from '../../core/display';
 import type { Note } from '../../core/notes/note';
 import { duplicateOf, templateFrom, titleOfCopy } from '../../core/templates/copies';
-import { create, moveToTrash, restore } from '../../core/vault/edits';
+import { create } from '../../core/vault/edits';
 import { useEditor, useOpen } from '../../state/navigation';
 import { useServices } from '../../state/services';
 import { useDialogs } from '../../ui/dialogs';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { toastDone, toastFailure } from '../../ui/toast';
+import { useTrash } from '../../ui/trash';
 
 export function NoteActions({ note }: { note: Note }): ReactNode {
   const { t } = useLingui();
@@ -23,6 +24,7 @@ export function NoteActions({ note }: { note: Note }): ReactNode {
   const dialogs = useDialogs();
   const open = useOpen();
   const edit = useEditor();
+  const trash = useTrash(vault);
   const duplicating = useRef(false);
 
   const duplicate = async (): Promise<void> => {
@@ -42,14 +44,7 @@ export function NoteActions({ note }: { note: Note }): ReactNode {
       action: t`Delete`,
       destructive: true,
     });
-    if (!confirmed) return;
-    await moveToTrash(vault, [note.id]);
-    navigation.goBack();
-    dialogs.offer({
-      message: t`Note deleted`,
-      action: t`Undo`,
-      onAction: () => void restore(vault, [note.id]).catch(toastFailure),
-    });
+    if (confirmed) await trash([note.id], t`Note deleted`, navigation.goBack);
   };
 
   return (
@@ -72,12 +67,7 @@ export function NoteActions({ note }: { note: Note }): ReactNode {
           edit({ kind: 'template', content: templateFrom(note, vault.random) }, 'above')
         }
       />
-      <Row
-        icon={Trash}
-        color="danger"
-        title={t`Delete`}
-        onPress={() => void remove().catch(toastFailure)}
-      />
+      <Row icon={Trash} color="danger" title={t`Delete`} onPress={() => void remove()} />
     </Section>
   );
 }

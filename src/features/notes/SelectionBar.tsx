@@ -4,15 +4,14 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { NoteSummary } from '../../core/notes/summary';
-import { moveToTrash, restore } from '../../core/vault/edits';
 import { useOpen } from '../../state/navigation';
 import { handOverSelection } from '../../state/selection';
 import { useServices } from '../../state/services';
 import { Button } from '../../ui/Button';
 import { useDialogs } from '../../ui/dialogs';
 import { useTheme } from '../../ui/theme';
-import { toastFailure } from '../../ui/toast';
 import { space } from '../../ui/tokens';
+import { useTrash } from '../../ui/trash';
 import { TagNotesSheet } from './TagNotesSheet';
 
 interface SelectionBarProps {
@@ -27,6 +26,7 @@ export function SelectionBar({ notes, onDone }: SelectionBarProps): ReactNode {
   const services = useServices();
   const dialogs = useDialogs();
   const open = useOpen();
+  const trash = useTrash(services.vault);
   const [tagging, setTagging] = useState<readonly string[]>();
   const [deleting, setDeleting] = useState(false);
   const ids = notes.map(({ id }) => id);
@@ -46,13 +46,9 @@ export function SelectionBar({ notes, onDone }: SelectionBarProps): ReactNode {
     });
     if (!confirmed) return;
     setDeleting(true);
-    await moveToTrash(services.vault, ids).finally(() => setDeleting(false));
-    onDone();
-    dialogs.offer({
-      message: t`${plural(count, { one: '# note deleted', other: '# notes deleted' })}`,
-      action: t`Undo`,
-      onAction: () => void restore(services.vault, ids).catch(toastFailure),
-    });
+    const message = t`${plural(count, { one: '# note deleted', other: '# notes deleted' })}`;
+    await trash(ids, message, onDone);
+    setDeleting(false);
   };
 
   const each = { disabled: count === 0, style: styles.action };
@@ -66,7 +62,7 @@ export function SelectionBar({ notes, onDone }: SelectionBarProps): ReactNode {
         look="danger"
         label={t`Delete`}
         busy={deleting}
-        onPress={() => void remove().catch(toastFailure)}
+        onPress={() => void remove()}
       />
       {tagging && <TagNotesSheet ids={tagging} onClose={() => setTagging(undefined)} />}
     </View>

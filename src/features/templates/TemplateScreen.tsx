@@ -4,25 +4,23 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { noteFrom, templateFrom } from '../../core/templates/copies';
-import { moveToTrash, restore } from '../../core/vault/edits';
 import { FIELD_TYPE_NAMES } from '../../locale/field-types';
 import { useEditor, type ScreenProps } from '../../state/navigation';
 import { useServices } from '../../state/services';
 import { useTemplates } from '../../state/templates';
 import { Button } from '../../ui/Button';
-import { useDialogs } from '../../ui/dialogs';
 import { EmptyState } from '../../ui/EmptyState';
 import { Heading } from '../../ui/Heading';
 import { Row } from '../../ui/Row';
 import { Body, Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { useTheme } from '../../ui/theme';
-import { toastFailure } from '../../ui/toast';
+import { useTrash } from '../../ui/trash';
 
 export function TemplateScreen({ route, navigation }: ScreenProps<'Template'>): ReactNode {
   const { t } = useLingui();
   const { vault } = useServices();
-  const dialogs = useDialogs();
+  const trash = useTrash(vault);
   const edit = useEditor();
   const template = useTemplates(useTheme().language).find(({ id }) => id === route.params.id);
   if (!template) {
@@ -45,16 +43,6 @@ export function TemplateScreen({ route, navigation }: ScreenProps<'Template'>): 
         : { kind: 'template', content: templateFrom(content, vault.random) },
       'above',
     );
-
-  const remove = async (): Promise<void> => {
-    await moveToTrash(vault, [id]);
-    navigation.goBack();
-    dialogs.offer({
-      message: t`Template deleted`,
-      action: t`Undo`,
-      onAction: () => void restore(vault, [id]).catch(toastFailure),
-    });
-  };
 
   return (
     <Screen actions={<Button look="plain" label={own ? t`Edit` : t`Customize`} onPress={change} />}>
@@ -89,7 +77,7 @@ export function TemplateScreen({ route, navigation }: ScreenProps<'Template'>): 
               icon={Trash}
               color="danger"
               title={t`Delete`}
-              onPress={() => void remove().catch(toastFailure)}
+              onPress={() => void trash([id], t`Template deleted`, navigation.goBack)}
             />
           </Section>
         )}
