@@ -2,9 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import Copy from 'lucide-react-native/icons/copy';
 import { memo, useMemo, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MASK } from '../../core/characters';
 import type { Highlighted } from '../../core/search/snippet';
-import { isSecret } from '../../core/values/otp-link';
 import { useServices } from '../../state/services';
 import { IconButton } from '../../ui/Button';
 import { EmojiTile } from '../../ui/EmojiTile';
@@ -35,7 +33,10 @@ export const ResultRow = memo(function ResultRow(props: ResultRowProps): ReactNo
   const { colors } = useTheme();
   const worded = useDayWording();
   const note = useServices().vault.note(result.id);
-  const { title, label, snippet, copy, place, why } = useMemo(() => result.details(), [result]);
+  const { title, label, snippet, secret, copy, place, why } = useMemo(
+    () => result.details(),
+    [result],
+  );
 
   const target = (id: string): boolean => !!copy && 'id' in copy && copy.id === id;
   const field = note?.fields.find(({ id }) => target(id));
@@ -45,9 +46,7 @@ export const ResultRow = memo(function ResultRow(props: ResultRowProps): ReactNo
   const value = (field ?? date)?.label ?? part;
   // A match in a tag shows the tag, and not the value that is copied.
   const showsValue = place !== 'tag';
-  // The link behind a one-time code is a secret in a field of any type.
-  const secret = showsValue && !!field && isSecret(field);
-  const standIn = secret ? MASK : showsValue && date && worded(date.date);
+  const day = showsValue && date && worded(date.date);
   return (
     <View
       ref={ref}
@@ -70,7 +69,7 @@ export const ResultRow = memo(function ResultRow(props: ResultRowProps): ReactNo
               numberOfLines={2}
               mono={secret || (showsValue && field?.type === 'number')}
               accessibilityLabel={secret ? t`Hidden` : undefined}
-              {...words(standIn ? { text: standIn, ranges: [] } : snippet)}
+              {...words(day ? { text: day, ranges: [] } : snippet)}
             />
           )}
           {matched && <MatchRemark place={place} why={secret && place === 'value' ? [] : why} />}
