@@ -8,6 +8,7 @@ import { monthOf, type Calendar, type GivenDay } from '../core/dates/calendar';
 import { cursorAt, movedByMonths, type Cursor } from '../core/dates/cursor';
 import { monthName } from '../core/dates/format';
 import type { Day } from '../core/notes/note';
+import { useLiveStatus } from './announce';
 import { Button, IconButton } from './Button';
 import { Chip, Chips } from './Chip';
 import { DatePickerDays } from './DatePickerDays';
@@ -98,6 +99,7 @@ function Header({ cursor, page, onMove, onPage }: HeaderProps): ReactNode {
   const { language } = useTheme();
   const { calendar, year, month: number } = monthOf(cursor.day, cursor.calendar);
   const month = monthName(number, { calendar, language });
+  const live = useLiveStatus(`${month} ${year}`, { changesOnly: true });
   const labels = {
     days: { earlier: t`Previous month`, later: t`Next month` },
     months: { earlier: t`Previous year`, later: t`Next year` },
@@ -116,7 +118,7 @@ function Header({ cursor, page, onMove, onPage }: HeaderProps): ReactNode {
   return (
     <View style={styles.header}>
       <IconButton icon={ChevronLeft} label={labels.earlier} {...steps(-1)} />
-      <View style={styles.titles} aria-live="polite">
+      <View style={styles.titles} {...live}>
         <Button
           label={month}
           aria-label={t`${month}: choose a month`}

@@ -6,6 +6,7 @@ import { useDeferredValue, useMemo, useRef, useState, type ReactNode } from 'rea
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { newPassphraseSchema, SHORTEST_PASSPHRASE } from '../core/sync/passphrase';
 import type { Strength } from '../core/sync/strength';
+import { useLiveStatus } from './announce';
 import { Button } from './Button';
 import { SecretField } from './SecretField';
 import { Text } from './Text';
@@ -108,6 +109,7 @@ function StrengthMeter(props: {
   const passphrase = useDeferredValue(props.passphrase);
   const strength = useMemo(() => strengthOf(passphrase), [strengthOf, passphrase]);
   const { words, color } = VERDICTS[strength];
+  const live = useLiveStatus(t(words));
   return (
     <View style={styles.meter}>
       <View aria-hidden style={styles.bars}>
@@ -118,7 +120,7 @@ function StrengthMeter(props: {
           />
         ))}
       </View>
-      <Text variant="label" color="secondary" aria-live="polite">
+      <Text variant="label" color="secondary" {...live}>
         {t(words)}
       </Text>
     </View>
@@ -128,12 +130,14 @@ function StrengthMeter(props: {
 function Suggestion({ passphrase }: { passphrase: string }): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
+  const advice = t`Write it down, and keep it outside this app.`;
+  const live = useLiveStatus(`${passphrase}. ${advice}`);
   return (
-    <View aria-live="polite" style={[styles.suggestion, { backgroundColor: colors.accentTint }]}>
+    <View {...live} style={[styles.suggestion, { backgroundColor: colors.accentTint }]}>
       <Text variant="value" mono selectable direction="ltr" testID="suggested-passphrase">
         {passphrase}
       </Text>
-      <Text variant="label">{t`Write it down, and keep it outside this app.`}</Text>
+      <Text variant="label">{advice}</Text>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { AccessibilityInfo, AppState, BackHandler, Platform, Text, TextInput } from 'react-native';
 import { activateLanguage } from '../../src/locale/i18n';
 import { OnceShown } from '../../src/shell/OnceShown';
+import { useLiveStatus } from '../../src/ui/announce';
 import { Overlay, OverlayHost } from '../../src/ui/Overlay';
 import { TextField } from '../../src/ui/TextField';
 import { ThemeContext } from '../../src/ui/theme';
@@ -82,6 +83,22 @@ test('a problem is drawn whole, announced, and stays long enough to read', () =>
   act(() => jest.advanceTimersByTime(2000));
   expect(screen.queryByText(message)).toBeNull();
 });
+
+test.each([
+  [false, ['Weak', 'Strong']],
+  [true, ['Strong']],
+])(
+  'a live status is spoken on iOS, and left to Android (changes only: %s)',
+  (changesOnly, said) => {
+    const announce = AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+    const Status = ({ words }) => <Text {...useLiveStatus(words, { changesOnly })}>{words}</Text>;
+    render(<Status words="Weak" />);
+    screen.rerender(<Status words="Weak" />);
+    screen.rerender(<Status words="Strong" />);
+    expect(announce.mock.calls.map(([words]) => words)).toEqual(Platform.OS === 'ios' ? said : []);
+    expect(screen.getByText('Strong')).toHaveProp('aria-live', 'polite');
+  },
+);
 
 (Platform.OS === 'ios' ? describe : describe.skip)('on iOS', () => {
   test('a confirmation is native, and drawn only in a build without that module', () => {

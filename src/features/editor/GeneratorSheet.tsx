@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { MASK } from '../../core/characters';
 import type * as Generate from '../../core/values/generate';
 import { useServices } from '../../state/services';
+import { useLiveStatus } from '../../ui/announce';
 import { Button, IconButton } from '../../ui/Button';
 import { Chip, Chips } from '../../ui/Chip';
 import { Row } from '../../ui/Row';
@@ -40,6 +41,7 @@ export function GeneratorSheet(props: GeneratorSheetProps): ReactNode {
   const change = (part: Partial<Generate.Recipe>): void => setSecret(made({ ...secret, ...part }));
   const { kind, length, digits, symbols, value } = secret;
   const { min, max } = generate.LENGTHS[kind];
+  const live = useLiveStatus(String(length), { changesOnly: true });
   const names = { password: t`Password`, passphrase: t`Passphrase`, pin: t`PIN` };
 
   const stepper = (
@@ -50,7 +52,7 @@ export function GeneratorSheet(props: GeneratorSheetProps): ReactNode {
         disabled={length <= min}
         onPress={() => change({ length: length - 1 })}
       />
-      <Text variant="strong" centered aria-live="polite" style={styles.length}>
+      <Text variant="strong" centered {...live} style={styles.length}>
         {length}
       </Text>
       <IconButton

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
+import { useLiveStatus } from '../../ui/announce';
 import { Button } from '../../ui/Button';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Body } from '../../ui/Screen';
@@ -9,10 +10,11 @@ import type { Running } from './job';
 
 export function Working({ label, percent, cancel }: Running): ReactNode {
   const { t } = useLingui();
+  const live = useLiveStatus(label);
   return (
     <Body>
       <Section padded>
-        <Text variant="strong" aria-live="polite">
+        <Text variant="strong" {...live}>
           {label}
         </Text>
         <ProgressBar label={label} percent={percent} />
