@@ -72,6 +72,7 @@ test('two notes with 4 fields export as a header and 4 rows', async () => {
   expect(shared).toEqual([]);
   await tap('Export 2 notes unencrypted');
   await see('Export finished');
+  expect(screen.queryByText(/cannot import it again/)).toBeNull();
   const [{ name, bytes }] = shared;
   expect(name).toMatch(/^secure-notes-\d{4}-\d\d-\d\d\.csv$/);
   const [, ...rows] = Buffer.from(bytes).toString().trimEnd().split('\r\n');
@@ -189,6 +190,18 @@ test('an export says that it lacks a damaged note', async () => {
   await relaunch();
   await openSetting('Export');
   expect(await see(/^1 note is damaged on this device, and the export lacks it/)).toBeOnTheScreen();
+});
+
+test('a file that is too large to import says so, and does not count as a backup', async () => {
+  await launchWith(files.TWO_NOTES_FOUR_FIELDS);
+  jest.replaceProperty(require('../../src/core/transfer/limits'), 'MAX_BYTES', 100);
+  await openSetting('Export');
+  await tap(/^JSON/, 'radio');
+  await tap('Export notes');
+  await tap('Export 2 notes unencrypted');
+  await see(/so this app cannot import it again/);
+  await tap('Export again');
+  expect(await see('No backup has been made on this device yet.')).toBeOnTheScreen();
 });
 
 test('a backup is asked for after 30 days, until it is put off or made', async () => {

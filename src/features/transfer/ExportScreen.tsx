@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { dayOf } from '../../core/dates/day';
 import { formatDay } from '../../core/dates/format';
 import { isolated } from '../../core/display';
+import { MAX_BYTES } from '../../core/transfer/limits';
 import { useBackupStatus } from '../../state/backup';
 import type { ScreenProps } from '../../state/navigation';
 import { useAllLoaded, useNoteList } from '../../state/notes';
@@ -54,15 +55,24 @@ function DamagedRows(): ReactNode {
   return count > 0 && <Banner tone="warning" message={message} />;
 }
 
-function Finished({ name, format, onAgain }: Exported & { onAgain: () => void }): ReactNode {
+function Finished(props: Exported & { onAgain: () => void }): ReactNode {
+  const { name, format, canBeImported, onAgain } = props;
   const { t } = useLingui();
+  const megabytes = MAX_BYTES / 2 ** 20;
   const advice =
     format === 'encrypted'
       ? t`Keep it somewhere other than this device. To restore it, choose it in Import.`
       : t`It is not encrypted, so delete it once you have used it.`;
-  useAnnouncement(advice);
+  // The warning announces itself, and must not be talked over.
+  useAnnouncement(canBeImported ? advice : undefined);
   return (
     <Body>
+      {!canBeImported && (
+        <Banner
+          tone="danger"
+          message={t`This file is larger than ${megabytes} MB, so this app cannot import it again. For a copy that it can restore, export fewer notes at a time.`}
+        />
+      )}
       <DamagedRows />
       <EmptyState
         icon={CircleCheck}
@@ -89,17 +99,18 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
       </Screen>
     );
   }
+  const failures = {
+    failed: t`The file could not be made. Check that this device has free space, then try again.`,
+    'too-large': t`These notes are too much for one backup. Export fewer notes at a time.`,
+  };
   return (
     <Screen title={t`Export`}>
       {running && <Working {...running} />}
       {/* Hidden, not unmounted: a failure or Cancel must not lose the choices. */}
       <View style={running ? styles.hidden : styles.form}>
-        {outcome === 'failed' && (
+        {outcome && (
           <Toolbar>
-            <Banner
-              tone="danger"
-              message={t`The file could not be made. Check that this device has free space, then try again.`}
-            />
+            <Banner tone="danger" message={failures[outcome]} />
           </Toolbar>
         )}
         <Body>

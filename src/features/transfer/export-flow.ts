@@ -1,7 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { dayOf } from '../../core/dates/day';
+import { MAX_BYTES } from '../../core/transfer/limits';
 import { FILE_TYPES, writeFile, type ExportFormat } from '../../core/transfer/write-file';
+import { VaultFileError } from '../../core/vault/file-error';
 import { markBackedUp } from '../../state/backup';
 import { useServices } from '../../state/services';
 import { useTheme } from '../../ui/theme';
@@ -15,14 +17,19 @@ export type ExportRequest = { readonly ids?: readonly string[] } & (
 export interface Exported {
   readonly name: string;
   readonly format: ExportFormat;
+  /** False for a file over the size that Import reads. */
+  readonly canBeImported: boolean;
 }
 
 interface ExportFlow {
   readonly running: Running | undefined;
-  readonly outcome: Exported | 'failed' | undefined;
+  readonly outcome: Exported | 'failed' | 'too-large' | undefined;
   readonly start: (request: ExportRequest) => void;
   readonly restart: () => void;
 }
+
+const isTooLarge = (error: unknown): boolean =>
+  error instanceof VaultFileError && error.problem === 'too-large';
 
 export function useExportFlow(): ExportFlow {
   const services = useServices();
@@ -45,11 +52,13 @@ export function useExportFlow(): ExportFlow {
         const { extension, mimeType } = FILE_TYPES[format];
         const name = `secure-notes-${ids ? 'selected-' : ''}${dayOf(clock.now())}.${extension}`;
         await files.share({ name, mimeType, bytes });
+        const canBeImported = bytes.length <= MAX_BYTES;
+        const isBackup = !ids && format !== 'csv' && canBeImported;
         // The file is out even if its date cannot be remembered.
-        if (!ids && format !== 'csv') await markBackedUp(services).catch(() => undefined);
-        setOutcome({ name, format });
+        if (isBackup) await markBackedUp(services).catch(() => undefined);
+        setOutcome({ name, format, canBeImported });
       },
-      { onFailure: () => setOutcome('failed') },
+      { onFailure: (error) => setOutcome(isTooLarge(error) ? 'too-large' : 'failed') },
     );
   };
   return { running, outcome, start, restart };
