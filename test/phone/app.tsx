@@ -2,12 +2,14 @@
 import './native-modules';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { rmSync } from 'node:fs';
+import path from 'node:path';
 import { AppState } from 'react-native';
 import { App } from '../../src/shell/App';
 import { OpenApp } from '../../src/shell/OpenApp';
 import { onDrawnToast } from '../../src/ui/drawn-toast';
 import { keychain } from '../fakes/expo-secure-store';
 import { sqliteFiles } from '../fakes/expo-sqlite-native';
+import { openSqlite } from '../fakes/sqlite';
 
 export const PATIENT = { timeout: 30_000 };
 
@@ -57,6 +59,14 @@ export async function relaunch(options?) {
   sqliteFiles.closeAll();
   screen.unmount();
   await launch(options);
+}
+
+/** Ends the app without warning, and changes its database file. */
+export function tamper(change) {
+  sqliteFiles.closeAll();
+  const raw = openSqlite(path.join(sqliteFiles.folder, 'notes.db'));
+  change(raw);
+  raw.close();
 }
 
 /** The system's toasts and the app's own, in order. */

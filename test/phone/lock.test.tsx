@@ -1,4 +1,15 @@
-import { becomes, launch, PATIENT, relaunch, see, services, tap, toasts, type } from './app';
+import {
+  becomes,
+  launch,
+  PATIENT,
+  relaunch,
+  see,
+  services,
+  tamper,
+  tap,
+  toasts,
+  type,
+} from './app';
 import { act, screen } from '@testing-library/react-native';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
@@ -10,7 +21,6 @@ import { device } from '../fakes/expo-notifications';
 import { appWindow } from '../fakes/expo-screen-capture';
 import { keychain } from '../fakes/expo-secure-store';
 import { sqliteFiles } from '../fakes/expo-sqlite-native';
-import { openSqlite } from '../fakes/sqlite';
 import { content, field } from '../fakes/vault';
 
 const LOCKED = 'Your notes are locked';
@@ -38,13 +48,6 @@ async function openLockSettings() {
 
 const fileOf = (name) => path.join(sqliteFiles.folder, name);
 const databases = () => readdirSync(sqliteFiles.folder).filter((name) => name.endsWith('.db'));
-
-function tamper(change) {
-  sqliteFiles.closeAll();
-  const raw = openSqlite(fileOf('notes.db'));
-  change(raw);
-  raw.close();
-}
 
 beforeEach(() => {
   owner.reset();

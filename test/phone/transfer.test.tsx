@@ -1,4 +1,4 @@
-import { becomes, launch, PATIENT, relaunch, see, services, tap, type } from './app';
+import { becomes, launch, PATIENT, relaunch, see, services, tamper, tap, type } from './app';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { moveToTrash } from '../../src/core/vault/edits';
 import { clock } from '../../src/platform/clock';
@@ -186,7 +186,8 @@ test('a damaged file, Cancel and a failed write each change nothing', async () =
 
 test('an export says that it lacks a damaged note', async () => {
   await launchWith(files.TWO_NOTES_FOUR_FIELDS);
-  sql(`UPDATE records SET bytes = x'00' WHERE id = '${notes()[0].id}'`);
+  const [{ id }] = notes();
+  tamper((raw) => raw.run(`UPDATE records SET bytes = x'00' WHERE id = ?`, [id]));
   await relaunch();
   await openSetting('Export');
   expect(await see(/^1 note is damaged on this device, and the export lacks it/)).toBeOnTheScreen();
