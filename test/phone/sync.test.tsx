@@ -120,3 +120,25 @@ test('in airplane mode an edit saves and waits, and is sent when the connection 
   await see('Up to date');
   expect(files()).toHaveLength(1);
 });
+
+test('revoked access and a newer backup are each explained, and overwrite nothing', async () => {
+  await startBackup();
+  const backup = files();
+  standIn.accounts.revoke(EMAILS[0]);
+  playServices.revoke(EMAILS[0]);
+  // Android asks for consent again by itself, and here the user closes that sheet.
+  playServices.user = { account: EMAILS[0], closesConsent: true };
+  await tap('Sync now');
+  await see(/access to your Google Drive was removed/);
+  playServices.user = { account: EMAILS[0] };
+  await tap('Reconnect');
+  await see('Up to date');
+  expect(files()).toEqual(backup);
+
+  const newer = { ...JSON.parse(backup[0].content()), version: 2 };
+  standIn.folder().put('vault.enc', Buffer.from(JSON.stringify(newer)));
+  const both = files();
+  await tap('Sync now');
+  await see(/^A newer version of the app wrote this backup/);
+  expect(files()).toEqual(both);
+});
