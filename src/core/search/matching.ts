@@ -19,7 +19,7 @@ import {
 } from './patterns';
 import type { QueryWord } from './query';
 import type { Step } from './ranking';
-import { completionsOf, readingOf, relativesOf, synonymsOf, vocabularyWords } from './synonyms';
+import { completionsOf, readingOf, relativesOf, synonymsOf, vocabulary } from './synonyms';
 import type { Tier } from './tier';
 import { corrections } from './typos';
 
@@ -169,7 +169,9 @@ export function matchesOf(corpus: Corpus, query: QueryWord, guessing: boolean): 
     ways.push({ quality, ...terms(() => synonymsOf(keys())), reason: 'synonym', typed: from });
   };
 
-  for (const from of new Set(query.phrases.map((phrase) => phrase.typed))) {
+  // The longest first, so that all its words give the same explanation.
+  const typedPhrases = query.phrases.map((each) => each.typed).sort((a, b) => b.length - a.length);
+  for (const from of new Set(typedPhrases)) {
     const phrases = query.phrases.filter((phrase) => phrase.typed === from);
     translate(QUALITY.phrase, () => phrases.map(({ key }) => key), from);
   }
@@ -210,7 +212,7 @@ export function matchesOf(corpus: Corpus, query: QueryWord, guessing: boolean): 
     const keys = (): string[] =>
       [title, label, value]
         .flatMap(({ words }) => corrections(bare, words, unfinished))
-        .concat(synonymsOf(corrections(bare, vocabularyWords(), false)));
+        .concat(synonymsOf(corrections(bare, vocabulary(), false)));
     ways.push({ quality: QUALITY.typo, patterns: terms(keys).patterns, reason: 'typo' });
   }
   return inEveryTier(corpus, ways, typed);

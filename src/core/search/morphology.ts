@@ -2,7 +2,9 @@
 import affixes from './affixes.json';
 
 /** "the", alone or after "and", "with", "like" or "for". */
-const ARTICLE = /^(?:[وف]?[بك]?ال|و?لل)(?:ال)?(?=..)/;
+const ARTICLE = '(?:[وف]?[بك]?ال|و?لل)(?:ال)?(?=[^ ]{2})';
+const FIRST_ARTICLE = new RegExp(`^${ARTICLE}`);
+const LATER_ARTICLES = new RegExp(` ${ARTICLE}`, 'g');
 const PREPOSITION = /^[وبلفك](?=...)/;
 const SHORTEST_STEM = 3;
 
@@ -11,7 +13,10 @@ export const FUNCTION_WORDS: ReadonlySet<string> = new Set(affixes.functionWords
 export const isArabic = (word: string): boolean => word >= '\u0621' && word < '\u064b';
 
 export const withoutArticle = (word: string): string =>
-  isArabic(word) ? word.replace(ARTICLE, '') : word;
+  isArabic(word) ? word.replace(FIRST_ARTICLE, '') : word;
+
+/** Of every word that follows a space. */
+export const withoutArticles = (text: string): string => text.replace(LATER_ARTICLES, ' ');
 
 export const withoutPreposition = (word: string): string => word.replace(PREPOSITION, '');
 

@@ -4,7 +4,6 @@ import { FUNCTION_WORDS } from './morphology';
 import { originalRange, type Range } from './normalize';
 import type { NoteSet } from './note-set';
 import { coreOf, type SavedWords } from './saved-words';
-import { JOINER } from './synonyms';
 import type { Tier } from './tier';
 
 export interface Pattern {
@@ -119,11 +118,11 @@ export function anyTerm(
   const words: string[] = [];
   const phrases: (readonly string[])[][] = [];
   for (const key of keys) {
-    const firstEnd = key.indexOf(JOINER);
+    const firstEnd = key.indexOf(' ');
     if (firstEnd < 0) {
       for (const word of saved.formsOf(key, loosely)) if (word !== typed) words.push(word);
     } else if (saved.formsOf(key.slice(0, firstEnd), true).length > 0) {
-      const choices = key.split(JOINER).map((word) => saved.formsOf(word, true));
+      const choices = key.split(' ').map((word) => saved.formsOf(word, true));
       if (choices.every((forms) => forms.length > 0)) phrases.push(choices);
     }
   }
@@ -141,7 +140,7 @@ export function anyTerm(
 /** Whatever `anyTerm` finds for the key holds this. */
 export const clueToTerm = (key: string): string =>
   key
-    .split(JOINER)
+    .split(' ')
     .map(coreOf)
     .reduce((longest, each) => (each.length > longest.length ? each : longest));
 

@@ -1,7 +1,7 @@
 import { onOtherLayout } from './layouts';
 import { FUNCTION_WORDS, withoutArticle } from './morphology';
 import { normalize } from './normalize';
-import { JOINER, phrasesStartingWith, readingOf } from './synonyms';
+import { phrasesStartingWith, readingOf } from './synonyms';
 
 /** Whatever follows cannot tell notes apart any further, so a long paste costs no more. */
 const LONGEST_QUERY = 200;
@@ -67,7 +67,7 @@ function notePhrases(words: readonly QueryWord[]): void {
     }
     if (matched < parts.length && !(open && at === words.length)) continue;
     const covered = words.slice(0, at);
-    const phrase = { key: parts.join(JOINER), typed: covered.map(({ typed }) => typed).join(' ') };
+    const phrase = { key: parts.join(' '), typed: covered.map(({ typed }) => typed).join(' ') };
     for (const { phrases } of covered) phrases.push(phrase);
   }
 }

@@ -21,7 +21,7 @@ function isOneSlipFrom(typed: string, word: string, unfinished: boolean): boolea
 }
 
 /** The words that `typed` may be a slip for, or with `unfinished` the start of. No articles. */
-export function corrections(typed: string, list: WordList, unfinished: boolean): string[] {
+export function corrections(typed: string, list: Pick<WordList, 'containing'>, unfinished: boolean): string[] {
   if (typed.length < SHORTEST_WORD || typed.length > LONGEST_WORD) return [];
   const open = unfinished && typed.length >= SHORTEST_START;
   // One slip leaves the start or the end whole. The letter between them allows for a swap.
@@ -30,7 +30,7 @@ export function corrections(typed: string, list: WordList, unfinished: boolean):
   const swapped = typed.charAt(0) + typed.charAt(2);
   const parts = [
     typed.slice(0, middle),
-    ...(end.length > 1 ? [end] : [`${typed.slice(2)} `, swapped]),
+    ...(end.length > 1 ? [open ? end : `${end} `] : [`${typed.slice(2)} `, swapped]),
   ];
   const candidates = parts.reduce<string[]>((all, part) => all.concat(list.containing(part)), []);
   const shortest = typed.length - 1;
