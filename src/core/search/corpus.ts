@@ -1,14 +1,11 @@
 import type { Note } from '../notes/note';
 import { CodeTier } from './code-tier';
-import { FUNCTION_WORDS } from './morphology';
 import { addSlot } from './note-set';
 import { forEachPassage } from './passages';
 import { SavedWords } from './saved-words';
 import { Tier } from './tier';
 
 const LONGEST_TITLE = 8;
-
-const isContent = (word: string): boolean => word !== '' && !FUNCTION_WORDS.has(word);
 
 function include(set: number[], slot: number): void {
   while (set.length <= slot >> 5) set.push(0);
@@ -36,10 +33,13 @@ export class Corpus {
     const slot = this.notes.push(note) - 1;
     this.slots.set(note.id, slot);
     const { tiers } = this;
-    forEachPassage(note, (text, tier) => tiers[tier].add(text, slot));
+    let length = 0;
+    forEachPassage(note, (text, tier) => {
+      if (tier === 'title') length = tiers.title.add(text, slot);
+      else tiers[tier].add(text, slot);
+    });
     include(this.live, slot);
     if (note.pinned) include(this.pinned, slot);
-    const length = this.tiers.title.normalized(note.title).split(' ').filter(isContent).length;
     const sameLength = this.byTitleLength[Math.max(0, length - 1)];
     if (sameLength) include(sameLength, slot);
   }

@@ -1,10 +1,14 @@
+import { FUNCTION_WORDS } from './morphology';
 import { normalize } from './normalize';
 import { addAll, addSlot, toCandidates, type Candidates, type NoteSet } from './note-set';
 import { WordList } from './word-list';
 
 const END = 0;
 /** Digits, or anything that is neither ASCII nor an Arabic letter and might turn into one. */
-const MAY_HOLD_NUMBER = /[^\s!-/:-~\u0600-\u065f]/;
+const DIGIT = '[^\\0-/:-\\x7f\\u0600-\\u065f]';
+/** Punctuation and marks, and no space. */
+const MARKS = '\\0-\\x1f!-/:-@[-`{-\\x7f\\u0600-\\u0620\\u0640\\u064b-\\u065f';
+const MAY_JOIN_NUMBERS = new RegExp(`${DIGIT}[${MARKS}]* [ ${MARKS}]*${DIGIT}`);
 /** Longer texts seldom repeat, and are not worth looking up. */
 const LONGEST_SHARED = 48;
 
@@ -16,10 +20,14 @@ export class Tier {
   private readonly originals: string[] = [];
   /** Normalised, where that has been needed. */
   private readonly texts: (string | undefined)[] = [];
+  /** In words, function words aside. */
+  private readonly lengths: number[] = [];
   private readonly textIds = new Map<string, number>();
   /** Also by each way in which a word was written, so that no spelling is normalised twice. */
   private readonly wordIds = new Map<string, number>();
   readonly words = new WordList();
+  /** What each word adds to the length of a text. */
+  private readonly weights: number[] = [];
   // Lists are chained through `links` as (item, next link), which spares an array for each.
   private room = 1024;
   private links = new Int32Array(this.room);
@@ -35,10 +43,12 @@ export class Tier {
     private readonly onNewWord: (word: string) => void,
   ) {}
 
-  add(original: string, slot: number): void {
+  /** Returns how many words the text has, function words aside. */
+  add(original: string, slot: number): number {
     const shared = original.length > LONGEST_SHARED ? undefined : this.textIds.get(original);
     const id = shared ?? this.addText(original);
     this.firstSlot[id] = this.link(slot, this.firstSlot[id] as number);
+    return this.lengths[id] as number;
   }
 
   private link(item: number, next: number): number {
@@ -55,37 +65,44 @@ export class Tier {
   }
 
   private addText(original: string): number {
-    // Gaps between digits close, so text with numbers cannot be normalised word by word.
-    const normalized = MAY_HOLD_NUMBER.test(original) ? normalize(original) : undefined;
+    // Gaps between digits close, so such text cannot be normalised word by word.
+    const normalized = MAY_JOIN_NUMBERS.test(original) ? normalize(original) : undefined;
     const id = this.texts.push(normalized) - 1;
     this.originals.push(original);
     this.firstSlot.push(END);
     if (original.length <= LONGEST_SHARED) this.textIds.set(original, id);
-    this.addWords((normalized ?? original).split(' '), id, normalized !== undefined);
+    this.lengths.push(this.addWords((normalized ?? original).split(' '), id, normalized !== undefined));
     return id;
   }
 
-  private addWords(words: readonly string[], textId: number, normalized: boolean): void {
-    const { wordIds, firstText } = this;
+  private addWords(words: readonly string[], textId: number, normalized: boolean): number {
+    const { wordIds, firstText, weights } = this;
+    let weight = 0;
     for (let at = 0, { length } = words; at < length; at++) {
       const word = words[at] as string;
-      const id = wordIds.get(word);
-      if (id !== undefined) firstText[id] = this.link(textId, firstText[id] as number);
-      else if (word === '') continue;
-      else if (normalized) this.addWord(word, textId);
-      else {
-        const plain = normalize(word);
-        this.addWords(plain.split(' '), textId, true);
-        const single = wordIds.get(plain);
-        if (single !== undefined) wordIds.set(word, single);
+      let id = wordIds.get(word);
+      if (id === undefined) {
+        if (word === '') continue;
+        const plain = normalized ? word : normalize(word);
+        if (plain === '' || plain.includes(' ')) {
+          weight += this.addWords(plain.split(' '), textId, true);
+          continue;
+        }
+        wordIds.set(word, (id = wordIds.get(plain) ?? this.addWord(plain)));
       }
+      firstText[id] = this.link(textId, firstText[id] as number);
+      weight += weights[id] as number;
     }
+    return weight;
   }
 
-  private addWord(word: string, textId: number): void {
-    this.wordIds.set(word, this.firstText.push(this.link(textId, END)) - 1);
+  private addWord(word: string): number {
+    const id = this.firstText.push(END) - 1;
+    this.wordIds.set(word, id);
     this.words.add(word);
+    this.weights.push(FUNCTION_WORDS.has(word) ? 0 : 1);
     this.onNewWord(word);
+    return id;
   }
 
   private textAt(id: number): string {
