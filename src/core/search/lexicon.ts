@@ -65,7 +65,8 @@ export class Lexicon {
     this.shelves.set(number, (shelf = new Map<string, number[]>()));
     const { text, before } = this;
     const places: number[] = [];
-    for (let place = this.lastOnShelf[number]; place; place = before[place >> 2]) places.push(place);
+    for (let place = this.lastOnShelf[number]; place; place = before[place >> 2])
+      places.push(place);
     for (const place of places.reverse()) {
       append(shelf, text.slice(place, text.indexOf('|', place) - 1), place);
     }
@@ -85,7 +86,9 @@ export class Lexicon {
     const { text } = this;
     const groups = this.shelfOf(key)
       .get(key)
-      ?.map((place) => text.slice(text.lastIndexOf('\n', place) + 3, text.indexOf('\n', place) - 2));
+      ?.map((place) =>
+        text.slice(text.lastIndexOf('\n', place) + 3, text.indexOf('\n', place) - 2),
+      );
     return groups?.join(' | ').split(' | ') ?? [];
   }
 

@@ -44,7 +44,7 @@ const SHORTEST_COMPLETED = 3;
 interface Way {
   readonly quality: number;
   readonly patterns: (tier: Tier) => Pattern[];
-  /** Whatever it matches holds one of these, gaps aside. Absent when that cannot be told. */
+  /** Whatever it matches holds one of these, gaps aside. Absent for names and typos. */
   readonly clues?: () => readonly string[];
   readonly reason?: Reason;
   readonly typed?: string;

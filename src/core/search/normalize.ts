@@ -2,7 +2,7 @@ import { toLatinDigits } from '../characters';
 
 /** Everything but ASCII and the Arabic letters that need no folding. */
 const FOLDED = /(?:ئ|ي\u0654)و|[\ud800-\udbff][\udc00-\udfff]|[^\0-&(-\x7fءابت-غف-وي]/g;
-const UNFOLDED = /^[\0-&(-\x7f]*$/; // eslint-disable-line no-control-regex
+const UNFOLDED = /^[\0-&(-\x7f]*$/;
 const GAPS = /[\0-/:-`{-\x7f]{2,}|[\0-\x1f!-/:-`{-\x7f]/g; // eslint-disable-line no-control-regex
 /** For regular expressions: a character of ASCII that belongs to no word. */
 export const GAP = '[\\0-/:-@[-`{-\\x7f]';
@@ -61,7 +61,8 @@ function fold(character: string): string {
 }
 
 /** Leaves all of ASCII but the apostrophe as it is, capitals too. */
-export const foldBeyondAscii = (text: string): string => (UNFOLDED.test(text) ? text : text.replace(FOLDED, fold));
+export const foldBeyondAscii = (text: string): string =>
+  UNFOLDED.test(text) ? text : text.replace(FOLDED, fold);
 
 /** Folds letters and digits, and leaves ASCII punctuation and spacing as they are. */
 export const foldLetters = (text: string): string => foldBeyondAscii(text.toLowerCase());

@@ -30,5 +30,5 @@ export function forEachPassage(
   if (note.notes !== '') visit(note.notes, 'value', 'notes');
 }
 
-export const addressText = ({ address }: Note): string =>
+export const addressText = ({ address }: Pick<Note, 'address'>): string =>
   address ? addressLines(address).join(', ') : '';

@@ -7,13 +7,14 @@ const LETTERS_ONLY = /^\D{2,24}$/;
 /** No ending reaches into a word's first two letters, and hardly one into its third. */
 const HEAD = 3;
 const SHORTEST_NAME = 4;
-/** "Alqahtani", "Elmasry" */
+/** "Alqahtani" and "Elmasry", but not "elevator". */
 const JOINED_ARTICLE = /^[ae]l(?=....)/;
 const NONE: readonly string[] = [];
 
 function latinForms(word: string): string[] {
   const sounded = asSounded(word);
-  return JOINED_ARTICLE.test(sounded) ? [sounded, sounded.slice(2)] : [sounded];
+  const hasArticle = JOINED_ARTICLE.test(sounded) && !readingOf(word).ordinary;
+  return hasArticle ? [sounded, sounded.slice(2)] : [sounded];
 }
 
 const stemOf = (key: string): string => key.slice(0, Math.max(2, key.length - 2));
@@ -33,6 +34,29 @@ function namesIn(word: string): string[] {
     ? [withoutArticle(word), withoutPreposition(word)]
     : [word, word.replace(/s$/, '')];
   return forms.filter((form) => sure.includes(form) && !readingOf(form).ordinary);
+}
+
+const isSameName = (arabic: string, latin: string): boolean =>
+  skeletonOf(arabic) === skeletonOf(latin) && isRomanized(arabic, latin);
+
+/** Tells whether a word of the other script is this name. Null for what cannot be a name. */
+export function spellingTest(name: string): ((word: string) => boolean) | null {
+  if (name.length < SHORTEST_NAME || !LETTERS_ONLY.test(name)) return null;
+  const forms = (isArabic(name) ? [withoutArticle(name)] : latinForms(name)).filter(
+    (form) => skeletonOf(form).length > 1,
+  );
+  const [first] = forms;
+  if (first === undefined) return null;
+  if (!isArabic(name)) {
+    return (word) =>
+      namesIn(word).some((arabic) => forms.some((latin) => isSameName(arabic, latin)));
+  }
+  const skeleton = skeletonOf(first);
+  return (word) =>
+    skeletonOf(asSounded(word)).includes(skeleton) &&
+    namesIn(word)
+      .flatMap(latinForms)
+      .some((latin) => isSameName(first, latin));
 }
 
 /**
@@ -77,31 +101,20 @@ export class SavedWords {
 
   /** The saved words that are this name in the other script. */
   spellingsOf(name: string): string[] {
-    if (name.length < SHORTEST_NAME || !LETTERS_ONLY.test(name)) return [];
-    const spellings: string[] = [];
-    if (isArabic(name)) {
-      const bare = withoutArticle(name);
-      const skeleton = skeletonOf(bare);
-      const isSame = (latin: string): boolean =>
-        skeletonOf(latin) === skeleton && isRomanized(bare, latin);
-      const addIfSame = (word: string): void => {
-        if (!skeletonOf(asSounded(word)).includes(skeleton)) return;
-        if (namesIn(word).flatMap(latinForms).some(isSame)) spellings.push(word);
-      };
-      if (skeleton.length > 1) {
-        const heads = romanizedHeads(bare);
-        for (const head of Array.from(heads)) heads.add(`al${head[0]}`).add(`el${head[0]}`);
-        heads.forEach((head) => this.byHead.get(head)?.forEach(addIfSame));
-      }
-    } else {
-      for (const latin of latinForms(name)) {
-        const skeleton = skeletonOf(latin);
-        const arabic = (skeleton.length > 1 && this.arabicBySkeleton.get(skeleton)) || NONE;
-        const isSame = (form: string): boolean =>
-          skeletonOf(form) === skeleton && isRomanized(form, latin);
-        spellings.push(...arabic.filter((word) => namesIn(word).some(isSame)));
-      }
+    const isSpelling = spellingTest(name);
+    if (!isSpelling) return [];
+    if (!isArabic(name)) {
+      return latinForms(name)
+        .flatMap((latin) => this.arabicBySkeleton.get(skeletonOf(latin)) ?? NONE)
+        .filter(isSpelling);
     }
+    const heads = romanizedHeads(withoutArticle(name));
+    for (const head of Array.from(heads)) heads.add(`al${head[0]}`).add(`el${head[0]}`);
+    const spellings: string[] = [];
+    heads.forEach((head) => {
+      const words = this.byHead.get(head);
+      if (words) spellings.push(...words.filter(isSpelling));
+    });
     return spellings;
   }
 }

@@ -1,27 +1,36 @@
 /** One query, such as a command's, is not worth reading and indexing all the notes. */
-import type { Note } from '../notes/note';
+import { EMPTY_CONTENT, type Note } from '../notes/note';
+import { readAddress } from '../notes/read';
 import { Corpus } from './corpus';
-import { matchesOf } from './matching';
-import { foldBeyondAscii, GAP } from './normalize';
-import { forEachPassage } from './passages';
-import { parseQuery, shortened, type QueryWord } from './query';
+import type { Hit } from './hit';
+import { addressText, forEachPassage } from './passages';
+import { parseQuery, shortened } from './query';
 import { Searcher, type SearchResult } from './searcher';
+import { sieveOf } from './sieve';
 
 /** Gives live notes, oldest first. It may leave out those whose doc, as JSON, is not wanted. */
 export type NoteSource = (isWanted?: (json: string) => boolean) => Promise<readonly Note[]>;
 
-/** As in text, or as JSON writes a line break or a tab. */
-const ANY_GAP = `(?:${GAP}|\\\\[bfnrt])*`;
-/** JSON hides letters behind escapes, and keeps apart the parts that an address joins. */
-const NOT_AS_SEARCHED = /\\u|"address"\s*:\s*\{/;
+const STRING = '"[^"\\\\]*(?:\\\\.[^"\\\\]*)*"';
+const TITLES = new RegExp(`"title"\\s*:\\s*(${STRING})`, 'g');
+const ADDRESSES = new RegExp(`"address"\\s*:\\s*(\\{(?:${STRING}|[^"{}])*\\})`, 'g');
 
-/** Folded text that matches the word without a guess passes. None for what may be a name. */
-function sieveFor(word: QueryWord): RegExp[] {
-  const ways = new Set(matchesOf(new Corpus(), word, false).map(({ way }) => way));
-  const clues = new Set(Array.from(ways).flatMap((way) => way.clues?.() ?? ''));
-  if (word.minor || clues.has('')) return [];
-  // Normalised words hold nothing that a regular expression would act on.
-  return [new RegExp(Array.from(clues, (clue) => Array.from(clue).join(ANY_GAP)).join('|'), 'i')];
+function valuesIn(json: string, property: RegExp): unknown[] {
+  const values: unknown[] = [];
+  for (let found; (found = property.exec(json));) values.push(JSON.parse(found[1] as string));
+  return values;
+}
+
+/** Every title that the doc has had. */
+const titlesIn = (json: string): string => valuesIn(json, TITLES).join(' ');
+
+/** All that the doc has held, and each address as it is shown, since a match can span its parts. */
+function textIn(json: string): string {
+  const addresses = valuesIn(json, ADDRESSES).map((each) =>
+    addressText({ address: readAddress(each) }),
+  );
+  // An escape stands for a gap, such as a line break.
+  return [json.replace(/\\./g, ' '), ...addresses].join(' ');
 }
 
 function textOf(note: Note): string {
@@ -36,26 +45,37 @@ function searcherOf(notes: readonly Note[]): Searcher {
   return new Searcher(corpus);
 }
 
+const titleAlone = (note: Note): Note => ({ ...note, ...EMPTY_CONTENT, title: note.title });
+
 /**
- * Prepares the query, and then answers as a `SearchIndex` of all the notes would. The notes that
- * may match are tried first; only guesses and partial matches need the others.
+ * Prepares the query, and then answers as a `SearchIndex` of all the notes would. It tries the
+ * notes whose title may match, then those that may match anywhere. Only guesses and partial
+ * matches need the others.
  */
 export function singleQuery(
   query: string,
   limit: number,
 ): (source: NoteSource) => Promise<SearchResult> {
   const words = parseQuery(shortened(query), false);
-  const sieves = words.flatMap(sieveFor).sort((a, b) => a.source.length - b.source.length);
-  const mayMatch = (text: string): boolean => {
-    const folded = foldBeyondAscii(text);
-    return sieves.every((sieve) => sieve.test(folded));
-  };
+  const mayMatch = sieveOf(words);
+  const sureHits = (notes: readonly Note[]): Hit[] => searcherOf(notes).sureHits(words, limit);
+  // A \u escape can hide any letter.
+  const wanting =
+    (read: (json: string) => string) =>
+    (json: string): boolean =>
+      json.includes('\\u') || mayMatch(read(json));
+
+  async function sifted(source: NoteSource): Promise<Hit[]> {
+    const titled = (await source(wanting(titlesIn))).filter(({ title }) => mayMatch(title));
+    // A title with every word outranks all other matches, so enough of those settle the answer.
+    if (sureHits(titled.map(titleAlone)).length === limit) return sureHits(titled);
+    return sureHits((await source(wanting(textIn))).filter((note) => mayMatch(textOf(note))));
+  }
+
   return async (source) => {
-    if (sieves.length > 0) {
-      const some = await source((json) => NOT_AS_SEARCHED.test(json) || mayMatch(json));
-      const hits = searcherOf(some.filter((note) => mayMatch(textOf(note)))).sureHits(words, limit);
-      if (hits.length > 0) return { hits, partial: false };
-    }
-    return searcherOf(await source()).search(query, limit);
+    const hits = words.length > 0 ? await sifted(source) : [];
+    return hits.length > 0
+      ? { hits, partial: false }
+      : searcherOf(await source()).search(query, limit);
   };
 }

@@ -1,11 +1,6 @@
 import { once, remembering } from './collections';
 import { Lexicon } from './lexicon';
-import {
-  closeForms,
-  formsAfterPreposition,
-  longerForms,
-  looseForms,
-} from './morphology';
+import { closeForms, formsAfterPreposition, longerForms, looseForms } from './morphology';
 import { NAME_GROUPS, WORD_GROUPS } from './vocabulary/groups';
 
 /** Read at the first search. */
@@ -16,7 +11,10 @@ const isKnown = (key: string): boolean => vocabulary().has(key);
 /** Every term that shares a group with one of the keys. Groups do not chain. */
 export function synonymsOf(keys: readonly string[]): string[] {
   const synonyms = new Set<string>();
-  for (const key of keys) vocabulary().groupedWith(key).forEach((term) => synonyms.add(term));
+  for (const key of keys)
+    vocabulary()
+      .groupedWith(key)
+      .forEach((term) => synonyms.add(term));
   return Array.from(synonyms);
 }
 

@@ -7,8 +7,8 @@ const END = 0;
 /** Digits, or anything that is neither ASCII nor an Arabic letter and might turn into one. */
 const DIGIT = '[^\\0-/:-\\x7f\\u0600-\\u065f]';
 /** Punctuation and marks, and no space. */
-const MARKS = '\\0-\\x1f!-/:-@[-`{-\\x7f\\u0600-\\u0620\\u0640\\u064b-\\u065f';
-const MAY_JOIN_NUMBERS = new RegExp(`${DIGIT}[${MARKS}]* [ ${MARKS}]*${DIGIT}`);
+const MARKS = '\\u064b-\\u065f\\u0640\\u0600-\\u0620\\0-\\x1f!-/:-@[-`{-\\x7f';
+const MAY_JOIN_NUMBERS = new RegExp(`${DIGIT}[${MARKS}]* [${MARKS} ]*${DIGIT}`);
 /** Longer texts seldom repeat, and are not worth looking up. */
 const LONGEST_SHARED = 48;
 
@@ -71,7 +71,9 @@ export class Tier {
     this.originals.push(original);
     this.firstSlot.push(END);
     if (original.length <= LONGEST_SHARED) this.textIds.set(original, id);
-    this.lengths.push(this.addWords((normalized ?? original).split(' '), id, normalized !== undefined));
+    this.lengths.push(
+      this.addWords((normalized ?? original).split(' '), id, normalized !== undefined),
+    );
     return id;
   }
 

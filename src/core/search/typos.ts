@@ -21,7 +21,11 @@ function isOneSlipFrom(typed: string, word: string, unfinished: boolean): boolea
 }
 
 /** The words that `typed` may be a slip for, or with `unfinished` the start of. No articles. */
-export function corrections(typed: string, list: Pick<WordList, 'containing'>, unfinished: boolean): string[] {
+export function corrections(
+  typed: string,
+  list: Pick<WordList, 'containing'>,
+  unfinished: boolean,
+): string[] {
   if (typed.length < SHORTEST_WORD || typed.length > LONGEST_WORD) return [];
   const open = unfinished && typed.length >= SHORTEST_START;
   // One slip leaves the start or the end whole. The letter between them allows for a swap.
