@@ -8,6 +8,7 @@ import type { ImportProblem } from '../report';
 import { settleOrder, type SettledOrder } from './day-order';
 import type { Role } from './roles';
 import { isFilled, type Row } from './rows';
+import { fromSerial } from './serial-days';
 import { bodyOf, type Table } from './table';
 
 export type Column = Role | Meaning;
@@ -21,14 +22,21 @@ export interface TablePlan {
   readonly columns: readonly Column[];
   /** For cells beyond the last column. */
   readonly extra?: Meaning;
-  /** Spreadsheets pad their cells; exports hold exact values. Secrets are never trimmed. */
-  readonly trims?: boolean;
+  /** A person's sheet has padding, formulas and dates as numbers. Exports hold exact values. */
+  readonly isHandMade?: boolean;
   /** Adds what the columns alone cannot say. */
   readonly finish?: (item: Item, cell: CellOf) => void;
 }
 
 /** `="0042"` keeps a spreadsheet from dropping the zeros. */
 const DIGITS_AS_FORMULA = /^="(\+?\d+)"$/;
+
+/** Secrets are never trimmed. */
+function asMeant(cell: string, { kind }: Meaning): string {
+  const given = cell.replace(DIGITS_AS_FORMULA, '$1');
+  if (kind === 'secret') return given;
+  return isDateKind(kind) ? fromSerial(given.trim(), kind) : given.trim();
+}
 
 function applyRole(item: Item, role: Role, cell: string, app: string): void {
   if (role === 'title') item.title = cell;
@@ -65,8 +73,7 @@ export async function readTable(
     cells.forEach((cell, index) => {
       const column = plan.columns[index] ?? extra;
       if (typeof column === 'string') return applyRole(item, column, cell, plan.app);
-      const given = plan.trims ? cell.replace(DIGITS_AS_FORMULA, '$1') : cell;
-      const value = plan.trims && column.kind !== 'secret' ? given.trim() : given;
+      const value = plan.isHandMade ? asMeant(cell, column) : cell;
       const { order, problem } = orders.get(index) ?? {};
       // The column's problem says why, once for all of its rows.
       const staysText = problem && readDate(value).kind === 'ambiguous';

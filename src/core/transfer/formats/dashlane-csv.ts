@@ -1,4 +1,4 @@
-/** Dashlane's credentials, payments, IDs and personal info, each a table of its own. */
+/** Dashlane's credentials, payments, IDs, personal info and Wi-Fi, each a table of its own. */
 import { appTable } from '../csv/app-table';
 import { readTable } from '../csv/columns';
 import { isValueLike, type Table } from '../csv/table';
@@ -13,7 +13,7 @@ export const dashlaneCsv = appTable('dashlane-csv', (item, cell) => {
   for (const part of ['state', 'country']) {
     item.add(type === 'address' ? named(part) : { ...named(part), kind: 'text' }, cell(part));
   }
-  if (!type) item.title = cell('title');
+  if (!type) item.title = cell('title') || cell('name') || cell('ssid');
   else if (cell('accountname') || cell('ccnumber') || cell('accountnumber')) {
     item.title = cell('name') || cell('accountname');
   } else {

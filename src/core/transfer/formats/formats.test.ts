@@ -340,3 +340,44 @@ test("LastPass's unquoted line breaks are mended, or else refused", async () => 
     line: 2,
   });
 });
+
+test.each(['', ' ', ' \t '])('a folded vCard line padded with %j keeps its value', async (pad) => {
+  const lines = [
+    'BEGIN:VCARD',
+    'VERSION:3.0',
+    'FN:T',
+    'NOTE:pass',
+    ' port in ',
+    ' safe',
+    'END:VCARD',
+  ];
+  const { notes } = await read(lines.map((line) => `${line}${pad}\r\n`).join(''));
+  expect(notes[0].notes).toBe('passport in safe');
+});
+
+test("Bitwarden's bank accounts and passports have worded labels and dates", async () => {
+  const passport = { surname: 'Ali', issuingCountry: 'SA', expirationDate: '2030-06-01' };
+  const bankAccount = { branchNumber: '12', pin: '0042', bankContactPhone: '800' };
+  const { notes } = await read({
+    encrypted: false,
+    items: [
+      { name: 'a', passport },
+      { name: 'b', bankAccount },
+    ],
+  });
+  expect(notes.map(linesOf)).toEqual([
+    ['Last name|text|Ali', 'Issuing country|text|SA', 'Expiry date|expiry|2030-06-01'],
+    ['Branch number|text|12', 'PIN|secret|0042', 'Bank phone|phone|800'],
+  ]);
+});
+
+test("Dashlane's Wi-Fi networks are named by their SSID", async () => {
+  const file = await read('ssid,passphrase,name,note,hidden,encription_type\nHome,p,,,false,wpa2');
+  expect(file).toMatchObject({ format: 'dashlane-csv', notes: [{ title: 'Home' }] });
+  expect(linesOf(file.notes[0])).toEqual([
+    'Network name|text|Home',
+    'Password|secret|p',
+    'Hidden network|text|false',
+    'Encryption|text|wpa2',
+  ]);
+});

@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import { cellValue, guardedCell } from '../csv/cells';
 import { bodyOf, hasColumns, type Table } from '../csv/table';
 import { settleOrder } from '../csv/day-order';
+import { fromSerial } from '../csv/serial-days';
 import type { ColumnOrder, Format } from '../format';
 import { Item, readDate } from '../item';
 import { isDay } from '../../dates/day';
@@ -105,7 +106,7 @@ function isSameDay(hijri: string, date: string): boolean {
 
 function addDate(item: Item, meaning: Meaning, cell: CellOf, order?: ColumnOrder): void {
   // A spreadsheet may have saved the day in its own style.
-  const value = cell('Value');
+  const value = fromSerial(cell('Value'), meaning.kind === 'expiry' ? 'expiry' : 'date');
   const typed = isDay(value) ? undefined : readDate(value, order);
   if (typed && typed.kind !== 'day') return item.add(meaning, value);
   const date = typed?.date ?? value;

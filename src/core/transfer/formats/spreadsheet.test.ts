@@ -191,3 +191,49 @@ test('a second table has its own columns, and its heading as a tag', async () =>
 test('a password in the first row is not taken for a label', async () => {
   expect(await failureOf('Shop,omar,hunter2\nClub,huda,abc')).toEqual({ kind: 'no-header' });
 });
+
+const FEES = ['Name,Fee,PIN,Expiry', 'Gym,"1,200.50",11,2030-01-02', 'Club,300,22,2031-03-04'];
+
+test.each([
+  ['units', 2, ',SAR,,dd/mm/yyyy'],
+  ['units in brackets', 2, '-,(ريال),[digits],(هجري)'],
+  ['a rule', 3, '---,---,---,---'],
+  ['a subtotal', 3, 'Subtotal,"1,200.50",,'],
+  ['a total', 4, 'TOTAL:,"1,500.50 SAR",,'],
+  ['an Arabic total', 4, 'الاجمالي,١٥٠٠٫٥,,'],
+  ['a total of every column of numbers', 4, 'Total,1500.5,33,'],
+])('a row of %s makes no note, and is listed', async (_, line, row) => {
+  const file = await read(FEES.toSpliced(line - 1, 0, row).join('\n'));
+  expect(file.docs).toEqual((await read(FEES.join('\n'))).docs);
+  expect(file.problems).toEqual([{ kind: 'skipped-line', line }]);
+});
+
+test.each([
+  [4, 'Total,40,1234,'],
+  [4, 'Total,40,,2030-05-06'],
+  [4, 'Total,fuel card,,'],
+  [2, 'Savings,SAR,,'],
+])('an entry on line %i that looks like such a row is a note: %s', async (line, row) => {
+  const { notes, problems } = await read(FEES.toSpliced(line - 1, 0, row).join('\n'));
+  expect([notes.length, problems]).toEqual([3, []]);
+});
+
+test.each([
+  ['Name,Expiry\na,47849', 'Expiry|expiry|2031-01-01'],
+  ['Name;Expiry\na;47849,75', 'Expiry|expiry|2031-01-01'],
+  ['Name,Birthday\na,٣٣٠١٠', 'Birthday|important|1990-05-17'],
+  ['Title,Label,Value,Type\na,Ends,47849,expiry', 'Ends|expiry|2031-01-01'],
+  ['Name,Number\na,47849', 'Number|text|47849'],
+])("a spreadsheet's day number is a date in a column of dates: %j", async (csv, line) => {
+  const file = await read(csv);
+  expect([datesOf(file), file.problems]).toEqual([[line], []]);
+});
+
+test.each(['2031', '42029', '60000', '12345', '99999'])(
+  'an expiry of %s may be no day number, so it stays text and says so',
+  async (value) => {
+    const file = await read(`Name,Expiry\na,${value}`);
+    expect(datesOf(file)).toEqual([`Expiry|text|${value}`]);
+    expect(file.problems).toEqual([{ kind: 'date-as-text', title: 'a', name: 'Expiry' }]);
+  },
+);

@@ -1,15 +1,17 @@
 /** Anyone's own table: a row is a note, and a column is a field under the name they gave it. */
+import { forEachInSlices } from '../../slices';
 import { readTable, type Column, type TablePlan } from '../csv/columns';
 import { roleOf } from '../csv/roles';
-import { isFilled } from '../csv/rows';
+import { isFilled, type Row } from '../csv/rows';
 import { sectionsOf, type Section } from '../csv/sections';
 import { evenness, isValueLike, type Table } from '../csv/table';
+import { isTrimming } from '../csv/trimmings';
 import VALUE_COLUMNS from '../data/value-columns.json';
-import type { Format } from '../format';
+import type { Format, ReadingOptions } from '../format';
 import type { Item } from '../item';
 import { labelled, nameKey } from '../meanings';
 import { stepOf } from '../progress';
-import { ImportError } from '../report';
+import { ImportError, type ImportProblem } from '../report';
 
 /** Arabic has one word for a title and an address. It is the title only in the first column. */
 const TITLE_OR_ADDRESS = nameKey('العنوان');
@@ -57,7 +59,19 @@ function planOf({ table, heading }: Section): TablePlan {
     hideNamedSecrets(item);
     item.addTag(heading);
   };
-  return { app: 'spreadsheet', columns, trims: true, finish };
+  return { app: 'spreadsheet', columns, isHandMade: true, finish };
+}
+
+async function readSection(section: Section, options: ReadingOptions) {
+  const plan = planOf(section);
+  const entries: Row[] = [];
+  const skipped: ImportProblem[] = [];
+  await forEachInSlices(options.clock, section.rows.entries(), ([at, row]) => {
+    if (!isTrimming(section.rows, at, plan.columns)) entries.push(row);
+    else skipped.push({ kind: 'skipped-line', line: row.line });
+  });
+  const { items, problems } = await readTable(section.table, plan, options, entries);
+  return { items, problems: [...problems, ...skipped] };
 }
 
 /** Typed by hand, a row may stop at its last value. */
@@ -92,9 +106,7 @@ export const spreadsheet: Format<Table> = {
     const parts = [];
     for (const [index, section] of sections.entries()) {
       const step = stepOf(options, index / sections.length, (index + 1) / sections.length);
-      parts.push(
-        await readTable(section.table, planOf(section), { ...options, ...step }, section.rows),
-      );
+      parts.push(await readSection(section, { ...options, ...step }));
     }
     return {
       format: 'spreadsheet',

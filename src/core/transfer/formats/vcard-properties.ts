@@ -24,13 +24,27 @@ const RAW = { value: {}, param: ICAL.design.vcard.param, property: {}, propertyG
 
 const isQuotedPrintable = (line: string): boolean => /^[^:]*quoted-printable/i.test(line);
 
+const trailing = (line = ''): number => line.length - line.trimEnd().length;
+
+/**
+ * A space before a fold belongs to the value, unless an editor or a mail program padded every line.
+ * A card's first two lines, which never end in one, show how much it added.
+ */
+function* unpadded(lines: readonly string[]): Generator<[index: number, line: string]> {
+  let padding = 0;
+  for (const [index, line] of lines.entries()) {
+    if (/^begin:vcard/i.test(line)) padding = Math.min(trailing(line), trailing(lines[index + 1]));
+    yield [index, padding ? line.slice(0, line.length - Math.min(padding, trailing(line))) : line];
+  }
+}
+
 /** Joins folded lines, quoted-printable's soft breaks, and base64 that was wrapped without indent. */
 export function* unfolded(vcards: string): Generator<Line> {
   let pieces: string[] = [];
   let number = 0;
   let quoted = false;
   let binary = false;
-  for (const [index, line] of vcards.split('\n').entries()) {
+  for (const [index, line] of unpadded(vcards.split('\n'))) {
     const last = pieces.at(-1)?.trimEnd() ?? '';
     if (quoted && last.endsWith('=') && !/^end:vcard/i.test(line)) {
       pieces.splice(-1, 1, last.slice(0, -1), line);

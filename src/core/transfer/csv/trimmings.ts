@@ -1,0 +1,46 @@
+/** The rows that a person adds around their entries: units under the header, totals and rules. */
+import { toLatinDigits } from '../../characters';
+import WORDS from '../data/sheet-words.json';
+import { nameKey } from '../meanings';
+import type { Column } from './columns';
+import { isFilled, type Row } from './rows';
+
+const TOTALS = new Set(WORDS.totals.map(nameKey));
+const UNITS = new Set(WORDS.units.map(nameKey));
+
+const DASHES = /^[-–—=_: ]+$/;
+const SIGN_OR_BRACKETED = /^[%#$€£]$|^[([]\D{1,20}[)\]]$/;
+/** `1,250.50`, `$40` or `300 SAR`. */
+const AMOUNT = /^[-+($€£ ]*\d[\d.,٫٬\s]*(?:[%)$€£]|(\D*))$/;
+const LONGEST_LABEL = 30;
+
+const isUnit = (cell: string): boolean =>
+  DASHES.test(cell) || SIGN_OR_BRACKETED.test(cell) || UNITS.has(nameKey(cell));
+
+function isAmount(cell: string): boolean {
+  const [amount, unit] = (cell.length < LONGEST_LABEL && AMOUNT.exec(toLatinDigits(cell))) || [];
+  return amount ? !unit || isUnit(unit) : DASHES.test(cell);
+}
+
+/** Total is also a firm's name, so a row with a PIN or a note is kept unless that is a sum too. */
+function addsUp(rows: readonly Row[], at: number, columns: readonly Column[]): boolean {
+  const isSum = (cell: string, index: number): boolean =>
+    at === rows.length - 1 &&
+    Number(cell) ===
+      rows.slice(0, at).reduce((sum, row) => sum + (Number(row.cells[index]) || 0), 0);
+  return (rows[at]?.cells ?? []).every((cell, index) => {
+    const column = columns[index];
+    const isPersonal = typeof column === 'object' ? column.kind === 'secret' : column === 'notes';
+    return !isPersonal || !isFilled(cell) || isSum(cell, index);
+  });
+}
+
+export function isTrimming(rows: readonly Row[], at: number, columns: readonly Column[]): boolean {
+  const cells = (rows[at]?.cells ?? []).filter(isFilled).map((cell) => cell.trim());
+  const [first = '', ...rest] = cells;
+  if (cells.every((cell) => DASHES.test(cell))) return true;
+  if (at === 0) return rows.length > 1 && cells.every(isUnit);
+  const isTotal =
+    first.length < LONGEST_LABEL && rest.every(isAmount) && TOTALS.has(nameKey(first));
+  return isTotal && addsUp(rows, at, columns);
+}
