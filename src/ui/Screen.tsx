@@ -100,6 +100,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignContent: 'center',
     alignItems: 'center',
+    paddingVertical: space.xs,
     paddingStart: space.xs,
     paddingEnd: space.m,
   },

@@ -11,7 +11,7 @@ import { directionOf, hasLetters } from '../core/display';
 import { Remark } from './Banner';
 import { inputDirection } from './direction';
 import { Icon, type IconShape } from './Icon';
-import { Text } from './Text';
+import { Text, UserText } from './Text';
 import { useTheme } from './theme';
 import { fonts, radius, space, TOUCH, type } from './tokens';
 import { useTyping } from './typing';
@@ -21,7 +21,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   value: string;
   /** The label is for screen readers only, because something nearby already shows it. */
   labelHidden?: boolean;
-  /** Looks like a label until it has focus. */
+  /** Looks like a label until it has focus, and wraps as one does. */
   quiet?: boolean;
   mono?: boolean;
   error?: string;
@@ -76,7 +76,7 @@ export function TextField({
       <View
         style={[
           styles.box,
-          { borderColor, backgroundColor: colors.card },
+          { borderColor, backgroundColor: quiet ? 'transparent' : colors.card },
           focused && { boxShadow: `0 0 0 1px ${borderColor}` },
         ]}
       >
@@ -105,19 +105,33 @@ export function TextField({
           style={[
             styles.input,
             placed.style,
+            quiet && styles.quiet,
             rest.multiline && styles.lines,
             secureTextEntry && MASKED,
             !hasLetters(rest.value) && rest.value !== '' && AS_TYPED,
             {
               color: quiet ? colors.secondary : colors.text,
-              fontWeight: quiet ? '600' : '400',
               fontFamily: mono && rest.value !== '' ? fonts.mono : fonts.text,
             },
           ]}
         />
+        {quiet && (
+          <View
+            aria-hidden
+            style={[styles.cover, { backgroundColor: colors.card, opacity: focused ? 0 : 1 }]}
+          >
+            <UserText variant="label" color="secondary">
+              {rest.value || label}
+            </UserText>
+          </View>
+        )}
         {trailing}
       </View>
-      {error && <Remark id={errorId} message={error} />}
+      {error && (
+        <View style={quiet && styles.inset}>
+          <Remark id={errorId} message={error} />
+        </View>
+      )}
     </View>
   );
 }
@@ -135,5 +149,18 @@ const styles = StyleSheet.create({
     fontSize: type.body.fontSize,
     outlineWidth: 0,
   },
+  // An input keeps to one line, so a quiet one lies under its own text, which gives the box its size.
+  quiet: { position: 'absolute', width: '100%', height: '100%', fontSize: type.label.fontSize },
+  cover: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: TOUCH,
+    justifyContent: 'center',
+    paddingHorizontal: space.m,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+    pointerEvents: 'none',
+  },
+  inset: { paddingHorizontal: space.m, paddingBottom: space.xs },
   lines: { minHeight: 104, paddingTop: space.m, textAlignVertical: 'top' },
 });

@@ -1,5 +1,5 @@
 import { ACCENTS } from '../core/settings';
-import { colorsFor } from './tokens';
+import { colorsFor, raised } from './tokens';
 
 // WCAG 2.2, "relative luminance" and "contrast ratio".
 function luminance(color) {
@@ -30,6 +30,7 @@ test.each(
     [accent, 'dark'],
   ]),
 )('the %s accent passes WCAG AA in %s', (accent, scheme) => {
-  const colors = colorsFor(scheme, accent);
-  expect(PAIRS.filter(([a, b, least]) => contrast(colors[a], colors[b]) < least)).toEqual([]);
+  const usual = colorsFor(scheme, accent);
+  for (const colors of [usual, raised(usual, scheme)])
+    expect(PAIRS.filter(([a, b, least]) => contrast(colors[a], colors[b]) < least)).toEqual([]);
 });

@@ -12,6 +12,8 @@ export const TOUCH = 44;
 export const WIDE = 768;
 /** Lines of text get no wider than this. */
 export const CONTENT_WIDTH = 680;
+/** Under whatever floats over a screen. */
+export const SHADOW = '0 6px 24px #00000033';
 
 // Lines are tall enough for Arabic with its marks, since any text may be in either language.
 export const type = {
@@ -105,3 +107,9 @@ export const colorsFor = (scheme: Scheme, accent: Accent): Colors => ({
   ...NEUTRALS[scheme],
   ...ACCENT_COLORS[accent][scheme],
 });
+
+/** No shadow shows in the dark, so what floats there is lighter than what it covers. */
+const RAISED_IN_DARK = { ground: '#1C1E24', card: '#292C34', fill: '#363A44', line: '#3A3E49' };
+
+export const raised = (colors: Colors, scheme: Scheme): Colors =>
+  scheme === 'dark' ? { ...colors, ...RAISED_IN_DARK } : colors;

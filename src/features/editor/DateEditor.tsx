@@ -8,12 +8,12 @@ import { useToday } from '../../state/notes';
 import { useSetting } from '../../state/settings';
 import { IconButton } from '../../ui/Button';
 import { DateField } from '../../ui/DateField';
-import { TextField } from '../../ui/TextField';
 import { space } from '../../ui/tokens';
 import { DateKind } from './DateKind';
 import { DateReminders } from './DateReminders';
 import { useEditing } from './editing';
 import { useInput } from './input';
+import { NameLine } from './NameLine';
 import { changeItem, useRemoveItem } from './parts';
 
 export const DateEditor = memo(function DateEditor({ date }: { date: ImportantDate }): ReactNode {
@@ -28,18 +28,7 @@ export const DateEditor = memo(function DateEditor({ date }: { date: ImportantDa
     changeItem(editing, 'dates', date.id, part);
   return (
     <View testID="date-editor" style={styles.date}>
-      <View style={styles.top}>
-        <View style={styles.label}>
-          <TextField
-            {...useInput(inputKey(date.id, 'label'))}
-            quiet
-            labelHidden
-            label={t`Date name`}
-            placeholder={t`Date name`}
-            value={date.label}
-            onChangeText={(label) => change({ label })}
-          />
-        </View>
+      <NameLine list="dates" item={date} prompt={t`Date name`}>
         <DateKind date={date} name={name} onChange={change} />
         <IconButton
           icon={Trash}
@@ -47,7 +36,7 @@ export const DateEditor = memo(function DateEditor({ date }: { date: ImportantDa
           label={t`Delete ${name}`}
           onPress={() => remove(date.id)}
         />
-      </View>
+      </NameLine>
       {!editing.isTemplate && (
         <View style={styles.day}>
           <DateField
@@ -67,8 +56,6 @@ export const DateEditor = memo(function DateEditor({ date }: { date: ImportantDa
 });
 
 const styles = StyleSheet.create({
-  date: { padding: space.xs },
-  top: { flexDirection: 'row', alignItems: 'flex-start' },
-  label: { flex: 1 },
-  day: { paddingHorizontal: space.m, paddingVertical: 2 },
+  date: { paddingHorizontal: space.xs, paddingTop: space.xs },
+  day: { paddingHorizontal: space.m },
 });

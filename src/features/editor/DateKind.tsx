@@ -1,11 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import type { ImportantDate } from '../../core/notes/note';
 import { useDialogs } from '../../ui/dialogs';
-import { Text } from '../../ui/Text';
-import { radius, space } from '../../ui/tokens';
-import { Touchable } from '../../ui/Touchable';
+import { KindButton } from './KindButton';
 
 export interface DatePartProps {
   date: ImportantDate;
@@ -44,22 +41,10 @@ export function DateKind({ date, name, onChange }: DatePartProps): ReactNode {
   };
   const kindName = choices.find(({ value }) => value === current)?.title ?? '';
   return (
-    <Touchable
+    <KindButton
+      label={kindName}
       aria-label={t`${kindName}: kind of ${name}`}
       onPress={() => void choose()}
-      style={styles.kind}
-    >
-      <Text variant="label" color="accent">
-        {kindName}
-      </Text>
-    </Touchable>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  kind: {
-    justifyContent: 'center',
-    paddingHorizontal: space.s,
-    borderRadius: radius.control,
-  },
-});

@@ -12,6 +12,7 @@ import { Button } from '../../ui/Button';
 import { useDialogs } from '../../ui/dialogs';
 import { Screen, Toolbar } from '../../ui/Screen';
 import { toastDone } from '../../ui/toast';
+import { space } from '../../ui/tokens';
 import { Editing, EditingContext, useEditing, useEditingPart } from './editing';
 import { Form } from './Form';
 
@@ -106,7 +107,13 @@ function Editor({ navigation }: { navigation: Navigation }): ReactNode {
       title={opened ? titles.edit : titles.add}
       leading={<Button look="plain" label={t`Cancel`} onPress={navigation.goBack} />}
       actions={
-        <Button look="primary" label={t`Save`} busy={status === 'saving'} onPress={submit} />
+        <Button
+          look="primary"
+          label={t`Save`}
+          busy={status === 'saving'}
+          onPress={submit}
+          style={{ marginEnd: space.xs }}
+        />
       }
     >
       {typeof status === 'object' && (

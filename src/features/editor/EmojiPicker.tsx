@@ -1,6 +1,7 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { FlatList, ScrollView, StyleSheet, Text as NativeText, View } from 'react-native';
 import type { Emoji, EmojiCategoryId } from '../../core/emoji/emoji';
@@ -8,7 +9,7 @@ import { batches } from '../../core/slices';
 import { updateEntry, useEntry, type DeviceEntry } from '../../state/device-entry';
 import { onDemand, useOnDemand } from '../../state/on-demand';
 import { useServices } from '../../state/services';
-import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { Loading } from '../../ui/EmptyState';
 import { SearchField } from '../../ui/SearchField';
@@ -17,6 +18,7 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { radius, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useEditing, useEditingPart } from './editing';
 
 const COLUMNS = 6;
 const RECENT: DeviceEntry<string[]> = { name: 'recent-emoji', initial: [] };
@@ -34,10 +36,9 @@ const CATEGORY_NAMES: Record<EmojiCategoryId, MessageDescriptor> = {
   flags: msg`Flags`,
 };
 
-interface PickerProps {
+interface ChoicesProps {
   canRemove: boolean;
   onPick: (emoji: string | null) => void;
-  onClose: () => void;
 }
 
 function EmojiRow(props: { emojis: readonly Emoji[]; onPick: (char: string) => void }): ReactNode {
@@ -60,7 +61,7 @@ function EmojiRow(props: { emojis: readonly Emoji[]; onPick: (char: string) => v
   );
 }
 
-function Choices({ canRemove, onPick }: PickerProps): ReactNode {
+function Choices({ canRemove, onPick }: ChoicesProps): ReactNode {
   const { t } = useLingui();
   const services = useServices();
   const data = useOnDemand(emojiData);
@@ -85,7 +86,6 @@ function Choices({ canRemove, onPick }: PickerProps): ReactNode {
 
   const header = (
     <View style={styles.header}>
-      {canRemove && <Button look="plain" label={t`Remove emoji`} onPress={() => onPick(null)} />}
       {recent.length > 0 && (
         <View role="group" aria-label={t`Recent`}>
           <Text variant="section" color="secondary" aria-hidden>{t`Recent`}</Text>
@@ -114,7 +114,14 @@ function Choices({ canRemove, onPick }: PickerProps): ReactNode {
 
   return (
     <>
-      <SearchField label={t`Search emoji`} value={query} onChangeText={setQuery} />
+      <View style={styles.top}>
+        <View style={styles.search}>
+          <SearchField label={t`Search emoji`} value={query} onChangeText={setQuery} />
+        </View>
+        {canRemove && (
+          <IconButton icon={Trash} label={t`Remove emoji`} onPress={() => onPick(null)} />
+        )}
+      </View>
       <FlatList
         data={[...batches(shown ?? [], COLUMNS)]}
         keyboardShouldPersistTaps="handled"
@@ -127,16 +134,24 @@ function Choices({ canRemove, onPick }: PickerProps): ReactNode {
   );
 }
 
-export function EmojiPicker(props: PickerProps): ReactNode {
+export function EmojiPicker({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useLingui();
+  const editing = useEditing();
+  const canRemove = useEditingPart(({ content }) => content.emoji !== null);
+  const pick = (emoji: string | null): void => {
+    editing.change({ emoji });
+    onClose();
+  };
   return (
-    <Sheet tall title={t`Choose an emoji`} onClose={props.onClose}>
-      <Choices {...props} />
+    <Sheet tall title={t`Choose an emoji`} onClose={onClose}>
+      <Choices canRemove={canRemove} onPick={pick} />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginBottom: -space.s },
+  search: { flex: 1 },
   header: { gap: space.s },
   categories: { gap: space.s },
   row: { flexDirection: 'row' },

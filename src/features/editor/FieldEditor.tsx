@@ -6,20 +6,18 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
-import { useReorderableDrag } from 'react-native-reorderable-list';
+import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 import { FIELD_TYPES, type Field } from '../../core/notes/note';
-import { inputKey } from '../../core/notes/validation';
 import { FIELD_TYPE_NAMES } from '../../locale/field-types';
 import { IconButton } from '../../ui/Button';
 import { useDialogs, type Choice } from '../../ui/dialogs';
 import { Icon } from '../../ui/Icon';
-import { Text } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
+import { Divider } from '../../ui/Section';
 import { useTheme } from '../../ui/theme';
-import { radius, space, TOUCH } from '../../ui/tokens';
-import { Touchable } from '../../ui/Touchable';
+import { radius, SHADOW, space, TOUCH } from '../../ui/tokens';
 import { useEditing, useEditingPart } from './editing';
-import { useInput } from './input';
+import { KindButton } from './KindButton';
+import { NameLine } from './NameLine';
 import { changeItem, moveItem, useRemoveItem } from './parts';
 import { ValueInput } from './ValueInput';
 
@@ -68,56 +66,52 @@ function useFieldMenus(field: Field, name: string): { chooseType(): void; showOp
   return { chooseType: () => void chooseType(), showOptions: () => void showOptions() };
 }
 
-function FieldCard({ field }: { field: Field }): ReactNode {
+function FieldRow({ field, first }: { field: Field; first: boolean }): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
   const editing = useEditing();
   const name = field.label || t`New field`;
   const typeName = t(FIELD_TYPE_NAMES[field.type]);
   const { chooseType, showOptions } = useFieldMenus(field, name);
+  const lifted = useIsActive();
   return (
-    <View testID="field-editor" style={[styles.card, { backgroundColor: colors.card }]}>
-      <View style={styles.top}>
-        <DragHandle />
-        <View style={styles.label}>
-          <TextField
-            {...useInput(inputKey(field.id, 'label'))}
-            quiet
-            labelHidden
-            label={t`Field name`}
-            placeholder={t`Field name`}
-            value={field.label}
-            onChangeText={(label) => changeItem(editing, 'fields', field.id, { label })}
+    <View
+      testID="field-editor"
+      style={[{ backgroundColor: colors.card }, first && styles.first, lifted && styles.lifted]}
+    >
+      {editing.isTemplate && !first && <Divider />}
+      <View style={[styles.row, editing.isTemplate && styles.nameOnly]}>
+        <NameLine list="fields" item={field} prompt={t`Field name`}>
+          <KindButton
+            label={typeName}
+            aria-label={t`${typeName}: type of ${name}`}
+            onPress={chooseType}
           />
-        </View>
-        <Touchable
-          aria-label={t`${typeName}: type of ${name}`}
-          onPress={chooseType}
-          style={styles.type}
-        >
-          <Text variant="label" color="accent">
-            {typeName}
-          </Text>
-        </Touchable>
-        <IconButton
-          icon={Ellipsis}
-          color="secondary"
-          label={t`Options for ${name}`}
-          onPress={showOptions}
-        />
+          <IconButton
+            icon={Ellipsis}
+            color="secondary"
+            label={t`Options for ${name}`}
+            onPress={showOptions}
+          />
+          <DragHandle />
+        </NameLine>
+        {!editing.isTemplate && (
+          <View style={styles.value}>
+            <ValueInput field={field} name={name} />
+          </View>
+        )}
       </View>
-      {!editing.isTemplate && (
-        <View style={styles.value}>
-          <ValueInput field={field} name={name} />
-        </View>
-      )}
     </View>
   );
 }
 
-export const FieldEditor = memo(function FieldEditor({ id }: { id: string }): ReactNode {
-  const field = useEditingPart(({ content }) => content.fields.find((each) => each.id === id));
-  return field && <FieldCard field={field} />;
+/** One row of the card of fields. The first one draws the card's top. */
+export const FieldEditor = memo(function FieldEditor(props: {
+  id: string;
+  first: boolean;
+}): ReactNode {
+  const field = useEditingPart(({ content }) => content.fields.find(({ id }) => id === props.id));
+  return field && <FieldRow field={field} first={props.first} />;
 });
 
 // Without this a browser scrolls the page instead of dragging.
@@ -126,27 +120,10 @@ const GRAB = Platform.select({
 });
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radius.card, marginBottom: space.s, padding: space.xs },
-  // Under large text the type and the menu move to a line of their own.
-  top: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    justifyContent: 'flex-end',
-  },
-  handle: {
-    width: TOUCH,
-    height: TOUCH + 2,
-    marginEnd: -space.s,
-    alignItems: 'center',
-    justifyContent: 'center',
-    zIndex: 1,
-  },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
-  type: {
-    justifyContent: 'center',
-    paddingHorizontal: space.s,
-    borderRadius: radius.control,
-  },
-  value: { paddingHorizontal: space.m, paddingBottom: space.m, paddingTop: 2 },
+  first: { paddingTop: 2, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  lifted: { borderRadius: radius.card, boxShadow: SHADOW },
+  row: { paddingHorizontal: space.xs, paddingBottom: space.xs },
+  nameOnly: { paddingTop: space.xs },
+  handle: { width: TOUCH, height: TOUCH, alignItems: 'center', justifyContent: 'center' },
+  value: { paddingHorizontal: space.m },
 });

@@ -7,27 +7,21 @@ import { TextField } from '../../ui/TextField';
 import { radius, space, TOUCH, type } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useEditing, useEditingPart } from './editing';
-import { EmojiPicker } from './EmojiPicker';
 import { useInput } from './input';
 
-export function TitleSection(): ReactNode {
+export function TitleSection({ onChooseEmoji }: { onChooseEmoji: () => void }): ReactNode {
   const { t } = useLingui();
   const editing = useEditing();
   const title = useEditingPart(({ content }) => content.title);
   const emoji = useEditingPart(({ content }) => content.emoji);
-  const [picking, setPicking] = useState(false);
   const [startsEmpty] = useState(title === '');
-  const pick = (picked: string | null): void => {
-    editing.change({ emoji: picked });
-    setPicking(false);
-  };
   return (
     <Section padded>
       <View style={styles.line}>
         <Touchable
           solid
           aria-label={t`Choose an emoji`}
-          onPress={() => setPicking(true)}
+          onPress={onChooseEmoji}
           style={styles.emoji}
         >
           <EmojiTile emoji={emoji} size={TOUCH + 2} />
@@ -42,9 +36,6 @@ export function TitleSection(): ReactNode {
           />
         </View>
       </View>
-      {picking && (
-        <EmojiPicker canRemove={emoji !== null} onPick={pick} onClose={() => setPicking(false)} />
-      )}
     </Section>
   );
 }
