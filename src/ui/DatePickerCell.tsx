@@ -12,7 +12,7 @@ interface CellProps extends TouchableProps {
   ringed?: boolean;
 }
 
-/** One day, month or year to choose. */
+/** One hour, day, month or year to choose. */
 export function DatePickerCell({ label, checked, ringed, style, ...rest }: CellProps): ReactNode {
   const { colors } = useTheme();
   return (

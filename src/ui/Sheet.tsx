@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { Overlay } from './Overlay';
 import { UserText } from './Text';
-import { useTheme } from './theme';
+import { ThemeContext, useRaisedTheme } from './theme';
 import { radius, space } from './tokens';
 
 interface SheetProps {
@@ -21,7 +21,8 @@ interface SheetProps {
 /** Shown while it is mounted: at the bottom of a phone, in the middle of a wide window. */
 export function Sheet({ title, onClose, tall, children }: SheetProps): ReactNode {
   const { t } = useLingui();
-  const { colors, wide } = useTheme();
+  const theme = useRaisedTheme();
+  const { colors, wide } = theme;
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Overlay label={title} onClose={onClose}>
@@ -41,19 +42,24 @@ export function Sheet({ title, onClose, tall, children }: SheetProps): ReactNode
             { marginTop: top + space.xl, paddingBottom: wide ? 0 : bottom },
           ]}
         >
-          <View style={styles.header}>
-            <UserText variant="value" level={2} style={styles.title}>
-              {title}
-            </UserText>
-            <IconButton icon={X} color="secondary" label={t`Close`} onPress={onClose} />
-          </View>
-          {tall ? (
-            <View style={[styles.content, styles.rest]}>{children}</View>
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          )}
+          <ThemeContext value={theme}>
+            <View style={styles.header}>
+              <UserText variant="value" level={2} style={styles.title}>
+                {title}
+              </UserText>
+              <IconButton icon={X} color="secondary" label={t`Close`} onPress={onClose} />
+            </View>
+            {tall ? (
+              <View style={[styles.content, styles.rest]}>{children}</View>
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            )}
+          </ThemeContext>
         </View>
       </KeyboardAvoidingView>
     </Overlay>
@@ -65,6 +71,7 @@ const styles = StyleSheet.create({
   wideFrame: { justifyContent: 'center', alignItems: 'center' },
   sheet: {
     flexShrink: 1,
+    overflow: 'hidden',
     borderTopWidth: 1,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

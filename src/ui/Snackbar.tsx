@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from './announce';
 import { Button, IconButton } from './Button';
 import { Text } from './Text';
-import { useTheme } from './theme';
-import { radius, space } from './tokens';
+import { useRaisedTheme } from './theme';
+import { radius, SHADOW, space } from './tokens';
 
 const SHOWN_MILLISECONDS = 10_000;
 const ABOVE_TAB_BAR = 72;
@@ -23,7 +23,7 @@ export interface Offer {
 export function Snackbar(props: { offer: Offer; onDone: (next: undefined) => void }): ReactNode {
   const { offer, onDone } = props;
   const { t } = useLingui();
-  const { colors, wide } = useTheme();
+  const { colors, wide } = useRaisedTheme();
   const { bottom } = useSafeAreaInsets();
   const announced = useAnnouncement(offer.message);
   const [held, setHeld] = useState(false);
@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     paddingStart: space.l,
     borderWidth: 1,
     borderRadius: radius.card,
-    boxShadow: '0 6px 24px #00000033',
+    boxShadow: SHADOW,
   },
   message: { flex: 1 },
 });

@@ -3,12 +3,14 @@ import { useLingui } from '@lingui/react/macro';
 import { createContext, useContext, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from './Button';
+import { DatePickerCell } from './DatePickerCell';
 import { OverlayHost } from './Overlay';
 import { Row, type RowProps } from './Row';
 import { Section } from './Section';
 import { Sheet } from './Sheet';
 import { Snackbar, type Offer } from './Snackbar';
 import { Text } from './Text';
+import { useTheme } from './theme';
 import { space } from './tokens';
 
 export interface Choice<T> extends Pick<
@@ -24,6 +26,8 @@ interface Question<T> {
   choices: readonly Choice<T>[];
   /** Makes it a picker, with this value ticked. */
   current?: T;
+  /** For a picker of many short titles, such as the hours of a day. */
+  grid?: boolean;
 }
 
 interface Confirmation {
@@ -86,21 +90,35 @@ export function DialogHost({ children }: { children: ReactNode }): ReactNode {
 }
 
 function Choices<T>(props: Question<T> & { answer: (value: T | undefined) => void }): ReactNode {
-  const { title, message, choices, current, answer } = props;
+  const { title, message, choices, current, grid, answer } = props;
   const picking = current !== undefined;
   return (
     <Sheet title={title} onClose={() => answer(undefined)}>
       {message && <Message>{message}</Message>}
       <View {...(picking && { role: 'radiogroup', 'aria-label': title })}>
         <Section>
-          {choices.map(({ value, ...row }, index) => (
-            <Row
-              key={index}
-              {...row}
-              {...(picking && { role: 'radio', checked: value === current })}
-              onPress={() => answer(value)}
-            />
-          ))}
+          {grid ? (
+            <View style={styles.grid}>
+              {choices.map(({ value, title: label }, index) => (
+                <DatePickerCell
+                  key={index}
+                  label={label}
+                  checked={value === current}
+                  onPress={() => answer(value)}
+                  style={styles.cell}
+                />
+              ))}
+            </View>
+          ) : (
+            choices.map(({ value, ...row }, index) => (
+              <Row
+                key={index}
+                {...row}
+                {...(picking && { role: 'radio', checked: value === current })}
+                onPress={() => answer(value)}
+              />
+            ))
+          )}
         </Section>
       </View>
     </Sheet>
@@ -109,11 +127,12 @@ function Choices<T>(props: Question<T> & { answer: (value: T | undefined) => voi
 
 function Confirm(props: Confirmation & { answer: (value: boolean) => void }): ReactNode {
   const { t } = useLingui();
+  const { wide } = useTheme();
   const { title, message, action, cancel, destructive, answer } = props;
   return (
     <Sheet title={title} onClose={() => answer(false)}>
       {message && <Message>{message}</Message>}
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, wide && styles.inLine]}>
         <Button
           label={action}
           look={destructive ? 'danger' : 'primary'}
@@ -133,5 +152,8 @@ const Message = ({ children }: { children: string }): ReactNode => (
 
 const styles = StyleSheet.create({
   buttons: { gap: space.s },
+  inLine: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', padding: space.s },
+  cell: { flexGrow: 1, minWidth: '33%', paddingHorizontal: space.s },
   message: { paddingHorizontal: space.xs },
 });

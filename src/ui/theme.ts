@@ -1,6 +1,6 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useMemo } from 'react';
 import type { Language } from '../core/language';
-import { colorsFor, type Colors, type Scheme } from './tokens';
+import { colorsFor, raised, type Colors, type Scheme } from './tokens';
 
 export type Direction = 'ltr' | 'rtl';
 
@@ -22,3 +22,9 @@ export const ThemeContext = createContext<Theme>({
 });
 
 export const useTheme = (): Theme => useContext(ThemeContext);
+
+/** The theme of a sheet or a bar that floats over a screen. */
+export function useRaisedTheme(): Theme {
+  const theme = useTheme();
+  return useMemo(() => ({ ...theme, colors: raised(theme.colors, theme.scheme) }), [theme]);
+}

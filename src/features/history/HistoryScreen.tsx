@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import History from 'lucide-react-native/icons/history';
-import Undo from 'lucide-react-native/icons/undo-2';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { dayOf } from '../../core/dates/day';
 import { formatDay } from '../../core/dates/format';
@@ -39,7 +39,7 @@ function EarlierRow({ noteId, earlier }: { noteId: string; earlier: EarlierValue
       value={value || '—'}
       secret={earlier.isSecret && value !== ''}
       onCopy={() => copy(value, { secret: earlier.isSecret })}
-      actions={<IconButton icon={Undo} mirrored label={t`Restore ${label}`} onPress={restore} />}
+      actions={<IconButton icon={RotateCcw} label={t`Restore ${label}`} onPress={restore} />}
     >
       {earlier.removed && <Text variant="caption" color="secondary">{t`Removed`}</Text>}
     </ValueRow>

@@ -96,7 +96,6 @@ export function BrowserLockSettings(): ReactNode {
             />
           )}
           <Row
-            chevron
             icon={KeyRound}
             title={t`Change passphrase`}
             onPress={() => afterPassphrase(t`Change passphrase`, () => setChoosing(true))}

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
-import Landmark from 'lucide-react-native/icons/landmark';
 import List from 'lucide-react-native/icons/list';
+import MessageSquare from 'lucide-react-native/icons/message-square-text';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
 import { Row } from '../../ui/Row';
@@ -18,7 +18,11 @@ export function Examples(): ReactNode {
         title={t`A passport or ID card`}
         subtitle={t`The code lines at the bottom, copied from a photo`}
       />
-      <Row icon={Landmark} title={t`A message`} subtitle={t`With an IBAN, a card or a password`} />
+      <Row
+        icon={MessageSquare}
+        title={t`A message`}
+        subtitle={t`With an IBAN, a card or a password`}
+      />
       <Row
         icon={List}
         title={t`A list, or a shared note`}

@@ -51,7 +51,7 @@ export const ResultRow = memo(function ResultRow(props: ResultRowProps): ReactNo
     <View
       ref={ref}
       testID="search-result"
-      style={[styles.row, active && { backgroundColor: colors.fill }]}
+      style={[styles.row, active && { backgroundColor: colors.accentTint }]}
     >
       {active && <View style={[styles.marker, { backgroundColor: colors.accent }]} />}
       <Touchable onPress={() => onOpen(result)} style={styles.note}>

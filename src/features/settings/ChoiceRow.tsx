@@ -11,15 +11,16 @@ interface ChoiceRowProps<Name extends keyof Settings> {
   title: string;
   icon: IconShape;
   choices: readonly Choice<Settings[Name]>[];
+  grid?: boolean;
 }
 
 /** Shows a setting, and offers its choices when tapped. */
 export function ChoiceRow<Name extends keyof Settings>(props: ChoiceRowProps<Name>): ReactNode {
-  const { setting, title, icon, choices } = props;
+  const { setting, title, icon, choices, grid } = props;
   const dialogs = useDialogs();
   const [current, change] = useSetting(setting);
   const choose = async (): Promise<void> => {
-    const chosen = await dialogs.choose({ title, choices, current });
+    const chosen = await dialogs.choose({ title, choices, current, grid });
     if (chosen !== undefined) await change(chosen);
   };
   return (

@@ -15,6 +15,7 @@ export function ReminderSettings(): ReactNode {
   return (
     <Section title={t`Dates`}>
       <ChoiceRow
+        grid
         setting="reminderHour"
         icon={Bell}
         title={t`Reminder time`}

@@ -2,7 +2,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation, StackActions } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Undo2 from 'lucide-react-native/icons/undo-2';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import type { Receipt } from '../../core/transfer/apply';
 import { useAnnouncement } from '../../ui/announce';
@@ -43,7 +43,7 @@ export function Imported({ receipt, error, onUndo, onAnother }: ImportedProps): 
       )}
       <EmptyState icon={CircleCheck} title={t`Import finished`} message={summary}>
         <Button look="primary" label={t`Show notes`} onPress={showNotes} />
-        <Button icon={Undo2} label={t`Undo`} onPress={onUndo} />
+        <Button icon={RotateCcw} label={t`Undo`} onPress={onUndo} />
         <Button look="plain" label={t`Choose another file`} onPress={onAnother} />
       </EmptyState>
     </Body>
@@ -71,7 +71,7 @@ export function Undone(props: {
   useAnnouncement(message);
   return (
     <Body>
-      <EmptyState icon={Undo2} title={t`Import undone`} message={message}>
+      <EmptyState icon={RotateCcw} title={t`Import undone`} message={message}>
         <Button label={t`Choose another file`} onPress={onAnother} />
       </EmptyState>
     </Body>

@@ -1,7 +1,7 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import Trash from 'lucide-react-native/icons/trash';
-import Undo from 'lucide-react-native/icons/undo-2';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { deleteForever, restore } from '../../core/vault/edits';
@@ -58,7 +58,7 @@ function TrashedRow({ item }: { item: Trashed }): ReactNode {
         leading={<EmojiTile emoji={note.emoji} />}
         trailing={
           <View style={styles.actions}>
-            <IconButton icon={Undo} mirrored label={t`Restore`} onPress={bringBack} />
+            <IconButton icon={RotateCcw} label={t`Restore`} onPress={bringBack} />
             <IconButton
               icon={Trash}
               color="danger"

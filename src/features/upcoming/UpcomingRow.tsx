@@ -14,7 +14,7 @@ import { EmojiTile } from '../../ui/EmojiTile';
 import { ExpiryBadge } from '../../ui/ExpiryBadge';
 import { ReminderLine } from '../../ui/ReminderLine';
 import { Row } from '../../ui/Row';
-import { Text } from '../../ui/Text';
+import { Text, UserText } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 
@@ -49,12 +49,16 @@ export const UpcomingRow = memo(function UpcomingRow({
       <Row
         userText
         title={title}
-        subtitle={label}
         leading={<EmojiTile emoji={note.emoji} size={TILE} />}
         onPress={() => navigation.navigate('Note', { id: note.id })}
         style={[styles.row, renewable && styles.aboveFooter]}
       >
-        <Text>{shown}</Text>
+        <View style={styles.when}>
+          <Text style={styles.part}>{shown}</Text>
+          <UserText variant="label" color="secondary" numberOfLines={2} style={styles.part}>
+            {label}
+          </UserText>
+        </View>
         {inOtherCalendar && (
           <Text variant="label" color="secondary">
             {inOtherCalendar}
@@ -96,6 +100,8 @@ export const UpcomingRow = memo(function UpcomingRow({
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start', paddingVertical: space.m },
+  when: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.s },
+  part: { flexShrink: 1 },
   aboveFooter: { paddingBottom: 0 },
   footer: {
     flexDirection: 'row',
