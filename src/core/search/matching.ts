@@ -101,7 +101,7 @@ function inEveryTier({ tiers, notes }: Corpus, ways: readonly Way[], typed: stri
   return matches;
 }
 
-function asTyped({ word, minor, accompanied }: QueryWord): [whole: Way, ...partly: Way[]] {
+function asTyped({ word, minor, accompanied }: QueryWord): Way[] {
   const definite = `ال${word}`;
   const clues = (): string[] => [word];
   const whole: Way = {
@@ -147,14 +147,21 @@ function asTyped({ word, minor, accompanied }: QueryWord): [whole: Way, ...partl
   ];
 }
 
-/**
- * Without `guessing`, only what the user surely meant. With it, also words of the same stem,
- * longer words, and for a word that the vocabulary does not know, one-letter typos.
- */
-export function matchesOf(corpus: Corpus, query: QueryWord, guessing: boolean): Match[] {
+export interface Matches {
+  /** What the user surely meant. */
+  readonly sure: Match[];
+  /** Words of the same stem, longer words, names, and one-letter typos, where not already sure. */
+  readonly guesses: () => Match[];
+}
+
+export function matchesOf(corpus: Corpus, query: QueryWord): Matches {
   const { word, typed, unfinished, accompanied } = query;
-  const [whole, ...partly] = asTyped(query);
-  const ways = [whole, ...partly];
+  const ways = asTyped(query);
+  const guesses: Way[] = [];
+  const matches = (): Matches => ({
+    sure: inEveryTier(corpus, ways, typed),
+    guesses: once(() => inEveryTier(corpus, guesses, typed)),
+  });
   const terms = (
     keys: () => readonly string[],
     loosely = false,
@@ -165,17 +172,20 @@ export function matchesOf(corpus: Corpus, query: QueryWord, guessing: boolean): 
       clues: () => keys().map(clueToTerm),
     };
   };
-  const translate = (quality: number, keys: () => readonly string[], from = typed): void => {
-    ways.push({ quality, ...terms(() => synonymsOf(keys())), reason: 'synonym', typed: from });
-  };
+  const translation = (quality: number, keys: () => readonly string[], from = typed): Way => ({
+    quality,
+    ...terms(() => synonymsOf(keys())),
+    reason: 'synonym',
+    typed: from,
+  });
 
   // The longest first, so that all its words give the same explanation.
   const typedPhrases = query.phrases.map((each) => each.typed).sort((a, b) => b.length - a.length);
   for (const from of new Set(typedPhrases)) {
     const phrases = query.phrases.filter((phrase) => phrase.typed === from);
-    translate(QUALITY.phrase, () => phrases.map(({ key }) => key), from);
+    ways.push(translation(QUALITY.phrase, () => phrases.map(({ key }) => key), from));
   }
-  if (query.minor || word.length < 2 || /^\d+$/.test(word)) return inEveryTier(corpus, ways, typed);
+  if (query.minor || word.length < 2 || /^\d+$/.test(word)) return matches();
 
   const { sure, possible, known, ordinary } = readingOf(word);
   const bare = withoutArticle(word);
@@ -191,31 +201,35 @@ export function matchesOf(corpus: Corpus, query: QueryWord, guessing: boolean): 
       ),
     reason: 'synonym',
   });
-  if (unfinished && bare.length >= SHORTEST_COMPLETED && (guessing || !known)) {
-    translate(QUALITY.completion, () => completionsOf(bare));
+  if (unfinished && bare.length >= SHORTEST_COMPLETED) {
+    (known ? guesses : ways).push(translation(QUALITY.completion, () => completionsOf(bare)));
   }
-  if (guessing || accompanied) {
-    // Alone, a feminine ending may make another word. Beside a noun, it is mostly agreement.
-    const fits = (key: string): boolean =>
-      accompanied || (key !== `${bare}ه` && `${key}ه` !== bare);
-    const keys = (): string[] =>
-      synonymsOf(relativesOf(word).filter(fits)).concat(possible.filter(fits));
-    ways.push({ quality: QUALITY.relative, ...terms(keys, accompanied), reason: 'synonym' });
-  }
-  if (guessing || !ordinary) {
-    const spellings = once(() => corpus.words.spellingsOf(word));
-    const patterns = (tier: Tier): Pattern[] => anyWord(tier, tier.idsOf(spellings()));
-    ways.push({ quality: QUALITY.name, patterns, reason: 'name' });
-  }
-  if (guessing && !known && !/\d/.test(word)) {
+
+  // Alone, a feminine ending may make another word. Beside a noun, it is mostly agreement.
+  const fits = (key: string): boolean => accompanied || (key !== `${bare}ه` && `${key}ه` !== bare);
+  const relatives = (): string[] =>
+    synonymsOf(relativesOf(word).filter(fits)).concat(possible.filter(fits));
+  (accompanied ? ways : guesses).push({
+    quality: QUALITY.relative,
+    ...terms(relatives, accompanied),
+    reason: 'synonym',
+  });
+
+  const spellings = once(() => corpus.words.spellingsOf(word));
+  (ordinary ? guesses : ways).push({
+    quality: QUALITY.name,
+    patterns: (tier) => anyWord(tier, tier.idsOf(spellings())),
+    reason: 'name',
+  });
+  if (!known && !/\d/.test(word)) {
     const { title, label, value } = corpus.tiers;
     const keys = (): string[] =>
       [title, label, value]
         .flatMap(({ words }) => corrections(bare, words, unfinished))
         .concat(synonymsOf(corrections(bare, vocabulary(), false)));
-    ways.push({ quality: QUALITY.typo, patterns: terms(keys).patterns, reason: 'typo' });
+    guesses.push({ quality: QUALITY.typo, patterns: terms(keys).patterns, reason: 'typo' });
   }
-  return inEveryTier(corpus, ways, typed);
+  return matches();
 }
 
 export function literalMatches(corpus: Corpus, typed: string): Match[] {

@@ -30,8 +30,9 @@ export const coreOf = (key: string): string =>
 function namesIn(word: string): string[] {
   const { sure, ordinary } = readingOf(word);
   if (ordinary) return [];
+  const bare = withoutArticle(word);
   const forms = isArabic(word)
-    ? [withoutArticle(word), withoutPreposition(word)]
+    ? [bare, bare === word ? withoutPreposition(word) : bare]
     : [word, word.replace(/s$/, '')];
   return forms.filter((form) => sure.includes(form) && !readingOf(form).ordinary);
 }

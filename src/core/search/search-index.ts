@@ -1,6 +1,7 @@
 import type { Note } from '../notes/note';
 import { Corpus } from './corpus';
 import { Searcher, type SearchResult } from './searcher';
+import { vocabulary } from './synonyms';
 
 export type { SearchResult };
 
@@ -12,6 +13,11 @@ const SPARE_SLOTS = 1000;
 export class SearchIndex {
   private corpus = new Corpus();
   private searcher: Searcher | null = null;
+
+  constructor() {
+    // Now, so that no keystroke waits for it.
+    vocabulary();
+  }
 
   /** Adds or replaces one note. A note in the trash is not searched. */
   set(note: Note): void {

@@ -2,7 +2,7 @@ import type { Note } from '../notes/note';
 import { remembering } from './collections';
 import type { Corpus } from './corpus';
 import { describe, type Explanation, type Hit } from './hit';
-import { literalMatches, Match, matchesOf } from './matching';
+import { literalMatches, Match, matchesOf, type Matches } from './matching';
 import {
   addAll,
   emptySet,
@@ -40,7 +40,10 @@ export class Searcher {
   private readonly everything: Candidates;
   private readonly byBrevity: Step[];
   private readonly byPin: Ladder<Step>;
-  private readonly remembered = remembering(REMEMBERED_WORDS, (): Match[][] => []);
+  private readonly remembered = remembering(
+    REMEMBERED_WORDS,
+    (): { matches?: Matches; chosen?: Match[] } => ({}),
+  );
 
   constructor(private readonly corpus: Corpus) {
     const { live, byTitleLength, pinned } = corpus;
@@ -132,10 +135,10 @@ export class Searcher {
     const { typed, unfinished, minor, accompanied, phrases } = word;
     const context = `${+unfinished}${+minor}${+accompanied}${phrases.map((each) => each.key + each.typed)}`;
     const known = this.remembered(`${typed} ${word.word} ${context}`);
-    const sure = (known[0] ??= matchesOf(this.corpus, word, false));
+    const { sure, guesses } = (known.matches ??= matchesOf(this.corpus, word));
     if (!mayGuess || minor) return sure;
     const finds = (match: Match): boolean => intersects(this.everything, match.notes());
-    return (known[1] ??= sure.some(finds) ? sure : matchesOf(this.corpus, word, true));
+    return (known.chosen ??= sure.some(finds) ? sure : guesses());
   }
 
   private hits(

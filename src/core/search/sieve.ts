@@ -21,7 +21,7 @@ function spellingsSieve(name: string): Sieve {
 }
 
 function sieveFor(word: QueryWord): Sieve {
-  const ways = Array.from(new Set(matchesOf(new Corpus(), word, false).map(({ way }) => way)));
+  const ways = Array.from(new Set(matchesOf(new Corpus(), word).sure.map(({ way }) => way)));
   const clues = new Set(ways.flatMap((way) => way.clues?.() ?? []));
   // Normalised words hold nothing that a regular expression would act on.
   const anyClue = new RegExp(

@@ -3,7 +3,6 @@ import { Lexicon } from './lexicon';
 import { closeForms, formsAfterPreposition, longerForms, looseForms } from './morphology';
 import { NAME_GROUPS, WORD_GROUPS } from './vocabulary/groups';
 
-/** Read at the first search. */
 export const vocabulary = once(() => new Lexicon(WORD_GROUPS, NAME_GROUPS));
 
 const isKnown = (key: string): boolean => vocabulary().has(key);
