@@ -5,6 +5,7 @@ import { isSyncOn } from '../../src/core/sync/connection';
 import { SyncError } from '../../src/core/sync/errors';
 import { settle } from '../../src/core/sync/settle';
 import * as edits from '../../src/core/vault/edits';
+import { openVaultFile } from '../../src/core/vault/vault-file';
 import { memoryRemote } from '../fakes/remote';
 import { seededRandom } from '../fakes/random';
 import { content, field } from '../fakes/vault';
@@ -331,4 +332,22 @@ describe('accounts', () => {
     await a.sync.connect();
     expect(state(a).lock).toBe('confirm-account');
   });
+});
+
+test('erased history is not carried into an upload with the blocks of a downloaded file', async () => {
+  const many = Array.from({ length: 120 }, (_, index) =>
+    newDoc({ id: `n${index}`, kind: 'note' }, content('Old title'), { writer: 'w', now: 1 }),
+  );
+  const ids = many.map((doc) => doc.id).slice(0, 60);
+  await a.vault.commit([], () => many);
+  await edits.update(a.vault, ids, (note) => ({ ...note, title: 'New' }));
+  await syncAll(a, b);
+  await edits.eraseHistory(b.vault, ids);
+  await add(a, 'From A');
+  await syncAll(a, b);
+
+  const [{ bytes }] = remote.files.values();
+  const sent = await openVaultFile(bytes, PASSPHRASE, { clock: b.clock, cryptography });
+  expect(new Set(sent)).toEqual(new Set(b.vault.docs()));
+  expect(sent.filter((doc) => JSON.stringify(doc).includes('Old title'))).toHaveLength(60);
 });

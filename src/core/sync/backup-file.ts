@@ -2,7 +2,7 @@
 import { dequal } from 'dequal';
 import type { Doc } from '../merge/doc';
 import { isObject } from '../merge/shape';
-import type { Cryptography } from '../ports';
+import type { Bytes, Cryptography } from '../ports';
 import { forEachInSlices } from '../slices';
 import { decrypt, type Envelope } from '../vault/envelope';
 import { VaultFileError } from '../vault/file-error';
@@ -15,6 +15,8 @@ export interface BackupContent {
   readonly docs: readonly Doc[];
   /** Its own key and the earlier ones that it carries. */
   readonly keys: readonly VaultKey[];
+  /** The gzipped snapshot. */
+  readonly packed: Bytes;
 }
 
 /** 16 and 32 bytes, in base64. */
@@ -47,28 +49,28 @@ export async function openBackup(
   cryptography: Cryptography,
 ): Promise<BackupContent> {
   const { clock } = vault;
-  const json = await unpack(await decrypt(envelope, key, { clock, cryptography }), clock, 'merge');
+  const packed = await decrypt(envelope, key, { clock, cryptography });
+  const json = await unpack(packed, clock, 'merge');
   const docs = await readSnapshot(json, { clock, find: vault.doc, trustMerge: true });
   const earlier = (json as { earlierKeys?: unknown }).earlierKeys ?? [];
   if (!Array.isArray(earlier) || !earlier.every(isKey)) throw new VaultFileError('damaged');
-  return { docs, keys: [key, ...earlier] };
+  return { docs, keys: [key, ...earlier], packed };
 }
 
-/** Resolves with the vault's docs if they are now exactly these, and with undefined otherwise. */
-export async function mergeBackup(docs: readonly Doc[], vault: Vault): Promise<Doc[] | undefined> {
+/** Resolves with the file's docs, each as the vault's own object wherever the two are now equal. */
+export async function mergeBackup(docs: readonly Doc[], vault: Vault): Promise<Doc[]> {
+  const asHeld = async (given: readonly Doc[]): Promise<Doc[]> => {
+    const held: Doc[] = [];
+    await forEachInSlices(vault.clock, given, (doc) => {
+      const local = vault.doc(doc.id);
+      held.push(local && dequal(local, doc) ? local : doc);
+    });
+    return held;
+  };
   // Compared outside the commit, so that a save need not wait for it.
-  const theirs = new Map<string, Doc>();
-  const news: Doc[] = [];
-  await forEachInSlices(vault.clock, docs, (doc) => {
-    const local = vault.doc(doc.id);
-    const isKnown = local && dequal(local, doc);
-    theirs.set(doc.id, isKnown ? local : doc);
-    if (!isKnown) news.push(doc);
-  });
-  if (news.length > 0) await vault.commit([], () => news, { origin: 'sync' });
-
-  const ours = vault.docs();
-  let same = ours.length === theirs.size;
-  await forEachInSlices(vault.clock, ours, (doc) => (same &&= dequal(doc, theirs.get(doc.id))));
-  return same ? ours : undefined;
+  const theirs = await asHeld(docs);
+  const news = theirs.filter((doc) => doc !== vault.doc(doc.id));
+  if (news.length === 0) return theirs;
+  await vault.commit([], () => news, { origin: 'sync' });
+  return asHeld(theirs);
 }

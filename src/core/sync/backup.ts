@@ -184,13 +184,16 @@ export class Backup {
 
   private async open(file: RemoteFile, envelope: Envelope, key: VaultKey): Promise<void> {
     const { vault, cryptography } = this.parts;
-    const { docs, keys } = await openBackup(envelope, key, vault, cryptography);
+    const { docs, keys, packed } = await openBackup(envelope, key, vault, cryptography);
     await this.keyring.add(keys);
-    const same = await mergeBackup(docs, vault);
+    const theirs = await mergeBackup(docs, vault);
     this.merged.add(nameOf(file));
     this.unopened.delete(nameOf(file));
-    if (same && key.salt === this.keyring.current?.salt) {
-      await this.setMirror(file, await fingerprintOf(same, ranked(keys), this.fileParts));
+    await this.packer.adopt(theirs, packed);
+    const isSame =
+      theirs.length === vault.docs().length && theirs.every((doc) => doc === vault.doc(doc.id));
+    if (isSame && key.salt === this.keyring.current?.salt) {
+      await this.setMirror(file, await fingerprintOf(theirs, ranked(keys), this.fileParts));
     }
   }
 

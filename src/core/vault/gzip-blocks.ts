@@ -1,8 +1,9 @@
 /**
  * One gzip stream (RFC 1952) put together from blocks that were compressed apart, so that a sync
  * compresses only the notes that changed. Compression is most of its work on a phone.
+ * The stream's comment says where its named blocks lie, so that a reader can use them again too.
  */
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { Gzip } from 'fflate';
 import type { Bytes, Clock } from '../ports';
 import { forEachInSlices } from '../slices';
@@ -14,9 +15,14 @@ export interface Block {
   readonly deflated: Uint8Array;
   readonly crc: number;
   readonly size: number;
+  /** One line of ASCII. */
+  readonly name?: string;
 }
 
-const HEADER = new Uint8Array([0x1f, 0x8b, 8, 0, 0, 0, 0, 0, 0, 3]);
+const HAS_COMMENT = 0x10;
+const HEADER = new Uint8Array([0x1f, 0x8b, 8, HAS_COMMENT, 0, 0, 0, 0, 0, 3]);
+/** A name, then the block's start after the comment, its length, its CRC-32 and its unpacked size. */
+const COMMENT_LINE = /^([ -~]{1,100}): (\d+) (\d+) (\d+) (\d+)$/gm;
 const LAST_BLOCK = new Uint8Array([3, 0]);
 const TRAILER_BYTES = 8;
 
@@ -55,7 +61,11 @@ function crcAfter(crc: number, next: Block): number {
 export async function blockOf(texts: Iterable<string>, clock: Pausing): Promise<Block> {
   const pieces: Uint8Array[] = [];
   const gzip = new Gzip({ level: 1, mem: 2, mtime: 0 }, (piece) => pieces.push(piece));
-  await forEachInSlices(clock, texts, (text) => gzip.push(utf8fromStringLoose(text)));
+  await forEachInSlices(clock, texts, (text) => {
+    gzip.push(utf8fromStringLoose(text));
+    // Left to itself, fflate gathers 96 KB and compresses them at one stretch.
+    gzip.flush();
+  });
   gzip.flush(true);
   const deflated = joined(pieces).subarray(HEADER.length);
   gzip.push(new Uint8Array(), true);
@@ -68,10 +78,33 @@ export const sizeOf = (blocks: readonly Block[]): number =>
 
 export async function gzipOf(blocks: readonly Block[], clock: Pausing): Promise<Bytes> {
   let crc = 0;
-  await forEachInSlices(clock, blocks, (block) => (crc = crcAfter(crc, block)));
+  let start = 0;
+  let comment = '';
+  await forEachInSlices(clock, blocks, (block) => {
+    const { name, deflated, size } = block;
+    if (name) comment += `${name}: ${start} ${deflated.length} ${block.crc} ${size}\n`;
+    start += deflated.length;
+    crc = crcAfter(crc, block);
+  });
   const trailer = new DataView(new ArrayBuffer(TRAILER_BYTES));
   trailer.setUint32(0, crc, true);
   trailer.setUint32(4, sizeOf(blocks), true);
   const body = blocks.map((block) => block.deflated);
-  return joined([HEADER, ...body, LAST_BLOCK, new Uint8Array(trailer.buffer)]);
+  const head = [HEADER, utf8fromStringLoose(`${comment}\0`)];
+  return joined([...head, ...body, LAST_BLOCK, new Uint8Array(trailer.buffer)]);
+}
+
+/** The named blocks of a stream that `gzipOf` made. Another program's stream has none. */
+export async function namedBlocksIn(gzip: Bytes, clock: Pausing): Promise<Map<string, Block>> {
+  const blocks = new Map<string, Block>();
+  if (!HEADER.every((byte, at) => gzip[at] === byte)) return blocks;
+  const end = gzip.indexOf(0, HEADER.length);
+  const lines = utf8toStringLoose(gzip.subarray(HEADER.length, end)).matchAll(COMMENT_LINE);
+  await forEachInSlices(clock, lines, ([, name = '', ...numbers]) => {
+    const [start = 0, length = 0, crc = 0, size = 0] = numbers.map(Number);
+    // A copy, so that the blocks beside it, which may be erased, do not stay in memory.
+    const deflated = gzip.slice(end + 1 + start, end + 1 + start + length);
+    blocks.set(name, { deflated, crc, size });
+  });
+  return blocks;
 }

@@ -12,7 +12,7 @@ import { blockOf, gzipOf, joined, sizeOf, type Block, type Pausing } from './gzi
 /** Also checked when packing, so that whatever the app wrote opens again. */
 export const UNPACKED_LIMIT = 500_000_000;
 /** About 10 ms of compressing without a JIT. */
-const PACK_CHARACTERS = 24_000;
+const PACK_CHARACTERS = 16_000;
 const UNPACK_BYTES = 16_000;
 const NEWLINE = 10;
 
