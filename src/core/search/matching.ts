@@ -19,7 +19,14 @@ import {
 } from './patterns';
 import type { QueryWord } from './query';
 import type { Step } from './ranking';
-import { completionsOf, readingOf, relativesOf, synonymsOf, vocabulary } from './synonyms';
+import {
+  asParticiple,
+  completionsOf,
+  readingOf,
+  relativesOf,
+  synonymsOf,
+  vocabulary,
+} from './synonyms';
 import type { Tier } from './tier';
 import { corrections } from './typos';
 
@@ -214,6 +221,14 @@ export function matchesOf(corpus: Corpus, query: QueryWord): Matches {
     ...terms(relatives, accompanied),
     reason: 'synonym',
   });
+
+  if (word.endsWith('ed') || (isArabic(word) && !known)) {
+    guesses.push({
+      quality: QUALITY.relative,
+      ...terms(() => asParticiple(word), true),
+      reason: 'synonym',
+    });
+  }
 
   const spellings = once(() => corpus.words.spellingsOf(word));
   (ordinary ? guesses : ways).push({

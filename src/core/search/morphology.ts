@@ -70,3 +70,20 @@ export const longerForms = (stem: string): string[] =>
   (isArabic(stem) ? affixes.arabicEndings : affixes.englishEndings).map(
     (ending) => (/^[اi]/.test(ending) ? stem.replace(/[هe]$/, '') : stem) + ending,
   );
+
+/** Moves a word's root from one pattern into another. Digits stand for the root's three letters. */
+function recast(word: string, from: string, to: string): string[] {
+  const fits =
+    word.length === from.length &&
+    Array.from(from).every((each, at) => each < 'a' || each === word[at]);
+  return fits && isArabic(word)
+    ? [to.replace(/\d/g, (digit) => word.charAt(from.indexOf(digit)))]
+    : [];
+}
+
+/** What the passive participle of a verbal noun may be: تثبيت (install) gives مثبت (installed). */
+export const participlesOf = (noun: string): string[] =>
+  affixes.participles.flatMap(([from = '', to = '']) => recast(noun, from, to));
+
+export const verbalNounsOf = (participle: string): string[] =>
+  affixes.participles.flatMap(([to = '', from = '']) => recast(participle, from, to));

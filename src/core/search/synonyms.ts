@@ -1,6 +1,14 @@
 import { once, remembering } from './collections';
 import { Lexicon } from './lexicon';
-import { closeForms, formsAfterPreposition, longerForms, looseForms } from './morphology';
+import {
+  closeForms,
+  formsAfterPreposition,
+  isArabic,
+  longerForms,
+  looseForms,
+  participlesOf,
+  verbalNounsOf,
+} from './morphology';
 import { NAME_GROUPS, WORD_GROUPS } from './vocabulary/groups';
 
 export const vocabulary = once(() => new Lexicon(WORD_GROUPS, NAME_GROUPS));
@@ -43,6 +51,17 @@ export const relativesOf = (word: string): string[] =>
   readingOf(word)
     .possible.flatMap((form) => [form, ...longerForms(form)])
     .filter(isKnown);
+
+/**
+ * Translates a participle through its verb: "washed" and مغسول through غسل. An Arabic one that the
+ * vocabulary lists is another word: منزل is a house, and not "downloaded".
+ */
+export const asParticiple = (word: string): string[] =>
+  isArabic(word)
+    ? synonymsOf(readingOf(word).possible.flatMap(verbalNounsOf))
+    : synonymsOf(relativesOf(word))
+        .flatMap(participlesOf)
+        .filter((key) => !isKnown(key));
 
 const MOST_COMPLETIONS = 24;
 

@@ -1,5 +1,6 @@
 /** The synonym groups, one a line: terms in either language, separated by " | ". */
 import accounts from './accounts.json';
+import apps from './apps.json';
 import banking from './banking.json';
 import business from './business.json';
 import contacts from './contacts.json';
@@ -12,6 +13,7 @@ import identity from './identity.json';
 import insurance from './insurance.json';
 import legal from './legal.json';
 import names from './names.json';
+import nature from './nature.json';
 import places from './places.json';
 import school from './school.json';
 import services from './services.json';
@@ -27,6 +29,7 @@ export const NAME_GROUPS: readonly string[] = names;
 
 export const WORD_GROUPS: readonly string[] = [
   accounts,
+  apps,
   banking,
   business,
   contacts,
@@ -38,6 +41,7 @@ export const WORD_GROUPS: readonly string[] = [
   identity,
   insurance,
   legal,
+  nature,
   places,
   school,
   services,
