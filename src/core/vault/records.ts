@@ -3,10 +3,12 @@ import type { Doc } from '../merge/doc';
 import type { Note } from '../notes/note';
 import { readNote } from '../notes/read';
 import type { Bytes, Clock, Database, Row, RowWrite } from '../ports';
-import { batches } from '../slices';
+import { batches, forEachInSlices } from '../slices';
 import type { SealedRows } from './sealed-rows';
 
 const BATCH = 100;
+/** Sealing deflates, so it holds the thread longer than opening does. */
+const SEALED_AT_ONCE = 20;
 
 export interface StoredDoc {
   readonly doc: Doc;
@@ -57,11 +59,12 @@ export class Records {
       if (bytes instanceof Error) throw bytes;
       if (bytes?.length) writes.push({ table: 'damaged', id: doc.id, bytes });
     }
-    for (const batch of batches(stored, BATCH)) {
+    // The first batch also loads the compressor, which would lengthen the caller's last slice.
+    if (stored.length > SEALED_AT_ONCE) await this.clock.pause();
+    await forEachInSlices(this.clock, batches(stored, SEALED_AT_ONCE), async (batch) => {
       const sealed = batch.map((item) => this.rows.seal('records', item.doc.id, item));
       writes.push(...(await Promise.all(sealed)));
-      if (stored.length > BATCH) await this.clock.pause();
-    }
+    });
     return writes;
   }
 

@@ -13,7 +13,9 @@ import {
   type ImportantDate,
   type NoteContent,
 } from '../notes/note';
+import { forEachInSlices } from '../slices';
 import { VaultFileError } from './file-error';
+import type { Pausing } from './gzip-blocks';
 
 type Loose = Record<string, unknown>;
 
@@ -39,7 +41,11 @@ function text(value: unknown): string {
 }
 
 /** Records may name a note that only `isKnown` has: someone took that note out of an export. */
-export function entriesOf(snapshot: Loose, isKnown: (id: string) => boolean): SnapshotEntry[] {
+export async function entriesOf(
+  snapshot: Loose,
+  isKnown: (id: string) => boolean,
+  clock: Pausing,
+): Promise<SnapshotEntry[]> {
   const entries = new Map<string, SnapshotEntry>();
   const add = (kind: DocKind, record: Loose, index: number): void => {
     const id = text(record.id) || derivedId(kind, text(record.title ?? record.name), `${index}`);
@@ -53,16 +59,17 @@ export function entriesOf(snapshot: Loose, isKnown: (id: string) => boolean): Sn
       dates: recordsIn(record.dates),
     });
   };
-  recordsIn(snapshot.notes).forEach((note, index) => add('note', note, index));
+  const notes = recordsIn(snapshot.notes).entries();
+  await forEachInSlices(clock, notes, ([index, note]) => add('note', note, index));
   recordsIn(snapshot.templates)
     .filter((template) => template.builtIn !== true)
     .forEach((template, index) => add('template', template, index));
   for (const part of ['fields', 'addresses', 'dates'] as const) {
-    for (const record of recordsIn(snapshot[part])) {
+    await forEachInSlices(clock, recordsIn(snapshot[part]), (record) => {
       const entry = entries.get(text(record.noteId));
       if (entry) entry[part].push(record);
       else if (!isKnown(text(record.noteId))) throw new VaultFileError('damaged');
-    }
+    });
   }
   return [...entries.values()];
 }

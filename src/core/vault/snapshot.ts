@@ -85,7 +85,7 @@ export async function readSnapshot(json: unknown, options: ReadOptions): Promise
   if (trustMerge && json.merge) return [...exported.values()];
 
   if (!Array.isArray(json.notes)) throw new VaultFileError('damaged');
-  const entries = entriesOf(json, (id) => exported.has(id));
+  const entries = await entriesOf(json, (id) => exported.has(id), clock);
   const docs: Doc[] = [];
   await forEachInSlices(clock, entries, (entry) => {
     docs.push(docFromRecords(entry, exported.get(entry.id), find?.(entry.id)));
