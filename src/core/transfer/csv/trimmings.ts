@@ -12,6 +12,8 @@ const DASHES = /^[-–—=_: ]+$/;
 const SIGN_OR_BRACKETED = /^[%#$€£]$|^[([]\D{1,20}[)\]]$/;
 /** `1,250.50`, `$40` or `300 SAR`. */
 const AMOUNT = /^[-+($€£ ]*\d[\d.,٫٬\s]*(?:[%)$€£]|(\D*))$/;
+/** A phone or card number. */
+const LONG_NUMBER = /(?:\d ?){7}/;
 const LONGEST_LABEL = 30;
 
 const isUnit = (cell: string): boolean =>
@@ -22,7 +24,7 @@ function isAmount(cell: string): boolean {
   return amount ? !unit || isUnit(unit) : DASHES.test(cell);
 }
 
-/** Total is also a firm's name, so a row with a PIN or a note is kept unless that is a sum too. */
+/** Total is also a firm's name, so its PIN, note or long number keeps the row, unless that is a sum. */
 function addsUp(rows: readonly Row[], at: number, columns: readonly Column[]): boolean {
   const isSum = (cell: string, index: number): boolean =>
     at === rows.length - 1 &&
@@ -31,7 +33,8 @@ function addsUp(rows: readonly Row[], at: number, columns: readonly Column[]): b
   return (rows[at]?.cells ?? []).every((cell, index) => {
     const column = columns[index];
     const isPersonal = typeof column === 'object' ? column.kind === 'secret' : column === 'notes';
-    return !isPersonal || !isFilled(cell) || isSum(cell, index);
+    const isDetail = (isPersonal && isFilled(cell)) || LONG_NUMBER.test(toLatinDigits(cell));
+    return !isDetail || isSum(cell, index);
   });
 }
 

@@ -212,6 +212,7 @@ test.each([
   [4, 'Total,40,1234,'],
   [4, 'Total,40,,2030-05-06'],
   [4, 'Total,fuel card,,'],
+  [4, 'Total,7001 2345 6789,,'],
   [2, 'Savings,SAR,,'],
 ])('an entry on line %i that looks like such a row is a note: %s', async (line, row) => {
   const { notes, problems } = await read(FEES.toSpliced(line - 1, 0, row).join('\n'));
