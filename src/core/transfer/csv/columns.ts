@@ -72,7 +72,9 @@ export async function readTable(
     const item = new Item();
     cells.forEach((cell, index) => {
       const column = plan.columns[index] ?? extra;
-      if (typeof column === 'string') return applyRole(item, column, cell, plan.app);
+      if (typeof column === 'string') {
+        return applyRole(item, column, plan.isHandMade ? cell.trim() : cell, plan.app);
+      }
       const value = plan.isHandMade ? asMeant(cell, column) : cell;
       const { order, problem } = orders.get(index) ?? {};
       // The column's problem says why, once for all of its rows.

@@ -44,6 +44,7 @@ test.each([
     'a space before each unquoted cell',
     clean.replace(/("[^"]*")|,(?!")/g, (_, quoted) => quoted ?? ', '),
   ],
+  ['a padded note', clean.replace('In the safe, top shelf', ' $& ')],
   ['a code fence', `\`\`\`csv\n${clean}\`\`\`\n`],
   ['a byte-order mark', `\ufeff${clean}`],
   ['UTF-16', utf16(clean)],
