@@ -17,6 +17,7 @@ function termAround(text: string, at: number): string {
   return text.slice(text.lastIndexOf('|', at) + 2, text.indexOf('|', at) - 1);
 }
 
+/** A line for each group, such as "| date birth | تاريخ ميلاد |". */
 function keysIn(groups: readonly string[]): string {
   const text = foldLetters(`\n| ${groups.join(' |\n| ')} |\n`);
   // "check in" is not "check".
@@ -29,7 +30,7 @@ function keysIn(groups: readonly string[]): string {
   );
 }
 
-/** By the first three letters of the word at `at`, which a space ends. */
+/** A hash of the first three letters of the word at `at`, which a space ends. */
 function shelfNumber(text: string, at: number): number {
   const second = text.charCodeAt(at + 1);
   const third = second === SPACE ? 0 : text.charCodeAt(at + 2);
@@ -65,8 +66,9 @@ export class Lexicon {
     this.shelves.set(number, (shelf = new Map<string, number[]>()));
     const { text, before } = this;
     const places: number[] = [];
-    for (let place = this.lastOnShelf[number]; place; place = before[place >> 2])
+    for (let place = this.lastOnShelf[number]; place; place = before[place >> 2]) {
       places.push(place);
+    }
     for (const place of places.reverse()) {
       append(shelf, text.slice(place, text.indexOf('|', place) - 1), place);
     }

@@ -15,11 +15,8 @@ const STRING = '"[^"\\\\]*(?:\\\\.[^"\\\\]*)*"';
 const TITLES = new RegExp(`"title"\\s*:\\s*(${STRING})`, 'g');
 const ADDRESSES = new RegExp(`"address"\\s*:\\s*(\\{(?:${STRING}|[^"{}])*\\})`, 'g');
 
-function valuesIn(json: string, property: RegExp): unknown[] {
-  const values: unknown[] = [];
-  for (let found; (found = property.exec(json));) values.push(JSON.parse(found[1] as string));
-  return values;
-}
+const valuesIn = (json: string, property: RegExp): unknown[] =>
+  Array.from(json.matchAll(property), (found): unknown => JSON.parse(found[1] as string));
 
 /** Every title that the doc has had. */
 const titlesIn = (json: string): string => valuesIn(json, TITLES).join(' ');
