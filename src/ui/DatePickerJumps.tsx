@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     alignContent: 'space-evenly',
     paddingHorizontal: space.s,
   },
-  month: { width: '33.3%' },
+  month: { width: '33.3%', paddingHorizontal: space.xs },
   year: { width: '25%' },
 });

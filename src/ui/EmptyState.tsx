@@ -1,10 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, View, type TextStyle } from 'react-native';
 import { Icon, type IconShape } from './Icon';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { radius, space } from './tokens';
+
+/** Leaves no word alone on the last line. */
+const BALANCED = Platform.select({ web: { textWrap: 'balance' } as TextStyle });
 
 interface EmptyStateProps {
   icon: IconShape;
@@ -22,11 +25,11 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
       <View style={[styles.disc, { backgroundColor: colors.accentTint }]}>
         <Icon shape={icon} size={32} color="accent" />
       </View>
-      <Text variant="title" level={2} centered>
+      <Text variant="title" level={2} centered style={BALANCED}>
         {title}
       </Text>
       {message && (
-        <Text color="secondary" centered style={styles.message}>
+        <Text color="secondary" centered style={[styles.message, BALANCED]}>
           {message}
         </Text>
       )}

@@ -119,6 +119,6 @@ function NothingComing({ onShowAll }: { onShowAll?: () => void }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.s, paddingBottom: space.s },
+  header: { gap: space.s, paddingBottom: space.l },
   footer: { paddingTop: space.l },
 });
