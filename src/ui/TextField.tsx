@@ -64,8 +64,10 @@ export function TextField({
   const errorId = useId();
   const typing = useTyping(rest);
   const placed = inputDirection(rest.value === '' ? direction : directionOf(rest.value), direction);
-  const atRest = quiet ? 'transparent' : colors.outline;
-  const borderColor = error ? colors.danger : focused ? colors.accent : atRest;
+  const borderColor = error ? colors.danger : focused ? colors.accent : colors.outline;
+  const frame = { borderWidth: 1, borderColor, backgroundColor: colors.card };
+  const ring = focused && { boxShadow: `0 0 0 1px ${borderColor}` };
+  const innerRing = (focused || !!error) && [styles.innerRing, { outlineColor: borderColor }];
   return (
     <View style={styles.field}>
       {!labelHidden && (
@@ -73,13 +75,7 @@ export function TextField({
           {label}
         </Text>
       )}
-      <View
-        style={[
-          styles.box,
-          { borderColor, backgroundColor: quiet ? 'transparent' : colors.card },
-          focused && { boxShadow: `0 0 0 1px ${borderColor}` },
-        ]}
-      >
+      <View style={[styles.box, quiet ? innerRing : [frame, ring]]}>
         {icon && (
           <View style={styles.icon}>
             <Icon shape={icon} />
@@ -118,7 +114,11 @@ export function TextField({
         {quiet && (
           <View
             aria-hidden
-            style={[styles.cover, { backgroundColor: colors.card, opacity: focused ? 0 : 1 }]}
+            style={[
+              styles.cover,
+              innerRing,
+              { backgroundColor: colors.card, opacity: focused ? 0 : 1 },
+            ]}
           >
             <UserText variant="label" color="secondary">
               {rest.value || label}
@@ -138,7 +138,7 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: space.xs },
-  box: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: radius.control },
+  box: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.control },
   icon: { paddingStart: space.m },
   input: {
     flex: 1,
@@ -161,6 +161,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     pointerEvents: 'none',
   },
+  // Inside the touch target, where it keeps clear of the inputs above and below.
+  innerRing: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -5 },
   inset: { paddingHorizontal: space.m, paddingBottom: space.xs },
   lines: { minHeight: 104, paddingTop: space.m, textAlignVertical: 'top' },
 });

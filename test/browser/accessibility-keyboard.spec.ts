@@ -12,8 +12,9 @@ const MOST_TABS = 80;
 function focusShows() {
   const focused = document.activeElement;
   if (focused === document.body) return true;
+  const box = getComputedStyle(focused.parentElement);
   const marked = focused.matches('input, textarea')
-    ? getComputedStyle(focused.parentElement).boxShadow !== 'none'
+    ? box.boxShadow !== 'none' || box.outlineStyle !== 'none'
     : getComputedStyle(focused).outlineStyle !== 'none';
   const { left, right, top, bottom } = focused.getBoundingClientRect();
   const inSight = [0.1, 0.5, 0.9].some((share) =>

@@ -56,6 +56,7 @@ function Fields(): ReactNode {
         renderItem={renderField}
         onReorder={({ from, to }) => moveItem(editing, 'fields', from, to)}
         panGesture={pan}
+        shouldUpdateActiveItem
         initialNumToRender={8}
         maxToRenderPerBatch={4}
         windowSize={WINDOW}

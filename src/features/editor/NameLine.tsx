@@ -45,6 +45,6 @@ export function NameLine({ list, item, prompt, children }: NameLineProps): React
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start' },
-  name: { flexGrow: 1, flexShrink: 1, minWidth: LEAST_WIDTH, marginVertical: -1 },
+  name: { flexGrow: 1, flexShrink: 1, minWidth: LEAST_WIDTH },
   buttons: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', marginStart: 'auto' },
 });
