@@ -1,6 +1,6 @@
 /** The whole app as a phone runs it, on a real SQLite file. Import it before anything else. */
 import './native-modules';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { rmSync } from 'node:fs';
 import path from 'node:path';
 import { AppState } from 'react-native';
@@ -11,7 +11,8 @@ import { keychain } from '../fakes/expo-secure-store';
 import { sqliteFiles } from '../fakes/expo-sqlite-native';
 import { openSqlite } from '../fakes/sqlite';
 
-export const PATIENT = { timeout: 30_000 };
+// A busy machine can take seconds over one screen.
+configure({ asyncUtilTimeout: 30_000 });
 
 // The app loads, saves and syncs by itself, outside any step of a test.
 const logError = console.error;
@@ -51,7 +52,7 @@ afterAll(() => {
 export async function launch({ settings, until } = {}) {
   if (settings) keychain.entries.set('settings', { value: JSON.stringify(settings) });
   render(<App />);
-  await (until?.() ?? screen.findAllByRole('tab', { includeHiddenElements: true }, PATIENT));
+  await (until?.() ?? screen.findAllByRole('tab', { includeHiddenElements: true }));
 }
 
 /** Ends the app without warning, and starts it again. */
@@ -72,20 +73,20 @@ export function tamper(change) {
 /** The system's toasts and the app's own, in order. */
 export const toasts = () => [...toasted];
 
-export const see = (words) => screen.findByText(words, {}, PATIENT);
+export const see = (words) => screen.findByText(words);
 
 export async function tap(name, role = 'button') {
-  const [first] = await screen.findAllByRole(role, { name }, PATIENT);
+  const [first] = await screen.findAllByRole(role, { name });
   await act(async () => fireEvent.press(first));
 }
 
 export async function type(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENT), text);
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 export async function save() {
   await tap('Save');
-  await screen.findByRole('button', { name: 'Edit' }, PATIENT);
+  await screen.findByRole('button', { name: 'Edit' });
 }
 
 /** From the Notes tab to the new note's own screen. `values` go by their inputs' labels. */

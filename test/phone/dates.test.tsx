@@ -1,15 +1,4 @@
-import {
-  becomes,
-  createNote,
-  launch,
-  PATIENT,
-  relaunch,
-  save,
-  see,
-  services,
-  tap,
-  type,
-} from './app';
+import { becomes, createNote, launch, relaunch, save, see, services, tap, type } from './app';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import Svg from 'react-native-svg';
@@ -29,8 +18,7 @@ function setClock(instant) {
 }
 
 const add = (note) => act(() => create(services().vault, 'note', note));
-const scheduled = (expected) =>
-  waitFor(() => expect(device.scheduled()).toMatchObject(expected), PATIENT);
+const scheduled = (expected) => waitFor(() => expect(device.scheduled()).toMatchObject(expected));
 
 async function writeDateWithReminder() {
   await tap('New note');
@@ -92,9 +80,9 @@ test('with notifications denied the date is saved, and a banner leads to the set
 test('an expiry 5 days ahead has a badge with an icon, and its template’s reminder asks on saving', async () => {
   await launch();
   await createNote('Document', 'Visa', { 'Expiry date': '2027-01-11' });
-  await waitFor(() => expect(device.prompts).toBe(1), PATIENT);
+  await waitFor(() => expect(device.prompts).toBe(1));
   await tap('Back');
-  const badge = within(await screen.findByTestId('expiry-badge', {}, PATIENT));
+  const badge = within(await screen.findByTestId('expiry-badge'));
   expect(badge.getByText('Expires in 5 d')).toBeOnTheScreen();
   expect(badge.UNSAFE_getAllByType(Svg)).toHaveLength(1);
 });
@@ -111,7 +99,7 @@ test('of two reminders at one hour, the one tapped from a cold start opens its o
   const permit = device.deliver().find(({ content }) => content.title === 'Permit');
   device.listeners.clear();
   device.tap(permit);
-  await relaunch({ until: () => screen.findByRole('button', { name: 'Edit' }, PATIENT) });
+  await relaunch({ until: () => screen.findByRole('button', { name: 'Edit' }) });
   expect(screen.getByText('Permit 123')).toBeOnTheScreen();
   expect(screen.queryByText('Passport 123')).toBeNull();
 });
@@ -139,7 +127,7 @@ test('the timeline renews an expiry until a picked day, and shares it as a calen
   expect(await see('February 2027')).toBeOnTheScreen();
   const after = jest.spyOn(timers, 'after');
   await tap('Add to calendar');
-  await waitFor(() => expect(shared).toHaveLength(1), PATIENT);
+  await waitFor(() => expect(shared).toHaveLength(1));
   expect(Buffer.from(shared[0].bytes).toString()).toContain('DTSTART;VALUE=DATE:20270215');
   // Android keeps a shared file for some minutes, on a timer that would outlive the test.
   for (const { value: cancel } of after.mock.results) cancel();

@@ -1,15 +1,4 @@
-import {
-  becomes,
-  launch,
-  PATIENT,
-  relaunch,
-  see,
-  services,
-  tamper,
-  tap,
-  toasts,
-  type,
-} from './app';
+import { becomes, launch, relaunch, see, services, tamper, tap, toasts, type } from './app';
 import { act, screen } from '@testing-library/react-native';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
@@ -126,7 +115,7 @@ test.each(['running', 'not running'])(
     expect(screen.queryByText('Passport')).toBeNull();
     owner.passes = true;
     await tap('Unlock');
-    expect(await screen.findByRole('button', { name: 'Show PIN' }, PATIENT)).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Show PIN' })).toBeOnTheScreen();
   },
 );
 
@@ -202,7 +191,7 @@ test('a missing key is explained, and the database is set aside for a restore', 
   await see(/The key that opens them is no longer on this device/);
   await tap('Recover your notes');
   await tap('Restore from sync');
-  await screen.findByRole('heading', { name: 'Sync' }, PATIENT);
+  await screen.findByRole('heading', { name: 'Sync' });
   expect(readFileSync(fileOf('notes.db')).equals(before)).toBe(true);
 });
 
@@ -220,7 +209,7 @@ test('a flipped byte costs one note, and the others move to a new database', asy
   await tap('Recover');
   await tap('Move to a new database');
   await tap('Continue without restoring');
-  await screen.findByRole('button', { name: 'New note' }, PATIENT);
+  await screen.findByRole('button', { name: 'New note' });
   expect(await see('Bank card')).toBeOnTheScreen();
   expect(screen.queryByText(/damaged/)).toBeNull();
   expect(databases()).toEqual(['notes-2.db', 'notes.db']);
@@ -269,6 +258,6 @@ test('a newer version’s notes are set aside, and come back once the app can re
   await tap('Settings', 'tab');
   await tap('Recovery');
   await tap('Bring back its notes');
-  await screen.findByText('Passport', { includeHiddenElements: true }, PATIENT);
+  await screen.findByText('Passport', { includeHiddenElements: true });
   expect(toasts()).toEqual(['1 note brought back']);
 });

@@ -2,7 +2,6 @@ import {
   becomes,
   createNote,
   launch,
-  PATIENT,
   relaunch,
   save,
   see,
@@ -70,7 +69,7 @@ test('a secret is masked, and the system expires it while the user is in another
 test('a dragged and renamed field stays so after a restart, and on a new iPhone', async () => {
   await openNote('Three', { fields: ['One', 'Two', 'Last'].map((label) => field(label, 'x')) });
   await tap('Edit');
-  await screen.findAllByLabelText('Field name', {}, PATIENT);
+  await screen.findAllByLabelText('Field name');
   // The gesture itself runs natively, and ends in this event.
   act(() => screen.UNSAFE_getByType(ReorderableList).props.onReorder({ from: 2, to: 0 }));
   fireEvent.changeText(screen.getAllByLabelText('Field name')[0], 'First');
@@ -104,12 +103,9 @@ test('a draft survives the app being killed, and Cancel asks before dropping it'
   await tap('New note');
   await tap('Blank');
   await type('Title', 'Half typed');
-  await waitFor(
-    async () => expect(await services().vault.device.get('drafts')).toBeDefined(),
-    PATIENT,
-  );
+  await waitFor(async () => expect(await services().vault.device.get('drafts')).toBeDefined());
   await relaunch();
-  expect(await screen.findByDisplayValue('Half typed', {}, PATIENT)).toBeOnTheScreen();
+  expect(await screen.findByDisplayValue('Half typed')).toBeOnTheScreen();
   await tap('Cancel');
   await tap('Discard');
   await see('No notes yet');
@@ -125,7 +121,7 @@ test('sharing leaves secrets out unless the user includes them', async () => {
     await tap('Share');
     await tap(choice);
   }
-  await waitFor(() => expect(share).toHaveBeenCalledTimes(2), PATIENT);
+  await waitFor(() => expect(share).toHaveBeenCalledTimes(2));
   expect(share.mock.calls.map(([{ message }]) => message)).toEqual([
     'Wi-Fi\nNetwork: Home',
     'Wi-Fi\nNetwork: Home\nPassword: blue42*',
@@ -173,7 +169,7 @@ test('in Arabic, values run left to right and line up on the right', async () =>
 test('the editor makes room for the keyboard', async () => {
   await openNote('Car', {});
   await tap('Edit');
-  await screen.findByLabelText('Title', {}, PATIENT);
+  await screen.findByLabelText('Title');
   const { automaticallyAdjustKeyboardInsets } = screen.UNSAFE_getByType(ReorderableList).props;
   const padded = screen.UNSAFE_queryAllByProps({ behavior: 'padding' }).length > 0;
   // One way or the other: both together would leave twice the room on iOS.

@@ -1,4 +1,4 @@
-import { launch, PATIENT, services } from './app';
+import { launch, services } from './app';
 import { t } from '@lingui/core/macro';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
@@ -46,7 +46,7 @@ beforeEach(() => {
 afterEach(() => jest.restoreAllMocks());
 
 async function check(place) {
-  await waitFor(() => expect(screen.UNSAFE_queryAllByType(Loading)).toHaveLength(0), PATIENT);
+  await waitFor(() => expect(screen.UNSAFE_queryAllByType(Loading)).toHaveLength(0));
   const faults = [...logged, ...[screen.toJSON()].flat().flatMap((node) => faultsOf(node))];
   expect({ place, faults }).toEqual({ place, faults: [] });
 }
@@ -57,7 +57,7 @@ async function press(name) {
     const labelled = screen.queryAllByLabelText(name);
     return labelled.length > 0 ? labelled : screen.getAllByText(name);
   };
-  const found = await waitFor(find, PATIENT);
+  const found = await waitFor(find);
   await act(async () => fireEvent.press(found.at(-1)));
   await check(name);
 }
@@ -72,7 +72,7 @@ async function go(name, params?) {
 /** Presses each control in turn, and closes the sheet that this leads to. */
 async function sheet(...names) {
   for (const name of names) await press(name);
-  const { onClose } = (await waitFor(() => screen.UNSAFE_getByType(Sheet), PATIENT)).props;
+  const { onClose } = (await waitFor(() => screen.UNSAFE_getByType(Sheet))).props;
   await act(async () => onClose());
   expect(screen.UNSAFE_queryAllByType(Sheet)).toHaveLength(0);
 }

@@ -1,4 +1,4 @@
-import { launch, PATIENT, relaunch, see, services, tap } from './app';
+import { launch, relaunch, see, services, tap } from './app';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { MASK } from '../../src/core/characters';
@@ -17,8 +17,8 @@ async function add(title, fields = [], rest = {}) {
 }
 
 const search = async (query, name = 'Search') =>
-  fireEvent.changeText(await screen.findByRole('searchbox', { name }, PATIENT), query);
-const results = () => screen.findAllByTestId('search-result', {}, PATIENT);
+  fireEvent.changeText(await screen.findByRole('searchbox', { name }), query);
+const results = () => screen.findAllByTestId('search-result');
 /** All text and spoken names, without the query itself. */
 const drawn = () =>
   JSON.stringify(screen.toJSON(), (key, value) =>
@@ -44,7 +44,7 @@ test('a secret is found and copied but never drawn, and is among the recent afte
   const id = await add('Router', [field('Key', 'blue42*', 'secret'), field('Code', link, 'url')]);
   await tap('Search', 'tab');
   await search('jbswy3');
-  await screen.findByRole('button', { name: 'Copy Code from Router' }, PATIENT);
+  await screen.findByRole('button', { name: 'Copy Code from Router' });
   expect(drawn()).not.toMatch(/JBSWY3|3PXP/);
   await search('blue');
   await tap('Copy Key from Router');
@@ -57,7 +57,7 @@ test('a secret is found and copied but never drawn, and is among the recent afte
   await act(() => services().vault.device.settled());
   await relaunch();
   await tap('Search', 'tab');
-  await screen.findByRole('button', { name: 'Copy Key from Router' }, PATIENT);
+  await screen.findByRole('button', { name: 'Copy Key from Router' });
   expect(drawn()).not.toMatch(/blue|42\*/);
 
   await act(() => moveToTrash(services().vault, [id]));
@@ -97,7 +97,7 @@ test('reaching the end of the results brings more', async () => {
     }
   });
   const list = () => screen.UNSAFE_getAllByType(FlatList).at(-1);
-  await waitFor(() => expect(list().props.data).toHaveLength(50), PATIENT);
+  await waitFor(() => expect(list().props.data).toHaveLength(50));
   fireEvent(list(), 'endReached');
   expect(list().props.data).toHaveLength(60);
 });

@@ -1,4 +1,4 @@
-import { createNote, launch, PATIENT, relaunch, save, see, tap, type } from './app';
+import { createNote, launch, relaunch, save, see, tap, type } from './app';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { GOOGLE_ENDPOINTS } from '../../src/platform/sign-in/google';
@@ -116,7 +116,7 @@ test('in airplane mode an edit saves and waits, and is sent when the connection 
   expect(files()).toEqual([before]);
 
   await act(async () => network.becomes({ isConnected: true }));
-  await waitFor(() => expect(files().map(({ id }) => id)).not.toContain(before.id), PATIENT);
+  await waitFor(() => expect(files().map(({ id }) => id)).not.toContain(before.id));
   await see('Up to date');
   expect(files()).toHaveLength(1);
 });

@@ -1,4 +1,4 @@
-import { becomes, launch, PATIENT, relaunch, see, services, tamper, tap, type } from './app';
+import { becomes, launch, relaunch, see, services, tamper, tap, type } from './app';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { moveToTrash } from '../../src/core/vault/edits';
 import { clock } from '../../src/platform/clock';
@@ -219,7 +219,7 @@ test('a backup is asked for after 30 days, until it is put off or made', async (
   expect(screen.queryByText(NUDGE)).toBeNull();
   await turnTo(2, 1);
   await tap('Later');
-  await waitFor(() => expect(screen.queryByText(NUDGE)).toBeNull(), PATIENT);
+  await waitFor(() => expect(screen.queryByText(NUDGE)).toBeNull());
   await turnTo(2, 15);
   await tap('Back up now');
   await backUp();

@@ -1,4 +1,4 @@
-import { launch, PATIENT, save, see, services, tap, toasts, type } from './app';
+import { launch, save, see, services, tap, toasts, type } from './app';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform, Share } from 'react-native';
 import { MASK } from '../../src/core/characters';
@@ -13,7 +13,7 @@ const put = (content) =>
   act(() => create(services().vault, 'note', { ...EMPTY_CONTENT, ...content }));
 const stored = () => services().vault.live('note');
 const tagsByTitle = () => Object.fromEntries(stored().map(({ title, tags }) => [title, tags]));
-const until = (check) => waitFor(check, PATIENT);
+const until = (check) => waitFor(check);
 
 async function openNoteWith(content) {
   await launch();
@@ -56,7 +56,7 @@ test('a number is called and an address opens in the system’s maps; a script i
   expect(openURL.mock.lastCall[0]).toContain(Platform.OS === 'ios' ? 'apple.com' : 'google.com');
   expect(toasts()).toContain('No app on this device can open this.');
   await tap('QR code for this contact');
-  await screen.findByRole('img', { name: 'QR code for this contact' }, PATIENT);
+  await screen.findByRole('img', { name: 'QR code for this contact' });
   await tap('Close');
   await tap('More for Site');
   expect(screen.queryByText('Open link')).toBeNull();
