@@ -1,4 +1,3 @@
-const { availableParallelism } = require('node:os');
 const { getDefaultConfig } = require('expo/metro-config');
 const compileMessages = require('./scripts/compile-messages');
 
@@ -11,8 +10,6 @@ const CORRECTED = new Map([
 compileMessages();
 
 const config = getDefaultConfig(__dirname);
-// On two cores Metro would take only one.
-config.maxWorkers = Math.max(config.maxWorkers, Math.min(2, availableParallelism()));
 // expo-sqlite is WebAssembly in a browser.
 config.resolver.assetExts.push('wasm');
 config.resolver.resolveRequest = (context, name, platform) => {
