@@ -1,5 +1,6 @@
 /** Puts what was read into a note. Nothing that the note already holds is overwritten. */
 import { newShortId } from '../ids';
+import { LIMITS } from '../notes/limits';
 import { EMPTY_ADDRESS, type NoteContent } from '../notes/note';
 import type { Random } from '../ports';
 import { nameKey } from '../transfer/meanings';
@@ -14,8 +15,6 @@ export interface Pasted {
   readonly reminders?: readonly number[];
 }
 
-/** As many as the editor lets a note have. */
-const MOST_FIELDS = 50;
 const EXPIRY_REMINDERS = [30];
 /** Too broad to say that two labels mean the same. */
 const BROAD: readonly (Meaning | null)[] = [null, 'identifier', 'secret', 'date', 'place'];
@@ -47,7 +46,7 @@ export function fill(note: NoteContent, pasted: Pasted, random: Random): NoteCon
         slot.type === 'secret' || (type === 'text' && !/^(url|email)$/.test(slot.type));
       fields[index] = { ...slot, value, type: isKept ? slot.type : type };
       emptyFields[index] = null;
-    } else if (fields.length < MOST_FIELDS || type === 'secret') {
+    } else if (fields.length < LIMITS.fields || type === 'secret') {
       fields.push({ id: newShortId(random), label, type, value });
     } else overflow.push(`${label}: ${value}`);
   }
@@ -58,7 +57,7 @@ export function fill(note: NoteContent, pasted: Pasted, random: Random): NoteCon
     if (slot) {
       dates[index] = { ...slot, date, hijri };
       emptyDates[index] = null;
-    } else if (dates.length < MOST_FIELDS) {
+    } else if (dates.length < LIMITS.fields) {
       const reminders = kind === 'expiry' ? (pasted.reminders ?? EXPIRY_REMINDERS) : [];
       dates.push({ id: newShortId(random), label, date, hijri, kind, yearly, reminders });
     } else overflow.push(`${label}: ${hijri ?? date}`);

@@ -2,6 +2,7 @@
 import { withoutDirectionMarks } from '../characters';
 import type { DayOrder } from '../dates/parse';
 import type { Language } from '../language';
+import { LIMITS } from '../notes/limits';
 import { meaningOf, namesSecret } from '../values/labels';
 import { guessEntry, markedEntry, showsSecret, type Entry } from './entry';
 import type { Pasted } from './fill';
@@ -16,11 +17,10 @@ interface Options {
   readonly order?: DayOrder;
 }
 
-const LONGEST_TITLE = 120;
 const NOT_A_TITLE = /^(dear|hello|hi)\b|^(عزيز|عميلنا|مرحب|السلام)|[.,،:!?؟]$/i;
 
 const canBeTitle = (text: string): boolean =>
-  text.length <= LONGEST_TITLE && !NOT_A_TITLE.test(text) && !CHAT_PREFIX.test(text);
+  text.length <= LIMITS.title && !NOT_A_TITLE.test(text) && !CHAT_PREFIX.test(text);
 
 /** A label's value may go on in indented lines, or stand alone on the next line. */
 function valueAt(lines: readonly string[], at: number, line: Line): string[] {

@@ -1,9 +1,9 @@
 /** Labels and their values, however untidily people write them. */
 import { withoutDirectionMarks } from '../characters';
+import { LIMITS } from '../notes/limits';
 import { meaningOf } from '../values/labels';
 import { splitLine, unquoted, type Line } from './line';
 
-const LONGEST_LABEL = 60;
 const MOST_LABEL_WORDS = 5;
 
 /** What a chat app puts before a copied message: "[6/1/27, 10:15] Omar: ". */
@@ -25,7 +25,7 @@ export function labelled(text: string): Line | null {
   const label = unquoted('label', line.label.trim());
   const isTimeOrLink = /^[^:]*(?:[ \n]\d\d?:\d\d|:\/\/)|^\d+:/.test(plain);
   const isSentence = /[,،]| is$| ه[وي]$/.test(label) || label.split(' ').length > MOST_LABEL_WORDS;
-  if (label === '' || label.length > LONGEST_LABEL || isTimeOrLink || isSentence) return null;
+  if (label === '' || label.length > LIMITS.label || isTimeOrLink || isSentence) return null;
   return { role: line.role, label, value: unquoted('value', line.value.trim()) };
 }
 
