@@ -14,7 +14,8 @@ const SETTLE_MILLISECONDS = 150;
 
 /** Work that the first screen does not wait for. */
 function useBackgroundStart({ clock, view, vault, files }: Services): void {
-  useEffect(() => void view.loadInSight(), [view]);
+  // A note that fails to load here is tried again when it is opened.
+  useEffect(() => void view.loadInSight().catch(() => undefined), [view]);
   useEffect(
     () =>
       clock.after(SETTLE_MILLISECONDS, () => {
