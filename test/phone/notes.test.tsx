@@ -66,6 +66,16 @@ test('a secret is masked, and the system expires it while the user is in another
   expect(systemClipboard.text).toBe('');
 });
 
+test('a secret’s input is not corrected or spell-checked, masked or shown', async () => {
+  await openNote('Bank', { fields: [field('PIN', '4821', 'secret')] });
+  await tap('Edit');
+  const quiet = { autoCorrect: false, spellCheck: false, autoComplete: 'off' };
+  expect((await screen.findByDisplayValue('4821')).props).toMatchObject(quiet);
+  await tap('Show PIN');
+  await screen.findByRole('button', { name: 'Hide PIN' });
+  expect(screen.getByDisplayValue('4821').props).toMatchObject(quiet);
+});
+
 test('a dragged and renamed field stays so after a restart, and on a new iPhone', async () => {
   await openNote('Three', { fields: ['One', 'Two', 'Last'].map((label) => field(label, 'x')) });
   await tap('Edit');
